@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { instantSchema } from './calendar-day.ts';
+import { formatCount } from './distance.ts';
+
+export const rowIdSchema = z.uuid();
+
+/** Free text from an owner. It is stored as typed. */
+export function textOfAtMost(characters: number): z.ZodString {
+  return z.string().max(characters, `Use ${formatCount(characters)} characters or fewer.`);
+}
+
+export const coordinatesSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Coordinates = z.infer<typeof coordinatesSchema>;
+
+/** For a row whose position may be unknown. */
+export const optionalCoordinateFields = {
+  lat: coordinatesSchema.shape.lat.nullable().default(null),
+  lng: coordinatesSchema.shape.lng.nullable().default(null),
+};
+
+export const phoneNumberSchema = textOfAtMost(30).regex(
+  /^\+?[ ().-]*(?:\d[ ().-]*){3,15}$/,
+  'Enter a phone number, such as 313-555-0142.',
+);
+
+export const optionalPhoneNumberSchema = z.literal('').or(phoneNumberSchema);
+
+export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
+
+/** What every photo's row says about its file. */
+export const photoFields = {
+  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+  sizeBytes: z.int().min(1).max(MAX_PHOTO_BYTES, 'This photo is too large.'),
+  width: z.int().min(1).max(20_000),
+  height: z.int().min(1).max(20_000),
+  takenAt: instantSchema,
+};

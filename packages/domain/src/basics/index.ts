@@ -1,0 +1,4 @@
+export * from './calendar-day.ts';
+export * from './distance.ts';
+export * from './fields.ts';
+export * from './typed-number.ts';

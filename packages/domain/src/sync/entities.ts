@@ -1,0 +1,53 @@
+import type { z } from 'zod';
+import { accidentPhotoEntity, accidentReportEntity } from '../accident/entities.ts';
+import { driverEntity } from '../accounts/driver.ts';
+import { bookingEntity } from '../bookings/entities.ts';
+import { insuranceCardEntity, insurancePolicyEntity } from '../insurance/entities.ts';
+import { receiptPhotoEntity, recordEntity, scheduleChoiceEntity } from '../maintenance/entities.ts';
+import { roadsideRequestEntity } from '../roadside/entities.ts';
+import { readingEntity, vehicleEntity } from '../vehicles/entities.ts';
+import type { EntityRules } from './define-entity.ts';
+
+/** Everything that an owner keeps, parents before children. The names are stored, so they never change. */
+export const entities = {
+  driver: driverEntity,
+  vehicle: vehicleEntity,
+  reading: readingEntity,
+  record: recordEntity,
+  receiptPhoto: receiptPhotoEntity,
+  scheduleChoice: scheduleChoiceEntity,
+  booking: bookingEntity,
+  insurancePolicy: insurancePolicyEntity,
+  insuranceCard: insuranceCardEntity,
+  roadsideRequest: roadsideRequestEntity,
+  accidentReport: accidentReportEntity,
+  accidentPhoto: accidentPhotoEntity,
+};
+
+export type EntityName = keyof typeof entities;
+
+export type Fields<Name extends EntityName> = z.output<(typeof entities)[Name]['schema']>;
+export type NewFields<Name extends EntityName> = z.input<(typeof entities)[Name]['schema']>;
+
+/** A live row, as features use it. */
+export type OwnerRow<Name extends EntityName> = Fields<Name> & { id: string; parentId: string | null };
+
+const rulesByName = new Map<string, EntityRules>(Object.entries(entities));
+
+/** Undefined for an entity that a later release added. */
+export function rulesOf(name: EntityName): EntityRules;
+export function rulesOf(name: string): EntityRules | undefined;
+export function rulesOf(name: string): EntityRules | undefined {
+  return rulesByName.get(name);
+}
+
+export function toOwnerRow<Name extends EntityName>(
+  entity: Name,
+  stored: { id: string; parentId: string | null; fields: unknown },
+): OwnerRow<Name> {
+  return {
+    ...entities[entity].schema.parse(stored.fields),
+    id: stored.id,
+    parentId: stored.parentId,
+  } as OwnerRow<Name>;
+}

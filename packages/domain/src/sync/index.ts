@@ -1,0 +1,3 @@
+export * from './define-entity.ts';
+export * from './endpoints.ts';
+export * from './entities.ts';

@@ -1,0 +1,5 @@
+export * from './endpoints.ts';
+export * from './entities.ts';
+export * from './odometer.ts';
+export * from './support.ts';
+export * from './vin.ts';
