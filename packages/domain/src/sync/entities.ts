@@ -45,9 +45,6 @@ export function toOwnerRow<Name extends EntityName>(
   entity: Name,
   stored: { id: string; parentId: string | null; fields: unknown },
 ): OwnerRow<Name> {
-  return {
-    ...entities[entity].schema.parse(stored.fields),
-    id: stored.id,
-    parentId: stored.parentId,
-  } as OwnerRow<Name>;
+  const fields = entities[entity].schema.parse(stored.fields) as Fields<Name>;
+  return { ...fields, id: stored.id, parentId: stored.parentId };
 }

@@ -1,0 +1,22 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { buildServer } from '../app.ts';
+import type { ServerContext } from '../feature.ts';
+import { OperatorError } from '../operator-error.ts';
+
+/** Serves until told to stop, then finishes the requests in flight. */
+export async function serve(context: ServerContext): Promise<void> {
+  const { HOST, PORT } = context.settings;
+  const app = await buildServer(context);
+  try {
+    await app.listen({ host: HOST, port: PORT }).catch((error: Error) => {
+      throw new OperatorError(`Cannot listen on HOST ${HOST}, PORT ${PORT}: ${error.message}`);
+    });
+    const { port } = app.server.address() as AddressInfo;
+    const mode = context.profile.sample ? ' in sample mode' : '';
+    console.log(`${context.profile.brandName} is running${mode} at http://${HOST}:${port}`);
+    await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  } finally {
+    await app.close();
+  }
+}
