@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{packages/domain,packages/client,apps/server}/src/**/*.test.ts', 'scripts/**/*.test.*'],
+    include: ['{packages/{client,config,domain},apps/server,bench,scripts}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,0 +1,3 @@
+import { workspaceRules } from './packages/config/eslint/index.js';
+
+export default workspaceRules(import.meta.dirname);
