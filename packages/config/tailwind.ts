@@ -1,0 +1,41 @@
+import { durations, palettes, type Palette } from './tokens.ts';
+
+function toVariables(palette: Palette): Record<string, string> {
+  const channels = (hex: string): string => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
+  return Object.fromEntries(Object.entries(palette).map(([role, hex]) => [`--color-${role}`, channels(hex)]));
+}
+
+// A media query picks the theme, so the web page has its colour before any script runs.
+function themeVariables({ addBase }: { addBase: (rules: object) => void }): void {
+  addBase({
+    ':root': toVariables(palettes.light),
+    '@media (prefers-color-scheme: dark)': { ':root': toVariables(palettes.dark) },
+  });
+}
+
+const roleColors = Object.keys(palettes.light).map((role) => [role, `rgb(var(--color-${role}) / <alpha-value>)`]);
+
+export const tailwindPreset = {
+  // No `dark:` class is used, but NativeWind's web runtime throws in development under 'media'.
+  darkMode: 'class',
+  theme: {
+    // Replaces Tailwind's palette, so that a raw colour has no class.
+    colors: { transparent: 'transparent', ...Object.fromEntries(roleColors) },
+    extend: {
+      fontFamily: { sans: process.env.NATIVEWIND_OS === 'web' ? ['Inter', 'system-ui', 'sans-serif'] : ['Inter'] },
+      fontSize: {
+        display: ['2rem', '2.5rem'],
+        title: ['1.5rem', '2.25rem'],
+        heading: ['1.25rem', '2rem'],
+        body: ['1rem', '1.5rem'],
+        small: ['0.875rem', '1.25rem'],
+        label: ['0.75rem', '1rem'],
+      },
+      borderRadius: { control: '16px', card: '20px', lead: '28px', sheet: '34px' },
+      spacing: { gutter: '20px' },
+      maxWidth: { column: '560px' },
+      transitionDuration: { DEFAULT: `${durations.quick}ms` },
+    },
+  },
+  plugins: [themeVariables],
+};
