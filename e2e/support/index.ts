@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export { expectAccessible, screenshot } from './appearance.ts';
+export { chromiumOptions } from './chromium.ts';
+export { stubSite } from './faults.ts';
+export { test } from './fixtures.ts';
+export { blockApi, hangApi, restoreApi } from './network.ts';
