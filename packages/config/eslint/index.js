@@ -1,4 +1,3 @@
-// @ts-check
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 
