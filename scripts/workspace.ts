@@ -7,7 +7,12 @@ export const MOBILE = path.join(ROOT, 'apps/mobile');
 export const WEB_BUILD = path.join(MOBILE, 'dist');
 export const SERVER_COMMAND = path.join(ROOT, 'apps/server/src/cli/main.ts');
 
-export const EXPO_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO_SETTINGS = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // As under `pnpm exec`: Babel looks here for the plugins that a preset names without depending on them.
+  NODE_PATH: path.join(ROOT, 'node_modules/.pnpm/node_modules'),
+};
 
 export function readJson<Shape>(file: string): Shape {
   return JSON.parse(readFileSync(file, 'utf8'));

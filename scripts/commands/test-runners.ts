@@ -2,7 +2,7 @@ import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { run } from '../launcher/run.js';
-import { binOf, MOBILE, readJson, ROOT } from '../workspace.ts';
+import { binOf, EXPO_SETTINGS, MOBILE, readJson, ROOT } from '../workspace.ts';
 
 export interface Tally {
   passed: number;
@@ -40,7 +40,7 @@ export function runVitest(filters: string[], env?: NodeJS.ProcessEnv): Promise<T
 }
 
 export function runJest(filters: string[]): Promise<Tally> {
-  return runTests([binOf('jest', MOBILE), ...filters, '--json'], MOBILE);
+  return runTests([binOf('jest', MOBILE), ...filters, '--json'], MOBILE, EXPO_SETTINGS);
 }
 
 export function conclude(tallies: Tally[]): void {
