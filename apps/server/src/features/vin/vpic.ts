@@ -1,0 +1,107 @@
+import { fileURLToPath } from 'node:url';
+import Sqlite from 'better-sqlite3';
+import { OperatorError } from '../../operator-error.ts';
+
+export const EXTRACT_PATH = fileURLToPath(new URL('../../../reference/vpic.sqlite', import.meta.url));
+
+/** vPIC's numbers for what a pattern says. */
+export const ELEMENT = { model: 28, series: 34, trim: 38 } as const;
+
+/** The last year of a schema that is still in force. */
+export const OPEN_ENDED = 9999;
+
+/** A prefix that goes unused for longer is taken to be retired. */
+export const YEARS_TO_RETIRE = 10;
+
+/**
+ * Position 7 is a digit before 2010 and a letter since. 49 CFR 565 demands that of light vehicles, the makers of other
+ * road vehicles mostly follow it, and those of motorcycles and trailers do not.
+ */
+export type PositionSeven = 'binding' | 'usual' | 'free';
+
+export interface Prefix {
+  wmi: string;
+  positionSeven: PositionSeven;
+}
+
+/** A run of model years in which a make has patterns under a prefix. An open-ended run stops at its first year. */
+export interface PrefixUse {
+  make: string;
+  from: number;
+  to: number;
+}
+
+export interface Description {
+  make: string;
+  model: string;
+  series: string | null;
+  trim: string | null;
+}
+
+export interface Vpic {
+  /** The year in which the data was last changed. */
+  year: number;
+  prefixOf: (vin: string) => Prefix | undefined;
+  /** Whether the prefix had been issued by that model year, and not yet retired. */
+  isInUse: (prefix: Prefix, year: number) => boolean;
+  describe: (vin: string, prefix: Prefix, year: number) => Description | undefined;
+  /** Every make that vPIC lists for the prefix, whether or not one was built under it. */
+  makesOf: (prefix: Prefix) => string[];
+  usesOf: (prefix: Prefix) => PrefixUse[];
+}
+
+const PATTERNS_OF_YEAR = `
+  from prefix_schema link cross join pattern on pattern.schema = link.schema and pattern.element = :element
+  where link.wmi = :wmi and :year between link.year_from and link.year_to and :keys glob pattern.keys`;
+
+function open(): Vpic {
+  let db: Sqlite.Database;
+  try {
+    db = new Sqlite(EXTRACT_PATH, { readonly: true });
+  } catch {
+    throw new OperatorError(`The VIN data is missing from ${EXTRACT_PATH}. Run "npm run setup".`);
+  }
+  // Nothing writes to the file, so one lock can serve every query.
+  db.pragma('locking_mode = exclusive');
+  const prefix = db.prepare<[string], Prefix>('select wmi, position_seven as positionSeven from prefix where wmi = ?');
+  const coverage = db.prepare('select 1 from prefix_schema where wmi = ? and ? between year_from and year_to + ?');
+  const model = db.prepare<object, { make: string; model: string; schema: number }>(
+    `select make, value as model, link.schema ${PATTERNS_OF_YEAR} order by year_from desc, rank limit 1`,
+  );
+  // A schema with other models' patterns says nothing about this model, however well its keys fit.
+  const detail = db
+    .prepare<object, string>(
+      `select value ${PATTERNS_OF_YEAR} and (link.schema = :schema or not link.names_models)
+       order by link.schema = :schema desc, year_from desc, rank limit 1`,
+    )
+    .pluck();
+  const makes = db.prepare<[string], string>('select make from prefix_make where wmi = ?').pluck();
+  const uses = db.prepare<[string], PrefixUse>(
+    `select distinct make, year_from as "from", iif(year_to = ${OPEN_ENDED}, year_from, year_to) as "to"
+     from prefix_schema cross join pattern using (schema) where wmi = ? and element = ${ELEMENT.model}`,
+  );
+
+  return {
+    year: db.pragma('user_version', { simple: true }) as number,
+    // A small maker's code has 9 in position 3 and goes on in positions 12 to 14.
+    prefixOf: (vin) => prefix.get(vin.slice(0, 3) + (vin[2] === '9' ? vin.slice(11, 14) : '')),
+    isInUse: ({ wmi }, year) => coverage.get(wmi, year, YEARS_TO_RETIRE) !== undefined,
+    describe(vin, { wmi }, year) {
+      const query = { wmi, year, keys: `${vin.slice(3, 8)}|${vin.slice(9)}` };
+      const found = model.get({ ...query, element: ELEMENT.model });
+      if (!found) return undefined;
+      const detailOf = (element: number): string | null =>
+        detail.get({ ...query, element, schema: found.schema }) ?? null;
+      return { make: found.make, model: found.model, series: detailOf(ELEMENT.series), trim: detailOf(ELEMENT.trim) };
+    },
+    makesOf: ({ wmi }) => makes.all(wmi),
+    usesOf: ({ wmi }) => uses.all(wmi),
+  };
+}
+
+let opened: Vpic | undefined;
+
+/** The extract, opened on first use. It stays on disk and is read through its indexes. */
+export function vpic(): Vpic {
+  return (opened ??= open());
+}
