@@ -12,8 +12,7 @@ export type FieldValues = z.infer<typeof fieldValuesSchema>;
 /** The envelope only. A change with bad content gets its own refusal, so that it cannot block the queue. */
 export const rowChangeSchema = z.object({
   id: rowIdSchema,
-  /** `restore` offers a whole row that the server lost to a restored backup. */
-  action: z.enum(['create', 'update', 'delete', 'restore']),
+  action: z.enum(['create', 'update', 'delete']),
   entity: z.string().regex(/^\w{1,40}$/),
   rowId: rowIdSchema,
   parentId: rowIdSchema.nullable().default(null),
@@ -48,8 +47,6 @@ export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
 export const syncReplySchema = z.object({
   epoch: z.string(),
-  /** Set when the phone's epoch has ended: nothing was applied, and the server lacks what was numbered past this. */
-  keptUpTo: z.int().optional(),
   cursor: z.int(),
   /** The account's counter. The phone has everything once its cursor reaches it. */
   latest: z.int(),

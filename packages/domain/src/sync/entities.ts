@@ -41,6 +41,17 @@ export function rulesOf(name: string): EntityRules | undefined {
   return rulesByName.get(name);
 }
 
+/** A sort order that puts every parent before its children. */
+export function parentsFirst(a: { entity: string }, b: { entity: string }): number {
+  return depthOf(a.entity) - depthOf(b.entity);
+}
+
+function depthOf(entity: string): number {
+  const parent = rulesOf(entity)?.parent;
+  if (parent === undefined) return Number.MAX_SAFE_INTEGER;
+  return parent === null ? 0 : depthOf(parent) + 1;
+}
+
 export function toOwnerRow<Name extends EntityName>(
   entity: Name,
   stored: { id: string; parentId: string | null; fields: unknown },

@@ -1,3 +1,5 @@
+export * from './changed-fields.ts';
 export * from './define-entity.ts';
 export * from './endpoints.ts';
 export * from './entities.ts';
+export * from './judge-change.ts';

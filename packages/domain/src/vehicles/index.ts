@@ -1,5 +1,6 @@
 export * from './endpoints.ts';
 export * from './entities.ts';
+export * from './new-vehicle.ts';
 export * from './odometer.ts';
 export * from './support.ts';
 export * from './vin.ts';

@@ -1,5 +1,5 @@
 import type { MakerProfile } from '../accounts/maker-profile.ts';
-import type { DecodedVin, NewVehicle } from './endpoints.ts';
+import type { DecodedVin } from './endpoints.ts';
 
 interface VehicleName {
   year: number | null;
@@ -19,25 +19,4 @@ export function whyNotSupported(decoded: DecodedVin, profile: MakerProfile): str
   return isOurMake
     ? `${found}The app covers model years ${profile.firstModelYear} and newer.`
     : `${found}The app covers these makes only: ${profile.makes.join(', ')}.`;
-}
-
-export type VehicleIdentity =
-  | { year: number; make: string; model: string; trim: string | null; modelFromOwner: boolean; refusal?: undefined }
-  | { refusal: string };
-
-/** What decoding found, completed by the owner only where it found nothing. */
-export function identifyVehicle(
-  decoded: DecodedVin,
-  fromOwner: Pick<NewVehicle, 'make' | 'model'>,
-  profile: MakerProfile,
-): VehicleIdentity {
-  if (!decoded.supported || decoded.year === null) {
-    return { refusal: `Not supported. ${whyNotSupported(decoded, profile)}` };
-  }
-  const make =
-    decoded.make ?? decoded.possibleMakes.find((name) => name.toLowerCase() === fromOwner.make?.toLowerCase());
-  if (!make) return { refusal: `Choose the make: ${decoded.possibleMakes.join(', ')}.` };
-  const model = decoded.model ?? fromOwner.model;
-  if (!model) return { refusal: "Enter the model. This VIN is newer than the app's vehicle data." };
-  return { year: decoded.year, make, model, trim: decoded.trim, modelFromOwner: decoded.model === null };
 }

@@ -1,0 +1,39 @@
+import { SYNC_PAGE_ROWS, type SyncedRow, type SyncReply, type SyncRequest } from '@companion/domain';
+import type { AccountRows } from './account-rows.ts';
+
+async function withParents(account: AccountRows, page: SyncedRow[], alsoIds: (string | null)[]): Promise<SyncedRow[]> {
+  const rows = [...page];
+  const asked = new Set<string | null>([null, ...page.map(({ id }) => id)]);
+  let wanted = [...alsoIds, ...page.map(({ parentId }) => parentId)];
+  while (wanted.length > 0) {
+    const missing = [...new Set(wanted)].filter((id): id is string => !asked.has(id));
+    for (const id of missing) asked.add(id);
+    const found = await account.byIds(missing);
+    rows.push(...found);
+    wanted = found.map(({ parentId }) => parentId);
+  }
+  return rows;
+}
+
+/**
+ * Takes no lock. The counter is read first: whatever is numbered up to it is committed, and a row that changes
+ * meanwhile moves past it, to a later page.
+ */
+export async function pullRows(
+  account: AccountRows,
+  { cursor, changes }: SyncRequest,
+): Promise<Pick<SyncReply, 'cursor' | 'latest' | 'rows'>> {
+  const stored = await account.db
+    .selectFrom('syncCounters')
+    .select('counter')
+    .where('accountId', '=', account.accountId)
+    .executeTakeFirst();
+  const latest = stored?.counter ?? 0;
+  const page = latest > cursor ? await account.inVersionOrder(cursor, latest, SYNC_PAGE_ROWS) : [];
+  const named = changes.flatMap(({ rowId, parentId }) => [rowId, parentId]);
+  return {
+    cursor: page[SYNC_PAGE_ROWS - 1]?.version ?? latest,
+    latest,
+    rows: await withParents(account, page, named),
+  };
+}

@@ -1,0 +1,2 @@
+export * from './open-account.ts';
+export * from './session-keeper.ts';

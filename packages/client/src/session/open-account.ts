@@ -1,0 +1,54 @@
+import type { Api } from '../api/api.ts';
+import type { DevicePorts } from '../ports.ts';
+import { LocalStore } from '../store/local-store.ts';
+import { exchangeRows } from '../sync/exchange-rows.ts';
+import { moveFiles } from '../sync/move-files.ts';
+import { RetryingTask } from '../sync/retrying-task.ts';
+
+/** One account on this device. Its `api` only ever carries that account's token. */
+export interface OpenAccount {
+  id: string;
+  api: Api;
+  store: LocalStore;
+  /** Syncs in the background. */
+  requestSync(): void;
+  /** Resolves once the outbox is sent and every newer row is here. */
+  syncRows(): Promise<void>;
+  /** For a call that makes a row on the server: it goes after the outbox, and its row is here when this resolves. */
+  online<Result>(call: (api: Api) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export function openAccount(id: string, api: Api, device: DevicePorts, hasToken: () => boolean): OpenAccount {
+  const store = new LocalStore(id, device);
+  const sweep = new RetryingTask(() => store.sweepFiles());
+  const files = new RetryingTask(async () => {
+    if (hasToken()) await moveFiles(api, store);
+  });
+  const rows = new RetryingTask(async () => {
+    if (!hasToken()) return;
+    await exchangeRows(api, store);
+    files.request();
+  });
+  store.onChange(({ topics, byOwner }) => {
+    if (byOwner) rows.request();
+    if (topics.has('sync')) sweep.request();
+  });
+  return {
+    id,
+    api,
+    store,
+    requestSync: () => rows.request(),
+    syncRows: () => rows.run(),
+    async online(call) {
+      await rows.run();
+      const result = await call(api);
+      await rows.run();
+      return result;
+    },
+    close() {
+      for (const task of [rows, files, sweep]) task.stop();
+      return store.close();
+    },
+  };
+}

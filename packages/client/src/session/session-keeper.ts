@@ -1,0 +1,132 @@
+import type { EndpointInput, Endpoints } from '@companion/domain';
+import { createApi, type Api, type Transport } from '../api/api.ts';
+import { isFailure } from '../api/call-failure.ts';
+import type { DevicePorts, TextSlot } from '../ports.ts';
+import { openAccount, type OpenAccount } from './open-account.ts';
+import { nextSession, NO_SESSION, readToken, type SessionEvent, type SessionState } from './session-state.ts';
+
+const RENEW_AFTER_MS = 24 * 60 * 60 * 1000;
+
+export interface SessionView {
+  signedIn: boolean;
+  /** Present without a sign-in too, while the account's data is on this device. */
+  account: OpenAccount | null;
+}
+
+export interface SessionParts {
+  transport: Transport;
+  device: DevicePorts;
+  tokenSlot: TextSlot;
+  accountIdSlot: TextSlot;
+  onChange(view: SessionView): void;
+}
+
+/** Carries out what the session's events mean: saving the token, and opening, closing and wiping accounts. */
+export class SessionKeeper {
+  /** For calls that need no token. */
+  readonly openApi: Api;
+  readonly #parts: SessionParts;
+  #state: SessionState = NO_SESSION;
+  #account: OpenAccount | null = null;
+  #effects: Promise<unknown> = Promise.resolve();
+
+  constructor(parts: SessionParts) {
+    this.#parts = parts;
+    this.openApi = createApi(parts.transport, { token: () => null });
+  }
+
+  /** Touches no network. Storage that cannot be read gives the Sign-in screen, and nothing is erased. */
+  async restore(): Promise<void> {
+    const { tokenSlot, accountIdSlot, device } = this.#parts;
+    const read = (slot: TextSlot): Promise<string | null> => slot.read().catch(() => null);
+    const [token, accountId] = await Promise.all([read(tokenSlot), read(accountIdSlot)]);
+    this.#state = nextSession(this.#state, { type: 'restored', accountId, token, now: device.now() });
+    this.#publish();
+  }
+
+  async signIn(body: EndpointInput<Endpoints['startSession']>['body']): Promise<void> {
+    const { token } = await this.openApi.startSession({ body });
+    await this.#dispatch({ type: 'signedIn', token });
+    this.#account?.requestSync();
+  }
+
+  /** For launch, reconnection and a return to the foreground. It never fails: the next one tries again. */
+  async catchUp(): Promise<void> {
+    const now = this.#parts.device.now();
+    await this.#dispatch({ type: 'timePassed', now });
+    const account = this.#account;
+    const from = this.#state.token;
+    const claims = readToken(from);
+    account?.requestSync();
+    if (!account || !from || !claims || now.getTime() - claims.issuedAt.getTime() < RENEW_AFTER_MS) return;
+    await account.api
+      .startSession({ body: {} })
+      .then(({ token }) => this.#dispatch({ type: 'renewed', from, token }))
+      .catch(() => undefined);
+  }
+
+  /** Ends the session and removes the account's data from this device, with or without a signal. */
+  async signOut(): Promise<void> {
+    const account = this.#account;
+    if (!account) return;
+    if (this.#state.token) account.api.endSession().catch(() => undefined);
+    await this.#dispatch({ type: 'accountRemoved', accountId: account.id });
+  }
+
+  /** The device is wiped only after the server confirms. */
+  async deleteAccount(): Promise<void> {
+    const account = this.#account;
+    if (!account) return;
+    await account.api.deleteAccount().catch((error: unknown) => {
+      if (!isFailure(error, 'accountGone')) throw error;
+    });
+    await this.#dispatch({ type: 'accountRemoved', accountId: account.id });
+  }
+
+  /** Stops background work and closes the database. */
+  async close(): Promise<void> {
+    await this.#effects;
+    await this.#account?.close();
+  }
+
+  /** Events take effect one after another, so a wipe ends before the next sign-in opens anything. */
+  #dispatch(event: SessionEvent): Promise<void> {
+    const done = this.#effects.then(() => this.#apply(event));
+    this.#effects = done.catch(() => undefined);
+    return done;
+  }
+
+  async #apply(event: SessionEvent): Promise<void> {
+    const { tokenSlot, accountIdSlot, device } = this.#parts;
+    const before = this.#state;
+    const after = nextSession(before, event);
+    const leaving = after.accountId === before.accountId ? null : this.#account;
+    this.#state = after;
+    if (after !== before) this.#publish();
+    if (after.token !== before.token) await tokenSlot.write(after.token);
+    await leaving?.close();
+    if (event.type === 'accountRemoved') {
+      await device.deleteDatabase(event.accountId);
+      await device.files(event.accountId).removeAll();
+    }
+    // Last, so that an interrupted wipe leaves the account on the Sign-in screen, where it can be removed again.
+    if (after.accountId !== before.accountId) await accountIdSlot.write(after.accountId);
+  }
+
+  #publish(): void {
+    const { accountId, signedIn } = this.#state;
+    if (accountId !== this.#account?.id) this.#account = accountId === null ? null : this.#open(accountId);
+    this.#parts.onChange({ signedIn, account: this.#account });
+  }
+
+  #open(accountId: string): OpenAccount {
+    const token = (): string | null => (this.#state.accountId === accountId ? this.#state.token : null);
+    const onFailure = (error: unknown, used: string): void => {
+      const report = (event: SessionEvent): void => void this.#dispatch(event).catch(() => undefined);
+      if (isFailure(error, 'signedOut')) report({ type: 'tokenRejected', token: used });
+      if (isFailure(error, 'accountGone')) report({ type: 'accountRemoved', accountId });
+    };
+    const api = createApi(this.#parts.transport, { token, onFailure });
+    return openAccount(accountId, api, this.#parts.device, () => token() !== null);
+  }
+}

@@ -1,0 +1,85 @@
+import { parentsFirst, type FieldValues, type RowChange } from '@companion/domain';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
+import type { LocalDb, LocalTables } from './tables.ts';
+
+export interface LocalRow extends Omit<LocalTables['rows'], 'fields'> {
+  fields: FieldValues | null;
+}
+
+export type LiveRow = LocalRow & { fields: FieldValues };
+
+/** A list of any length as one parameter, for `in`. */
+export function anyOf(values: Iterable<string>): RawBuilder<string> {
+  return sql`(select value from json_each(${JSON.stringify([...values])}))`;
+}
+
+export function toLocalRow(stored: LocalTables['rows']): LocalRow {
+  return { ...stored, fields: stored.fields === null ? null : JSON.parse(stored.fields) };
+}
+
+export function toChange({ position: _position, ...stored }: Selectable<LocalTables['outbox']>): RowChange {
+  return { ...stored, fields: JSON.parse(stored.fields) };
+}
+
+export async function findRow(db: LocalDb, id: string | null): Promise<LocalRow | undefined> {
+  if (id === null) return undefined;
+  const stored = await db.selectFrom('rows').selectAll().where('id', '=', id).executeTakeFirst();
+  return stored && toLocalRow(stored);
+}
+
+/** The live rows among `rootIds` and everything live below them, parents first. */
+export async function liveFamilies(db: LocalDb, rootIds: string[]): Promise<LiveRow[]> {
+  const { rows } = await sql<LocalTables['rows']>`
+    with recursive family(id) as (
+      select id from rows where id in ${anyOf(rootIds)} and fields is not null
+      union select rows.id from family join rows on rows.parentId = family.id where rows.fields is not null
+    ) select rows.* from family join rows using (id)`.execute(db);
+  return (rows.map(toLocalRow) as LiveRow[]).sort(parentsFirst);
+}
+
+const ROWS_PER_STATEMENT = 500;
+
+function inBatches<Item>(items: Item[]): Item[][] {
+  const count = Math.ceil(items.length / ROWS_PER_STATEMENT);
+  return Array.from({ length: count }, (_, at) => items.slice(at * ROWS_PER_STATEMENT, (at + 1) * ROWS_PER_STATEMENT));
+}
+
+export async function putRows(db: LocalDb, rows: LocalRow[]): Promise<void> {
+  for (const batch of inBatches(rows)) {
+    await db
+      .insertInto('rows')
+      .values(batch.map((row) => ({ ...row, fields: row.fields && JSON.stringify(row.fields) })))
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet((row) => ({
+          parentId: row.ref('excluded.parentId'),
+          version: row.ref('excluded.version'),
+          fields: row.ref('excluded.fields'),
+        })),
+      )
+      .execute();
+  }
+}
+
+export async function queueChanges(db: LocalDb, changes: RowChange[]): Promise<void> {
+  for (const batch of inBatches(changes)) {
+    const stored = batch.map((change) => ({ ...change, fields: JSON.stringify(change.fields) }));
+    await db.insertInto('outbox').values(stored).execute();
+  }
+}
+
+export async function queueFiles(db: LocalDb, rowIds: string[], direction: 'upload' | 'download'): Promise<void> {
+  for (const batch of inBatches(rowIds)) {
+    const entries = batch.map((rowId) => ({ rowId, direction }));
+    await db.insertInto('fileQueue').orIgnore().values(entries).execute();
+  }
+}
+
+/** Erases rows' content with all that waits on it, and keeps their ids. */
+export async function eraseRows(db: LocalDb, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const erased = anyOf(ids);
+  await db.updateTable('rows').set({ fields: null }).where('id', 'in', erased).execute();
+  await db.deleteFrom('outbox').where('rowId', 'in', erased).execute();
+  await db.deleteFrom('fileQueue').where('rowId', 'in', erased).execute();
+  await db.deleteFrom('deviceValues').where('ownerId', 'in', erased).execute();
+}

@@ -1,0 +1,190 @@
+import {
+  changedFields,
+  judgeChange,
+  judgeFields,
+  ownerMayWrite,
+  rulesOf,
+  withCompanionFields,
+  type ChangeSurroundings,
+  type EntityName,
+  type FieldValues,
+  type NewFields,
+  type Refusal,
+  type RowChange,
+  type Verdict,
+} from '@companion/domain';
+import {
+  anyOf,
+  eraseRows,
+  findRow,
+  liveFamilies,
+  putRows,
+  queueChanges,
+  queueFiles,
+  type LocalRow,
+} from './local-rows.ts';
+import type { LocalDb } from './tables.ts';
+
+/** An edit that breaks a rule. Its message is written for the owner. */
+export class EditRefused extends Error {
+  readonly reason: Refusal['reason'];
+
+  constructor({ reason, detail }: Refusal) {
+    super(detail);
+    this.reason = reason;
+  }
+}
+
+export interface NewRow<Name extends EntityName> {
+  id?: string;
+  fields: NewFields<Name>;
+}
+
+function accepted(verdict: Verdict): FieldValues | null {
+  if (verdict.refusal) throw new EditRefused(verdict.refusal);
+  return verdict.fields;
+}
+
+function pick(fields: FieldValues | null, names: string[]): FieldValues {
+  return Object.fromEntries(names.map((name) => [name, fields?.[name]]));
+}
+
+/** The owner's edits within one transaction. Each writes its row and its outbox entry together. */
+export class RowEditor {
+  /** The entities that were written, for the screens that show them. */
+  readonly touched = new Set<string>();
+  readonly db: LocalDb;
+  readonly #newId: () => string;
+
+  constructor(db: LocalDb, newId: () => string) {
+    this.db = db;
+    this.#newId = newId;
+  }
+
+  /** A null parent, where the entity needs one, keeps the row on this phone until `attach`. */
+  async create<Name extends EntityName>(
+    entity: Name,
+    parentId: string | null,
+    fields: NewFields<Name>,
+    id = this.#newId(),
+  ): Promise<string> {
+    await this.createMany(entity, parentId, [{ id, fields }]);
+    return id;
+  }
+
+  /** An id that exists already is updated instead, so saving twice makes one row. */
+  async createMany<Name extends EntityName>(
+    entity: Name,
+    parentId: string | null,
+    newRows: NewRow<Name>[],
+  ): Promise<void> {
+    const rules = rulesOf(entity);
+    const givenIds = anyOf(newRows.flatMap(({ id }) => id ?? []));
+    const known = await this.db.selectFrom('rows').select('id').where('id', 'in', givenIds).execute();
+    const knownIds = new Set(known.map(({ id }) => id));
+    const around = await this.#surroundings(entity, parentId);
+    const rows: LocalRow[] = [];
+    const changes: RowChange[] = [];
+    for (const { id = this.#newId(), fields: given } of newRows) {
+      if (knownIds.has(id)) {
+        await this.update(entity, id, given);
+        continue;
+      }
+      const change = this.#change('create', { id, entity, parentId }, changedFields({}, given));
+      const fields = accepted(
+        rules.parent && !parentId
+          ? judgeFields(rules, change.fields, undefined)
+          : judgeChange(change, { ...around, siblingCount: around.siblingCount + rows.length }),
+      );
+      rows.push({ id, entity, parentId, version: null, fields });
+      // Defaults are not sent, so they cannot overwrite what another phone put in the same row.
+      changes.push({ ...change, fields: pick(fields, withCompanionFields(rules, Object.keys(change.fields))) });
+    }
+    await putRows(this.db, rows);
+    const ids = rows.map(({ id }) => id);
+    if (rules.hasFile) await queueFiles(this.db, ids, 'upload');
+    if (await this.#reachesServer({ entity, parentId })) await queueChanges(this.db, changes);
+    this.touched.add(entity);
+  }
+
+  /** Only what differs is queued. A form passes `changedFields(whatItLoaded, whatItHolds)`. */
+  async update<Name extends EntityName>(entity: Name, id: string, given: Partial<NewFields<Name>>): Promise<void> {
+    const rules = rulesOf(entity);
+    const row = await findRow(this.db, id);
+    const current = row?.fields && rules.schema.parse(row.fields);
+    const changed = changedFields(current ?? {}, given);
+    const names = withCompanionFields(rules, Object.keys(changed));
+    if (current && names.length === 0) return;
+    const target = { id, entity, parentId: row?.parentId ?? null };
+    const change = this.#change('update', target, pick({ ...current, ...changed }, names));
+    const fields = accepted(judgeChange(change, { row, parent: undefined, siblingCount: 0 }));
+    // Fields from a later release stay as they are.
+    await putRows(this.db, [{ ...target, version: row?.version ?? null, fields: { ...row?.fields, ...fields } }]);
+    if (await this.#reachesServer(target)) await queueChanges(this.db, [{ ...change, fields: pick(fields, names) }]);
+    this.touched.add(entity);
+  }
+
+  /** Deletes a row with everything below it, unsent work and "Not synced" items included. */
+  async remove(id: string): Promise<void> {
+    const family = await liveFamilies(this.db, [id]);
+    const [row] = family;
+    if (!row) return;
+    const change = this.#change('delete', row, {});
+    accepted(judgeChange(change, { row, parent: undefined, siblingCount: 0 }));
+    const ids = family.map((member) => member.id);
+    await eraseRows(this.db, ids);
+    await this.db
+      .deleteFrom('notSynced')
+      .where((item) => item.or([item('rowId', 'in', anyOf(ids)), item('parentId', 'in', anyOf(ids))]))
+      .execute();
+    if (await this.#reachesServer(row)) await queueChanges(this.db, [change]);
+    for (const { entity } of family) this.touched.add(entity);
+  }
+
+  /** Gives a parent to a row that was kept on this phone without one, and queues it with its children. */
+  async attach(id: string, parentId: string): Promise<void> {
+    const [root, ...children] = await liveFamilies(this.db, [id]);
+    if (!root || root.parentId !== null) return;
+    const family = [{ ...root, parentId }, ...children];
+    const changes = family.map((row) => this.#change('create', row, writableFields(row)));
+    const around = await this.#surroundings(root.entity, parentId);
+    accepted(judgeChange(this.#change('create', { ...root, parentId }, writableFields(root)), around));
+    await putRows(this.db, family);
+    await queueChanges(this.db, changes);
+    for (const { entity } of family) this.touched.add(entity);
+  }
+
+  #change(
+    action: RowChange['action'],
+    { id, entity, parentId }: Pick<LocalRow, 'id' | 'entity' | 'parentId'>,
+    fields: FieldValues,
+  ): RowChange {
+    return { id: this.#newId(), action, entity, rowId: id, parentId, fields };
+  }
+
+  async #surroundings(entity: string, parentId: string | null): Promise<ChangeSurroundings> {
+    const { siblingCount } = await this.db
+      .selectFrom('rows')
+      .select((row) => row.fn.countAll<number>().as('siblingCount'))
+      .where('parentId', 'is', parentId)
+      .where('entity', '=', entity)
+      .where('fields', 'is not', null)
+      .executeTakeFirstOrThrow();
+    return { row: undefined, parent: await findRow(this.db, parentId), siblingCount };
+  }
+
+  async #reachesServer({ entity, parentId }: Pick<LocalRow, 'entity' | 'parentId'>): Promise<boolean> {
+    if (parentId === null) return !rulesOf(entity)?.parent;
+    const parent = await findRow(this.db, parentId);
+    return parent !== undefined && this.#reachesServer(parent);
+  }
+}
+
+/** The part of a row that its owner may send. */
+export function writableFields({ entity, fields }: Pick<LocalRow, 'entity' | 'fields'>): FieldValues {
+  const rules = rulesOf(entity);
+  return pick(
+    fields,
+    Object.keys(fields ?? {}).filter((name) => rules && ownerMayWrite(rules, name)),
+  );
+}

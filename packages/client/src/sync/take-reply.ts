@@ -1,0 +1,132 @@
+import { parentsFirst, rulesOf, type Refusal, type RowChange, type SyncedRow, type SyncReply } from '@companion/domain';
+import type { DevicePorts } from '../ports.ts';
+import {
+  anyOf,
+  eraseRows,
+  liveFamilies,
+  putRows,
+  queueFiles,
+  toChange,
+  type LiveRow,
+  type LocalRow,
+} from '../store/local-rows.ts';
+import type { LocalDb } from '../store/tables.ts';
+import { holdBack, type NotSyncedItem } from './not-synced.ts';
+
+type Hold = (item: Omit<NotSyncedItem, 'id' | 'refusedAt'>) => Promise<void>;
+
+const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+
+/** Splits deleted rows into what the owner would keep or discard as one: a vehicle alone, or a row with its children. */
+function groupForOwner(family: LiveRow[]): LiveRow[][] {
+  const groupOf = new Map<string | null, LiveRow[]>();
+  const groups: LiveRow[][] = [];
+  for (const row of family) {
+    const group = groupOf.get(row.parentId) ?? [];
+    if (group.length === 0) groups.push(group);
+    group.push(row);
+    if (row.entity !== 'vehicle') groupOf.set(row.id, group);
+  }
+  return groups;
+}
+
+/** A delete beats any edit, but unsent work under it is held for the owner instead of vanishing. */
+async function takeDeletions(db: LocalDb, rows: SyncedRow[], hold: Hold): Promise<LiveRow[]> {
+  const deleted = idsOf(rows.filter((row) => !row.fields));
+  const family = deleted.length > 0 ? await liveFamilies(db, deleted) : [];
+  if (family.length === 0) return [];
+  const members = anyOf(idsOf(family));
+  const uploads = db.selectFrom('fileQueue').select('rowId').where('direction', '=', 'upload');
+  const waiting = await db.selectFrom('outbox').select('rowId').where('rowId', 'in', members).union(uploads).execute();
+  const unsent = new Set(waiting.map(({ rowId }) => rowId));
+  for (const group of groupForOwner(family)) {
+    const [root] = group;
+    if (!root || !group.some(({ id }) => unsent.has(id))) continue;
+    const gone = deleted.includes(root.parentId ?? '') ? rulesOf(root.entity)?.parent : root.entity;
+    const detail = `The ${rulesOf(gone ?? '')?.label.toLowerCase()} was deleted on another device.`;
+    const { id: rowId, parentId } = root;
+    await hold({ action: 'create', rowId, parentId, fields: {}, rows: group, reason: 'deleted', detail });
+  }
+  await eraseRows(db, idsOf(family));
+  return family;
+}
+
+/** Moves a refused change out of the queue. The server's row, taken afterwards, rolls it back. */
+async function takeRefusal(
+  db: LocalDb,
+  change: RowChange,
+  refusal: Refusal,
+  isOnServer: boolean,
+  hold: Hold,
+): Promise<LiveRow[]> {
+  const stillQueued = await db.deleteFrom('outbox').where('id', '=', change.id).returning('id').execute();
+  if (stillQueued.length === 0) return [];
+  const { rowId, parentId, fields } = change;
+  const family = await liveFamilies(db, [rowId]);
+  if (isOnServer) {
+    const action = change.action === 'delete' ? 'delete' : 'update';
+    await hold({ ...refusal, action, rowId, parentId, fields, rows: family.slice(0, 1) });
+    return [];
+  }
+  if (family.length > 0) await hold({ ...refusal, action: 'create', rowId, parentId, fields: {}, rows: family });
+  await eraseRows(db, idsOf(family));
+  // The server never had these ids, so another phone may still make them.
+  await db
+    .deleteFrom('rows')
+    .where('id', 'in', anyOf(idsOf(family)))
+    .execute();
+  return family;
+}
+
+/** Stores the server's rows with this phone's pending changes laid over them. */
+async function takeRows(db: LocalDb, rows: SyncedRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  const ids = anyOf(idsOf(rows));
+  const queued = await db.selectFrom('outbox').selectAll().where('rowId', 'in', ids).orderBy('position').execute();
+  // Every row's parents are in the reply, so a pending delete above a row is seen before the row.
+  const shown = new Map<string | null, LocalRow>([...rows].sort(parentsFirst).map((row) => [row.id, { ...row }]));
+  for (const change of queued.map(toChange)) {
+    const row = shown.get(change.rowId);
+    if (row?.fields) row.fields = change.action === 'delete' ? null : { ...row.fields, ...change.fields };
+  }
+  for (const row of shown.values()) if (shown.get(row.parentId)?.fields === null) row.fields = null;
+
+  const photos = idsOf([...shown.values()].filter((row) => row.fields && rulesOf(row.entity)?.hasFile));
+  if (photos.length > 0) {
+    const here = new Set(idsOf(await liveFamilies(db, photos)));
+    const arriving = photos.filter((id) => !here.has(id));
+    await queueFiles(db, arriving, 'download');
+  }
+  await putRows(db, [...shown.values()]);
+}
+
+/** Stores outcomes, rows and cursor within the caller's transaction, and names the entities that changed. */
+export async function takeReply(
+  db: LocalDb,
+  sent: RowChange[],
+  reply: SyncReply,
+  device: Pick<DevicePorts, 'newId' | 'now'>,
+): Promise<string[]> {
+  const now = device.now().toISOString();
+  const hold: Hold = (item) => holdBack(db, { ...item, id: device.newId(), refusedAt: now });
+  const refusals = new Map(reply.outcomes.map(({ changeId, refusal }) => [changeId, refusal]));
+  const applied = idsOf(sent.filter(({ id }) => refusals.get(id) === null));
+  if (applied.length > 0) await db.deleteFrom('outbox').where('id', 'in', anyOf(applied)).execute();
+
+  const removed = [await takeDeletions(db, reply.rows, hold)];
+  const onServer = new Set(idsOf(reply.rows));
+  let { cursor } = reply;
+  for (const change of sent) {
+    const refusal = refusals.get(change.id);
+    if (!refusal) continue;
+    removed.push(await takeRefusal(db, change, refusal, onServer.has(change.rowId), hold));
+    // The row's children were erased here with it, and only a full pull brings them back.
+    if (change.action === 'delete') cursor = 0;
+  }
+  await takeRows(db, reply.rows);
+  await db
+    .updateTable('syncState')
+    .set({ epoch: reply.epoch, cursor, latest: reply.latest, ...(cursor >= reply.latest && { syncedAt: now }) })
+    .execute();
+  return [...reply.rows, ...removed.flat()].map(({ entity }) => entity);
+}

@@ -1,0 +1,5 @@
+export * from './memory-device.ts';
+export * from './stand-in/stand-in.ts';
+export { CANNED_VINS } from './stand-in/vehicles.ts';
+export { StandInAccount } from './stand-in/world.ts';
+export * from './test-phone.ts';
