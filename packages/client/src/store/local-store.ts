@@ -157,11 +157,12 @@ export class LocalStore {
   }
 
   async close(): Promise<void> {
+    if (this.#closed) return;
     this.#closed = true;
     this.#listeners.clear();
     const db = await this.#opening?.catch(() => undefined);
-    // The empty transaction waits for work that is already queued.
-    await db?.transaction().execute(async () => undefined);
+    // Asking for the connection waits for work that is already queued.
+    await db?.connection().execute(async () => undefined);
     await db?.destroy();
   }
 }

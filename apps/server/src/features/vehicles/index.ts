@@ -1,8 +1,10 @@
-import type { OwnerRow } from '@companion/domain';
+import { endpoints, type OwnerRow } from '@companion/domain';
 import type { Db } from '../../db/tables.ts';
 import type { ServerFeature } from '../../feature.ts';
 import { HttpProblem } from '../../http/problem.ts';
+import { serveEndpoint } from '../../http/serve-endpoint.ts';
 import { AccountRows } from '../sync/index.ts';
+import { addVehicle } from './add-vehicle.ts';
 
 /** Another account's vehicle answers 404, like one that does not exist. */
 export async function requireVehicle(db: Db, accountId: string, id: string): Promise<OwnerRow<'vehicle'>> {
@@ -11,4 +13,12 @@ export async function requireVehicle(db: Db, accountId: string, id: string): Pro
   return vehicle;
 }
 
-export const vehiclesFeature: ServerFeature = {};
+export const vehiclesFeature: ServerFeature = {
+  routes(app, context): void {
+    serveEndpoint(app, endpoints.addVehicle, async ({ accountId, body, reply }) => {
+      const { vehicle, isNew } = await addVehicle(context, accountId, body);
+      reply.code(isNew ? 201 : 200);
+      return vehicle;
+    });
+  },
+};

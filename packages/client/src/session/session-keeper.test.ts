@@ -1,0 +1,99 @@
+import { afterEach, beforeEach, expect, it } from 'vitest';
+import { addTestVehicle, createStandIn, memoryDevice } from '../testing/index.ts';
+import { SessionKeeper } from './session-keeper.ts';
+
+const DAY = 24 * 60 * 60 * 1000;
+const code = { code: 'code', codeVerifier: 'v'.repeat(43) };
+let time, backend, device, keeper, view, vehicleId;
+
+async function launch() {
+  await keeper?.close();
+  keeper = new SessionKeeper({ ...device, device, transport: backend.transport, onChange: (next) => (view = next) });
+  await keeper.restore();
+}
+
+const rename = (nickname) => view.account.store.edit((editor) => editor.update('vehicle', vehicleId, { nickname }));
+
+beforeEach(async () => {
+  time = Date.parse('2026-03-01T12:00:00Z');
+  backend = createStandIn(() => new Date(time));
+  device = memoryDevice(() => new Date(time));
+  await launch();
+  await keeper.signIn(code);
+  vehicleId = await addTestVehicle(view.account);
+});
+afterEach(() => keeper.close());
+
+it.each(['offline', 'timeOut', 'refuse'])('stays signed in when calls fail with %s', async (behavior) => {
+  backend.behave(behavior);
+  time += 2 * DAY;
+  await launch();
+  await keeper.catchUp();
+  await expect(view.account.syncRows()).rejects.toThrow();
+  expect(view.signedIn).toBe(true);
+});
+
+it('renews the token while online', async () => {
+  time += 80 * DAY;
+  await keeper.catchUp();
+  time += 80 * DAY;
+  await launch();
+  expect(view.signedIn).toBe(true);
+});
+
+it('asks for a sign-in once the token has expired, and keeps the vehicles', async () => {
+  backend.behave('offline');
+  time += 91 * DAY;
+  await keeper.catchUp();
+  expect(view.signedIn).toBe(false);
+  expect(await view.account.store.list('vehicle')).toHaveLength(1);
+});
+
+it('clears only the token on a 401, and sends the outbox after the same account signs in', async () => {
+  backend.world.sessions.clear();
+  await rename('Renamed');
+  await expect.poll(() => device.tokenSlot.read()).toBeNull();
+  expect(view.signedIn).toBe(false);
+
+  await keeper.signIn(code);
+  await view.account.syncRows();
+  expect(backend.world.owner.vehicle(vehicleId).nickname).toBe('Renamed');
+});
+
+it("shows another account nothing, and never sends it the first one's edits", async () => {
+  backend.world.sessions.clear();
+  await rename('Unsent');
+  await keeper.signIn({ guest: true });
+  await view.account.syncRows();
+  expect(await view.account.store.list('vehicle')).toEqual([]);
+  expect(backend.world.identify(await device.tokenSlot.read()).receipts.size).toBe(0);
+
+  await keeper.signIn(code);
+  await view.account.syncRows();
+  expect(backend.world.owner.vehicle(vehicleId).nickname).toBe('Unsent');
+});
+
+it('wipes the phone on a 410, even with an expired token', async () => {
+  backend.world.owner.deleted = true;
+  time += 91 * DAY;
+  await launch();
+  await keeper.catchUp();
+  await expect.poll(() => device.accountIdSlot.read()).toBeNull();
+  expect(view).toEqual({ signedIn: false, account: null });
+  expect(device.databases.size).toBe(0);
+});
+
+it('deletes the account from the phone only after the server confirms', async () => {
+  backend.behave('offline');
+  await expect(keeper.deleteAccount()).rejects.toMatchObject({ kind: 'offline' });
+  expect(device.databases.size).toBe(1);
+  backend.behave('answer');
+  await keeper.deleteAccount();
+  expect(device.databases.size).toBe(0);
+});
+
+it('signs out at once while the connection hangs', async () => {
+  backend.behave('hang');
+  await keeper.signOut();
+  expect([device.databases.size, await device.tokenSlot.read(), view.account]).toEqual([0, null, null]);
+});

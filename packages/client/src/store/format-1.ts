@@ -1,0 +1,15 @@
+export const FORMAT_1: string[] = [
+  'create table rows (id text primary key, entity text not null, parentId text, version integer, fields text)',
+  'create index liveRowsByParent on rows (parentId, entity) where fields is not null',
+  'create index liveRowsByEntity on rows (entity, parentId) where fields is not null',
+  `create table outbox (position integer primary key autoincrement, id text not null unique, action text not null,
+      entity text not null, rowId text not null, parentId text, fields text not null)`,
+  'create index outboxByRow on outbox (rowId)',
+  'create table fileQueue (rowId text primary key, direction text not null)',
+  `create table notSynced (id text primary key, action text not null, rowId text not null, parentId text,
+      fields text not null, rows text not null, reason text not null, detail text not null, refusedAt text not null)`,
+  'create table syncState (epoch text, cursor integer not null, latest integer not null, syncedAt text)',
+  'insert into syncState values (null, 0, 0, null)',
+  `create table deviceValues (ownerId text not null, key text not null, value text not null, savedAt text not null,
+      primary key (ownerId, key))`,
+];
