@@ -1,4 +1,4 @@
-import { durations, palettes, type Palette } from './tokens.ts';
+import { durations, HEADING_SCALE_LIMIT, palettes, type Palette } from './tokens.ts';
 
 function toVariables(palette: Palette): Record<string, string> {
   const channels = (hex: string): string => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
@@ -15,6 +15,16 @@ function themeVariables({ addBase }: { addBase: (rules: object) => void }): void
 
 const roleColors = Object.keys(palettes.light).map((role) => [role, `rgb(var(--color-${role}) / <alpha-value>)`]);
 
+const forWeb = process.env.NATIVEWIND_OS === 'web';
+
+/** A size and line height that follow the browser's text size up to the limit that `Text` sets on phones. */
+function headingSize(...pixels: number[]): string[] {
+  return pixels.map((px) => (forWeb ? `min(${px / 16}rem, ${Math.round(px * HEADING_SCALE_LIMIT)}px)` : `${px}px`));
+}
+
+// In pixels, so that large text grows the words and not the gaps, as on a phone.
+const gridSteps = [0.5, 1.5, 2.5, 3.5, ...Array(97).keys()].map((step) => [step, `${step * 4}px`]);
+
 export const tailwindPreset = {
   // No `dark:` class is used, but NativeWind's web runtime throws in development under 'media'.
   darkMode: 'class',
@@ -22,17 +32,17 @@ export const tailwindPreset = {
     // Replaces Tailwind's palette, so that a raw colour has no class.
     colors: { transparent: 'transparent', ...Object.fromEntries(roleColors) },
     extend: {
-      fontFamily: { sans: process.env.NATIVEWIND_OS === 'web' ? ['Inter', 'system-ui', 'sans-serif'] : ['Inter'] },
+      fontFamily: { sans: forWeb ? ['Inter', 'system-ui', 'sans-serif'] : ['Inter'] },
       fontSize: {
-        display: ['2rem', '2.5rem'],
-        title: ['1.5rem', '2.25rem'],
-        heading: ['1.25rem', '2rem'],
+        display: headingSize(32, 40),
+        title: headingSize(24, 36),
+        heading: headingSize(20, 32),
         body: ['1rem', '1.5rem'],
         small: ['0.875rem', '1.25rem'],
         label: ['0.75rem', '1rem'],
       },
       borderRadius: { control: '16px', card: '20px', lead: '28px', sheet: '34px' },
-      spacing: { gutter: '20px' },
+      spacing: { ...Object.fromEntries(gridSteps), gutter: '20px' },
       maxWidth: { column: '560px' },
       transitionDuration: { DEFAULT: `${durations.quick}ms` },
     },

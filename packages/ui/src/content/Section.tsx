@@ -1,0 +1,56 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '../controls/Touchable.tsx';
+import { Card } from './Card.tsx';
+import { Icon } from './Icon.tsx';
+import { ROW_LAYOUT, RowContent, type RowWording } from './ListRow.tsx';
+import { Text } from './Text.tsx';
+import { spoken } from './use-announcement.ts';
+
+type HeadingProps = { title: string; detail?: string; trailing?: ReactNode };
+
+export function SectionHeading({ title, detail, trailing }: HeadingProps): ReactNode {
+  return (
+    <View className="pt-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="heading" className="shrink">
+          {title}
+        </Text>
+        {trailing}
+      </View>
+      {detail ? (
+        <Text variant="small" tone="secondary">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+type FoldProps = RowWording & {
+  initiallyOpen?: boolean;
+  /** Holds it open, for as long as a field inside has an error. */
+  keepOpen?: boolean;
+  children: ReactNode;
+};
+
+export function FoldingSection({ initiallyOpen = false, keepOpen, children, ...wording }: FoldProps): ReactNode {
+  const [open, setOpen] = useState(initiallyOpen);
+  if (keepOpen && !open) setOpen(true);
+  return (
+    <Card variant="rows">
+      <Touchable
+        label={spoken(wording.title, wording.detail, wording.value)}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        className={ROW_LAYOUT}
+      >
+        <RowContent {...wording} />
+        <Icon icon={open ? ChevronUp : ChevronDown} tone="faint" />
+      </Touchable>
+      {open && <View className="gap-4 pb-3 pt-1">{children}</View>}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { HEADING_SCALE_LIMIT } from '@companion/config/tokens.ts';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { classes } from '../theme/classes.ts';
+import type { InkTone } from '../theme/tones.ts';
+
+const WEIGHTS = { regular: 'font-normal', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
+
+const VARIANTS = {
+  display: { size: 'text-display tracking-[-0.6px]', weight: 'bold', large: true },
+  title: { size: 'text-title tracking-[-0.4px]', weight: 'bold', large: true },
+  heading: { size: 'text-heading tracking-[-0.2px]', weight: 'semibold', large: true },
+  body: { size: 'text-body', weight: 'regular', large: false },
+  small: { size: 'text-small', weight: 'regular', large: false },
+  caption: { size: 'text-label', weight: 'medium', large: false },
+  label: { size: 'text-label uppercase tracking-[0.6px]', weight: 'semibold', large: false },
+} as const;
+
+const COLORS: Record<InkTone, string> = {
+  ink: 'text-ink',
+  secondary: 'text-secondary',
+  neutral: 'text-secondary',
+  faint: 'text-faint',
+  action: 'text-action',
+  good: 'text-good',
+  caution: 'text-caution',
+  danger: 'text-danger',
+  'on-action': 'text-on-action',
+};
+
+const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+
+type Props = TextProps & {
+  variant?: keyof typeof VARIANTS;
+  tone?: InkTone;
+  weight?: keyof typeof WEIGHTS;
+  /** Figures of equal width, for distances, money, dates and VINs. */
+  tabular?: boolean;
+  /** The heading level. The three large variants are level 2 unless they are `tabular`; 0 means no heading. */
+  level?: 0 | 1 | 2 | 3;
+};
+
+/** Use `className` for layout only: colour, size and weight are props. */
+export function Text({ variant = 'body', tone, weight, tabular, level, className, style, ...rest }: Props): ReactNode {
+  const preset = VARIANTS[variant];
+  const headingLevel = level ?? (preset.large && !tabular ? 2 : 0);
+  const color = COLORS[tone ?? (variant === 'label' ? 'faint' : 'ink')];
+  return (
+    <NativeText
+      {...(headingLevel > 0 && { role: 'heading', 'aria-level': headingLevel })}
+      maxFontSizeMultiplier={preset.large ? HEADING_SCALE_LIMIT : undefined}
+      className={classes('min-w-0 font-sans', preset.size, WEIGHTS[weight ?? preset.weight], color, className)}
+      style={tabular ? [TABULAR, style] : style}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard, ScrollBody, StickyFooter, type PullToRefresh } from './ScrollBody.tsx';
+import { useTabBarSpace } from './TabBar.tsx';
+
+export type PageOptions = PullToRefresh & {
+  /** Stays in view under the header, such as tabs or a search box. */
+  pinned?: ReactNode;
+  /** Stays in view at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Turn it off for a list, map or camera, which then gets the whole body with no padding. */
+  scroll?: boolean;
+  /** The floating tab bar lies over this screen. */
+  underTabBar?: boolean;
+  testID?: string;
+  children: ReactNode;
+};
+
+/** The space that content leaves at the bottom of the window. */
+export function useBottomSpace(underTabBar = false): number {
+  const homeBar = useSafeAreaInsets().bottom;
+  const tabBar = useTabBarSpace();
+  return (underTabBar ? tabBar : homeBar) + 16;
+}
+
+type Props = PageOptions & {
+  header: ReactNode;
+  /** A new value starts the body afresh, scrolled to the top. */
+  bodyKey?: number;
+};
+
+/** What screens and flows share: safe areas, the keyboard, a body and a footer. */
+export function Page(props: Props): ReactNode {
+  const { header, pinned, footer, scroll = true, underTabBar, bodyKey, testID, children } = props;
+  const { top, left, right } = useSafeAreaInsets();
+  const bottomSpace = useBottomSpace(underTabBar);
+  return (
+    <View testID={testID} className="bg-page flex-1" style={{ paddingLeft: left, paddingRight: right }}>
+      <AboveKeyboard>
+        <View style={{ paddingTop: top }}>{header}</View>
+        {pinned ? <View className="px-gutter gap-3 pb-2 pt-1">{pinned}</View> : null}
+        <View className="flex-1">
+          {scroll ? (
+            <ScrollBody
+              key={bodyKey}
+              bottomSpace={footer ? 20 : bottomSpace + 8}
+              onRefresh={props.onRefresh}
+              refreshing={props.refreshing}
+            >
+              {children}
+            </ScrollBody>
+          ) : (
+            children
+          )}
+        </View>
+        {footer ? <StickyFooter bottomSpace={bottomSpace}>{footer}</StickyFooter> : null}
+      </AboveKeyboard>
+    </View>
+  );
+}

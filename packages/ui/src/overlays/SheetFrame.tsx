@@ -1,0 +1,104 @@
+import { durations } from '@companion/config/tokens.ts';
+import X from 'lucide-react-native/icons/x';
+import { memo, useEffect, useState, type ReactNode } from 'react';
+import { Animated, Easing, Modal, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../content/Text.tsx';
+import { RoundButton } from '../controls/Button.tsx';
+import { AboveKeyboard, ScrollBody, StickyFooter } from '../layout/ScrollBody.tsx';
+import { useReducedMotion } from '../theme/appearance.tsx';
+import { usePresence } from './use-presence.ts';
+
+export type SheetOptions = {
+  open: boolean;
+  /** The owner asks to close it: by its button, the backdrop, Escape or Android's back. */
+  onClose: () => void;
+  /** It has left the screen. Open a camera, picker or share sheet from here, since iOS refuses them earlier. */
+  onClosed?: () => void;
+  title: string;
+  subtitle?: string;
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+type Props = SheetOptions & {
+  /** Drawn over the sheet, inside its window. */
+  above?: ReactNode;
+  /** For a question, which has its own Cancel. */
+  hideClose?: boolean;
+};
+
+function Panel({ title, subtitle, footer, onClose, hideClose, children }: Props): ReactNode {
+  const bottomSpace = useSafeAreaInsets().bottom + 20;
+  return (
+    <View
+      onAccessibilityEscape={onClose}
+      className="max-w-column rounded-t-sheet border-outline bg-page w-full shrink self-center border border-b-0"
+    >
+      <View className="px-gutter flex-row items-start gap-3 pb-1 pt-5">
+        <View className="flex-1 pt-2">
+          <Text variant="heading">{title}</Text>
+          {subtitle ? (
+            <Text variant="small" tone="secondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {!hideClose && <RoundButton icon={X} label="Close" onPress={onClose} />}
+      </View>
+      <ScrollBody bottomSpace={footer ? 20 : bottomSpace}>{children}</ScrollBody>
+      {footer ? <StickyFooter bottomSpace={bottomSpace}>{footer}</StickyFooter> : null}
+    </View>
+  );
+}
+
+// While it slides out the panel keeps its last content, so a caller may clear its data as it closes.
+const LastOpenPanel = memo(Panel, (_before, next) => !next.open);
+
+function SheetWindow(props: Props): ReactNode {
+  const { open, onClose, title, above } = props;
+  const [progress] = useState(() => new Animated.Value(0));
+  const travel = useReducedMotion() ? 0 : 160;
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    const slide = Animated.timing(progress, {
+      toValue: open ? 1 : 0,
+      duration: open ? durations.normal : durations.quick,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    slide.start();
+    return () => slide.stop();
+  }, [open, progress]);
+
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [travel, 0] });
+  const opacity = progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [0, 1, 1] });
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
+        <View className="bg-scrim/60 flex-1" />
+      </Animated.View>
+      <AboveKeyboard>
+        {/* Not a button: keyboards and screen readers have their own ways to close. */}
+        <View
+          testID="sheet-backdrop"
+          className="grow"
+          style={{ minHeight: top + 24 }}
+          onStartShouldSetResponder={() => open}
+          onResponderRelease={() => onClose()}
+        />
+        <Animated.View
+          style={{ flexShrink: 1, opacity, transform: [{ translateY }], pointerEvents: open ? 'auto' : 'none' }}
+        >
+          <LastOpenPanel {...props} />
+        </Animated.View>
+      </AboveKeyboard>
+      {above}
+    </Modal>
+  );
+}
+
+export function SheetFrame(props: Props): ReactNode {
+  return usePresence(props.open, props.onClosed) ? <SheetWindow {...props} /> : null;
+}

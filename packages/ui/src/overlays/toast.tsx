@@ -1,0 +1,70 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { IconCircle } from '../content/Icon.tsx';
+import { TONE_ICONS } from '../content/Notice.tsx';
+import { Text } from '../content/Text.tsx';
+import { Button, type ButtonAction } from '../controls/Button.tsx';
+import { FLOATING_SHADOW, type Tone } from '../theme/tones.ts';
+
+type Toast = { text: string; tone: Tone; action?: ButtonAction };
+
+const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Says briefly that something happened. A failure that needs the owner's action belongs in a `Notice`. */
+export function showToast(text: string, { tone = 'good', action }: Partial<Omit<Toast, 'text'>> = {}): void {
+  useToast.setState({ toast: { text, tone, action } });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export function hideToast(): void {
+  useToast.setState({ toast: null });
+}
+
+function readingTime({ text, action }: Toast): number {
+  return Math.max(action ? 8000 : 3000, text.length * 70);
+}
+
+/** At the top, where no keyboard, footer or tab bar can hide it. Taps pass through to the header beneath. */
+export function ToastArea(): ReactNode {
+  const toast = useToast((state) => state.toast);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, readingTime(toast));
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const action = toast?.action;
+  return (
+    <View
+      aria-live="polite"
+      className="max-w-column absolute w-full self-center px-3"
+      style={{ top: top + 8, pointerEvents: action ? 'auto' : 'none' }}
+    >
+      {toast && (
+        <View
+          className="rounded-card border-outline bg-card min-h-16 flex-row items-center gap-3 border px-4 py-2"
+          style={FLOATING_SHADOW}
+        >
+          <IconCircle icon={TONE_ICONS[toast.tone]} tone={toast.tone} size={32} fill="solid" />
+          <Text weight="medium" className="flex-1">
+            {toast.text}
+          </Text>
+          {action && (
+            <Button
+              variant="tinted"
+              label={action.label}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import { PixelRatio } from 'react-native';
+
+/** A width that grows with the owner's text size. As a minimum, it makes a row wrap before its words break. */
+export function textWidth(pixels: number): number {
+  return pixels * PixelRatio.getFontScale();
+}

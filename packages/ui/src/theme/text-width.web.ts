@@ -1,0 +1,3 @@
+export function textWidth(pixels: number): string {
+  return `min(${pixels / 16}rem, 100%)`;
+}
