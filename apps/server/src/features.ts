@@ -1,6 +1,10 @@
 import type { ServerFeature } from './feature.ts';
 import { accountsFeature } from './features/accounts/index.ts';
+import { backupFeature } from './features/backup/index.ts';
+import { bookingsFeature } from './features/bookings/index.ts';
+import { dealersFeature } from './features/dealers/index.ts';
 import { makerFeature } from './features/maker/index.ts';
+import { manualsFeature } from './features/manuals/index.ts';
 import { recallsFeature } from './features/recalls/index.ts';
 import { schedulesFeature } from './features/schedules/index.ts';
 import { syncFeature } from './features/sync/index.ts';
@@ -16,5 +20,9 @@ export const features: ServerFeature[] = [
   vehiclesFeature,
   recallsFeature,
   schedulesFeature,
+  dealersFeature,
+  bookingsFeature,
+  manualsFeature,
+  backupFeature,
   webAppFeature,
 ];

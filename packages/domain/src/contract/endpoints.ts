@@ -1,5 +1,8 @@
 import { accountEndpoints } from '../accounts/index.ts';
+import { bookingEndpoints } from '../bookings/index.ts';
+import { dealerEndpoints } from '../dealers/index.ts';
 import { maintenanceEndpoints } from '../maintenance/index.ts';
+import { manualEndpoints } from '../manuals/index.ts';
 import { recallEndpoints } from '../recalls/index.ts';
 import { syncEndpoints } from '../sync/index.ts';
 import { vehicleEndpoints } from '../vehicles/index.ts';
@@ -10,6 +13,9 @@ export const endpoints = {
   ...vehicleEndpoints,
   ...recallEndpoints,
   ...maintenanceEndpoints,
+  ...dealerEndpoints,
+  ...bookingEndpoints,
+  ...manualEndpoints,
   ...syncEndpoints,
 };
 

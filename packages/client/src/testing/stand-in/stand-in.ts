@@ -2,8 +2,11 @@ import { endpoints, type Endpoint, type EndpointName, type Endpoints } from '@co
 import type { CallInput, Transport } from '../../api/api.ts';
 import { offlineFailure, timeoutFailure } from '../../api/call-failure.ts';
 import { accountCalls } from './accounts.ts';
+import { bookingCalls } from './bookings.ts';
 import type { StandInCalls } from './calls.ts';
+import { dealerCalls } from './dealers.ts';
 import { maintenanceCalls } from './maintenance.ts';
+import { manualCalls } from './manuals.ts';
 import { recallCalls } from './recalls.ts';
 import { syncCalls } from './sync.ts';
 import { vehicleCalls } from './vehicles.ts';
@@ -14,6 +17,9 @@ const calls: StandInCalls<Endpoints> = {
   ...vehicleCalls,
   ...recallCalls,
   ...maintenanceCalls,
+  ...dealerCalls,
+  ...bookingCalls,
+  ...manualCalls,
   ...syncCalls,
 };
 

@@ -1,0 +1,3 @@
+import type { Endpoint } from '../contract/endpoint.ts';
+
+export const bookingEndpoints = {} satisfies Record<string, Endpoint>;
