@@ -1,0 +1,49 @@
+import type { SqlConnection } from '@companion/client';
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import { DatabaseInUseError } from './database-error';
+import { connectToAccountFile, databaseFileName } from './sql-connection';
+
+/** Long enough for the page before a reload to let go. */
+const HANDOVER_MS = 3_000;
+const RETRY_MS = 50;
+
+let storageClaim: Promise<void> | undefined;
+
+/** SQLite's worker keeps every account's file until the page closes, so the lock is held as long. */
+function claimStorage(): Promise<void> {
+  storageClaim ??= new Promise((claimed, refused) => {
+    navigator.locks
+      .request('account-databases', { signal: AbortSignal.timeout(HANDOVER_MS) }, () => {
+        claimed();
+        return new Promise(() => {});
+      })
+      .catch(() => {
+        storageClaim = undefined;
+        refused(new DatabaseInUseError());
+      });
+  });
+  return storageClaim;
+}
+
+async function withStorage<Result>(work: () => Promise<Result>): Promise<Result> {
+  if (!window.isSecureContext) throw new Error('This browser saves data only for an https address or localhost.');
+  await claimStorage();
+  // A closed page's worker gives up the files a moment after the page gives up the lock.
+  for (let waited = 0; ; waited += RETRY_MS) {
+    try {
+      return await work();
+    } catch (error) {
+      if (waited >= HANDOVER_MS) throw error;
+      await new Promise((resume) => setTimeout(resume, RETRY_MS));
+    }
+  }
+}
+
+export function openAccountDatabase(accountId: string): Promise<SqlConnection> {
+  // The worker has room for six files in all, so none is spent on temporary tables.
+  return withStorage(() => connectToAccountFile(accountId, 'PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON;'));
+}
+
+export function deleteAccountDatabase(accountId: string): Promise<void> {
+  return withStorage(() => deleteDatabaseAsync(databaseFileName(accountId)));
+}

@@ -1,0 +1,11 @@
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+
+/** A version 4 UUID. */
+export function newId(): string {
+  return randomUUID();
+}
+
+export async function sha256Hex(bytes: Uint8Array): Promise<string> {
+  const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
+  return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}

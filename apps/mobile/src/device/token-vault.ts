@@ -1,0 +1,4 @@
+import { secret } from './secret';
+
+/** The session token. */
+export const tokenVault = secret('session-token');

@@ -1,0 +1,70 @@
+import { fakeModule, fitPart, phone } from '../phone';
+
+/** A picture is its upright size, and its file holds that as JSON. `damaged` cannot be decoded. */
+type Picture = { width: number; height: number; label?: string } | 'damaged';
+
+declare module '../phone' {
+  interface Phone {
+    photos: {
+      cameraAllowed: boolean;
+      galleryAllowed: boolean;
+      /** What the system camera gives; null cancels. */
+      shot: Picture | null;
+      /** What the owner picks, past any limit as some Android pickers allow; none cancels. */
+      picked: Picture[];
+      /** Taken while Android had ended the app. */
+      interrupted: Picture[];
+      /** What a file made from a picture holds. */
+      inspect(bytes: Uint8Array): { width: number; height: number; label?: string; format?: string; compress?: number };
+    };
+  }
+}
+
+function pickerResult(pictures: Picture[]): object {
+  const assets = pictures.map((picture) => ({
+    uri: phone.disk.addToCache('picked.jpg', picture === 'damaged' ? 'not an image' : JSON.stringify(picture)),
+  }));
+  return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+}
+
+fitPart('photos', () => ({
+  cameraAllowed: true,
+  galleryAllowed: true,
+  shot: { width: 4032, height: 3024 },
+  picked: [],
+  interrupted: [],
+  inspect: (bytes) => JSON.parse(Buffer.from(bytes).toString()),
+}));
+
+fakeModule('expo-image-picker', {
+  requestCameraPermissionsAsync: async () => ({ granted: phone.photos.cameraAllowed }),
+  launchCameraAsync: async () => pickerResult(phone.photos.shot ? [phone.photos.shot] : []),
+  async launchImageLibraryAsync() {
+    if (phone.photos.galleryAllowed) return pickerResult(phone.photos.picked);
+    throw Object.assign(new Error('Missing photo library permission'), {
+      code: 'ERR_MISSING_PHOTO_LIBRARY_PERMISSION',
+    });
+  },
+  getPendingResultAsync: async () =>
+    phone.photos.interrupted.length > 0 ? pickerResult(phone.photos.interrupted.splice(0)) : null,
+});
+
+function manipulate(uri: string, { maxWidth = Infinity, maxHeight = Infinity } = {}): object {
+  return {
+    release() {},
+    async renderAsync() {
+      const source = phone.photos.inspect(phone.disk.read(uri));
+      const scale = Math.min(1, maxWidth / source.width, maxHeight / source.height);
+      const size = { width: Math.round(source.width * scale), height: Math.round(source.height * scale) };
+      return {
+        release() {},
+        saveAsync: async (options: object) => ({
+          ...size,
+          uri: phone.disk.addToCache('saved.jpg', JSON.stringify({ ...source, ...size, ...options })),
+        }),
+      };
+    },
+  };
+}
+
+fakeModule('expo-image-manipulator', { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } });
