@@ -4,16 +4,49 @@ import { makerProfileSchema, sampleProfile, type MakerProfile } from '@companion
 import { z } from 'zod';
 import { OperatorError } from './operator-error.ts';
 
-const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z
+const pathSchema = (fallback: string): z.ZodType<string> =>
+  z
     .string()
-    .default('data')
-    .transform((path) => resolve(path)),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
-  MAKER_PROFILE: z.string().optional(),
-});
+    .default(fallback)
+    .transform((path) => resolve(path));
+
+const originSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address', abort: true })
+  .refine((address) => new URL(address).pathname === '/', 'must have no path, such as https://owners.example.com')
+  .transform((address) => new URL(address).origin);
+
+const proxiesSchema = z
+  .string()
+  .transform((list) => list.split(',').map((entry) => entry.trim()))
+  .pipe(
+    z.array(
+      z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+        error: 'must list addresses, ranges such as 10.0.0.0/8, or "loopback"',
+      }),
+    ),
+  );
+
+const settingsSchema = z
+  .object({
+    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: pathSchema('data'),
+    WEB_DIR: pathSchema(resolve(import.meta.dirname, '../../mobile/dist')),
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+    MAKER_PROFILE: z.string().optional(),
+    PUBLIC_URL: originSchema.optional(),
+    TRUST_PROXY: proxiesSchema.optional(),
+    RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
+    MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
+    EXPO_PUBLIC_SENTRY_DSN: z.url({ protocol: /^https?$/, error: 'must be an https:// address' }).optional(),
+  })
+  .superRefine((settings, check) => {
+    for (const name of ['MAIL_FROM', 'PUBLIC_URL'] as const) {
+      if (!settings.SMTP_URL || settings[name]) continue;
+      check.addIssue({ code: 'custom', path: [name], message: 'must be set along with SMTP_URL' });
+    }
+  });
 export type Settings = z.infer<typeof settingsSchema>;
 
 function listIssues(error: z.ZodError): string {

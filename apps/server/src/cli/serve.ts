@@ -15,6 +15,9 @@ export async function serve(context: ServerContext): Promise<void> {
     const { port } = app.server.address() as AddressInfo;
     const mode = context.profile.sample ? ' in sample mode' : '';
     console.log(`${context.profile.brandName} is running${mode} at http://${HOST}:${port}`);
+    if (!context.profile.sample && !context.settings.SMTP_URL) {
+      console.warn('SMTP_URL is not set, so owners cannot reset a forgotten password.');
+    }
     await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   } finally {
     await app.close();

@@ -5,10 +5,12 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 /** Refuses a request. The message reaches the owner, so write it for them. */
 export class HttpProblem extends Error {
   readonly statusCode: number;
+  readonly headers: Record<string, string>;
 
-  constructor(statusCode: number, detail: string) {
+  constructor(statusCode: number, detail: string, headers: Record<string, string> = {}) {
     super(detail);
     this.statusCode = statusCode;
+    this.headers = headers;
   }
 }
 
@@ -24,10 +26,15 @@ function detailOf(error: FastifyError): string {
   return field ? `${field}: ${issue.message}` : `${issue.message}`;
 }
 
-export function answerWithProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const status = error.statusCode ?? 500;
-  if (status < 500 || error instanceof HttpProblem) return sendProblem(reply, status, detailOf(error));
-  // Only the stack is logged: a database error's other properties hold the values of the row.
-  request.log.error({ route: request.routeOptions.url, stack: error.stack }, 'request failed');
-  return sendProblem(reply, 500, 'Something went wrong on the server. Try again in a moment.');
+/** What the caller may be told of an error. A fault of the server's own is logged instead. */
+export function problemOf(error: FastifyError, request: FastifyRequest): HttpProblem {
+  if (error instanceof HttpProblem) return error;
+  if (error.statusCode && error.statusCode < 500) return new HttpProblem(error.statusCode, detailOf(error));
+  request.log.error({ req: request, err: error }, 'request failed');
+  return new HttpProblem(500, 'Something went wrong on the server. Try again in a moment.');
+}
+
+export function answerWithProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { statusCode, message, headers } = problemOf(error, request);
+  sendProblem(reply.headers(headers), statusCode, message);
 }

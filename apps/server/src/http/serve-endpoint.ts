@@ -22,6 +22,10 @@ declare module 'fastify' {
 type Call<E extends Endpoint> = EndpointRequest<E> &
   (E extends { open: true } ? unknown : Owner) & { request: FastifyRequest; reply: FastifyReply };
 
+function hasBody({ headers }: FastifyRequest): boolean {
+  return Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+}
+
 /** Serves one call of the contract. Unless it is open, the token is checked before the body is read. */
 export function serveEndpoint<E extends Endpoint>(
   app: FastifyInstance,
@@ -35,6 +39,8 @@ export function serveEndpoint<E extends Endpoint>(
     ...options,
     method: endpoint.method,
     url: `/api${endpoint.path}`,
+    // Photos and PDFs are compressed already.
+    ...(!isJsonReply && { compress: false }),
     schema: {
       ...(endpoint.params && { params: endpoint.params }),
       ...(endpoint.query && { querystring: endpoint.query }),
@@ -43,6 +49,8 @@ export function serveEndpoint<E extends Endpoint>(
     },
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
+      // HTTP clients label even an empty body with a type, which its parser would then refuse.
+      if (!hasBody(request)) delete request.headers['content-type'];
       if (!endpoint.open) owners.set(request, await app.identifyOwner(request));
     },
     async handler(request, reply) {

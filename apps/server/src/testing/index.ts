@@ -1,1 +1,2 @@
+export * from './sign-in-pages.ts';
 export * from './test-server.ts';

@@ -2,13 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { MakerProfile } from '@companion/domain';
+import { SIGN_IN_PAGE_PATH, type MakerProfile } from '@companion/domain';
 import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
 import pg from 'pg';
 import { buildServer } from '../app.ts';
 import { openContext } from '../context.ts';
 import type { ServerContext } from '../feature.ts';
+import { issueToken, openSession } from '../features/accounts/sessions.ts';
+import { openTokens } from '../features/accounts/tokens.ts';
 import { readSettings } from '../settings.ts';
+import { grantFromPage, newTestAccount, type TestAccount } from './sign-in-pages.ts';
 
 /** Settings for an empty database: SQLite in a temporary folder or, under `TEST_DATABASE_URL`, PostgreSQL. */
 export async function scratchInstallation(): Promise<{
@@ -42,6 +45,11 @@ export interface TestServer {
   environment: Record<string, string>;
   withToken(token: string): TestOwner;
   signInAsGuest(): Promise<TestOwner>;
+  /** Through the real page, so it works in real mode too. */
+  signUp(account?: TestAccount): Promise<TestOwner>;
+  signIn(account: Omit<TestAccount, 'name'>): Promise<TestOwner>;
+  /** One more session for any account, a guest's too, without the cost of checking a password. */
+  addSession(accountId: string): Promise<TestOwner>;
   close(): Promise<void>;
 }
 
@@ -74,14 +82,22 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         },
       }),
   });
+  const exchange = async (body: object): Promise<TestOwner> => {
+    const reply = await app.inject({ method: 'POST', url: '/api/auth/session', body });
+    if (reply.statusCode !== 200) throw new Error(`No token was given: ${reply.body}`);
+    return withToken(reply.json<{ token: string }>().token);
+  };
   return {
     app,
     context,
     environment,
     withToken,
-    async signInAsGuest() {
-      const reply = await app.inject({ method: 'POST', url: '/api/auth/session', body: { guest: true } });
-      return withToken(reply.json<{ token: string }>().token);
+    signInAsGuest: () => exchange({ guest: true }),
+    signUp: async (account = newTestAccount()) => exchange(await grantFromPage(app, '/auth/create-account', account)),
+    signIn: async (account) => exchange(await grantFromPage(app, SIGN_IN_PAGE_PATH, account)),
+    async addSession(accountId) {
+      const sessionId = await openSession(context.db, accountId, context.now());
+      return withToken(await issueToken(context, await openTokens(context), sessionId));
     },
     async close() {
       await app.close();

@@ -1,38 +1,20 @@
-import { endpoints } from '@companion/domain';
-import type { FastifyRequest } from 'fastify';
 import type { ServerFeature } from '../../feature.ts';
-import { serveEndpoint } from '../../http/serve-endpoint.ts';
-import { admitGuest, identify, issueToken } from './sessions.ts';
 import { accountMigrations } from './tables.ts';
-import { openTokens } from './tokens.ts';
+
+export { repeatDeletions } from './deletion.ts';
+export { endAllSessions } from './sessions.ts';
 
 export const accountsFeature: ServerFeature = {
   migrations: accountMigrations,
   async routes(app, context): Promise<void> {
-    const tokens = await openTokens(context);
-    app.decorate('identifyOwner', (request: FastifyRequest) =>
-      identify(context, tokens, request.headers.authorization),
-    );
-    serveEndpoint(app, endpoints.startSession, async ({ body, request }) => {
-      const sessionId =
-        body && 'guest' in body ? await admitGuest(context) : (await app.identifyOwner(request)).sessionId;
-      return { token: await issueToken(context, tokens, sessionId) };
-    });
-    serveEndpoint(app, endpoints.endSession, async ({ sessionId }) => {
-      await context.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-    });
-    serveEndpoint(app, endpoints.getAccount, ({ accountId }) =>
-      context.db
-        .selectFrom('users')
-        .select(['id', 'name as displayName', 'email', 'createdAt'])
-        .where('id', '=', accountId)
-        .executeTakeFirstOrThrow(),
-    );
-    serveEndpoint(app, endpoints.deleteAccount, ({ accountId }) =>
-      context.db.transaction().execute(async (trx) => {
-        await trx.insertInto('deleted_accounts').values({ id: accountId }).execute();
-        await trx.deleteFrom('users').where('id', '=', accountId).execute();
-      }),
-    );
+    // Loaded here, so that the operator's other commands start without them.
+    const [{ serveAccountCalls }, { serveAccountPages }, { sweepRegularly }] = await Promise.all([
+      import('./routes.ts'),
+      import('./pages/index.ts'),
+      import('./sweep.ts'),
+    ]);
+    await serveAccountCalls(app, context);
+    await app.register(async (pages) => serveAccountPages(pages, context));
+    sweepRegularly(app, context);
   },
 };

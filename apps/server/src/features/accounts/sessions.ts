@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Db } from '../../db/tables.ts';
 import type { ServerContext } from '../../feature.ts';
 import { HttpProblem } from '../../http/problem.ts';
 import type { Owner } from '../../http/serve-endpoint.ts';
@@ -6,18 +7,25 @@ import type { Tokens } from './tokens.ts';
 
 const TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
 
+/** How long a new session is kept while no token has been issued for it. */
+export const UNCLAIMED_SESSION_SECONDS = 5 * 60;
+
 function signedOut(): HttpProblem {
-  return new HttpProblem(401, 'You are signed out. Sign in again.');
+  return new HttpProblem(401, 'You are signed out. Sign in again.', { 'www-authenticate': 'Bearer' });
 }
 
-export async function identify({ db }: ServerContext, tokens: Tokens, authorization = ''): Promise<Owner> {
+export function accountGone(): HttpProblem {
+  return new HttpProblem(410, 'This account was deleted.');
+}
+
+export async function identify(db: Db, tokens: Tokens, authorization = ''): Promise<Owner> {
   const claims = await tokens.read(/^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '');
   if (!claims) throw signedOut();
   const { accountId, sessionId, expired } = claims;
   const session = db.selectFrom('sessions').select('id').where('id', '=', sessionId).where('userId', '=', accountId);
   if (!expired && (await session.executeTakeFirst())) return { accountId, sessionId };
   const deleted = await db.selectFrom('deleted_accounts').select('id').where('id', '=', accountId).executeTakeFirst();
-  throw deleted ? new HttpProblem(410, 'This account was deleted.') : signedOut();
+  throw deleted ? accountGone() : signedOut();
 }
 
 /** Extends the session and signs for it. Its earlier tokens stay good, so a lost reply costs nothing. */
@@ -33,21 +41,23 @@ export async function issueToken({ db, now }: ServerContext, tokens: Tokens, ses
   return tokens.sign({ accountId: session.userId, sessionId }, expiresAt);
 }
 
-/** Makes a guest account and returns the id of its session. */
-export async function admitGuest({ db, now, profile }: ServerContext): Promise<string> {
-  if (!profile.sample) throw new HttpProblem(403, 'This service has no guest accounts. Sign in or create an account.');
-  const [userId, id, createdAt] = [randomUUID(), randomUUID(), now().toISOString()];
-  const stamps = { createdAt, updatedAt: createdAt };
-  const expiresAt = new Date(now().getTime() + 60 * 60 * 1000).toISOString();
-  await db.transaction().execute(async (trx) => {
-    await trx
-      .insertInto('users')
-      .values({ id: userId, name: 'Guest', email: null, ...stamps })
-      .execute();
-    await trx
-      .insertInto('sessions')
-      .values({ id, userId, token: randomUUID(), expiresAt, ...stamps })
-      .execute();
-  });
+/** Returns the new session's id. */
+export async function openSession(db: Db, userId: string, now: Date): Promise<string> {
+  const [id, createdAt] = [randomUUID(), now.toISOString()];
+  const expiresAt = new Date(now.getTime() + UNCLAIMED_SESSION_SECONDS * 1000).toISOString();
+  await db
+    .insertInto('sessions')
+    .values({ id, userId, token: randomUUID(), expiresAt, createdAt, updatedAt: createdAt })
+    .execute();
   return id;
+}
+
+export async function closeSession(db: Db, sessionId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+/** Signs everyone out, and voids every sign-in code and reset link, which a restored backup could bring back. */
+export async function endAllSessions({ db }: Pick<ServerContext, 'db'>): Promise<void> {
+  await db.deleteFrom('sessions').execute();
+  await db.deleteFrom('reset_links').execute();
 }

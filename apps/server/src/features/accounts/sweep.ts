@@ -1,0 +1,31 @@
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../../feature.ts';
+import { emptyWriteAheadLog } from './deletion.ts';
+
+const SWEEP_INTERVAL_MS = 5 * 60 * 1000;
+
+async function sweep(context: ServerContext): Promise<void> {
+  const { db, now } = context;
+  for (const table of ['sessions', 'sign_in_codes', 'reset_links', 'rate_counts'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<=', now().toISOString()).execute();
+  }
+  // A guest with no session can never return. The id is not kept as deleted, since a 410 would wipe the phone's copy.
+  await db
+    .deleteFrom('users')
+    .where('email', 'is', null)
+    .where((eb) => eb.not(eb.exists(eb.selectFrom('sessions').select('id').whereRef('userId', '=', 'users.id'))))
+    .execute();
+  await emptyWriteAheadLog(context);
+}
+
+/** Clears what has expired, for as long as the server runs. */
+export function sweepRegularly(app: FastifyInstance, context: ServerContext): void {
+  let running = Promise.resolve();
+  const timer = setInterval(() => {
+    running = running.then(() => sweep(context)).catch((err: unknown) => app.log.error({ err }, 'sweep failed'));
+  }, SWEEP_INTERVAL_MS).unref();
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await running;
+  });
+}
