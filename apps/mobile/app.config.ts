@@ -80,10 +80,10 @@ const APPEARANCE: NonNullable<ExpoConfig['plugins']> = [
   [
     'expo-splash-screen',
     {
-      image: './assets/splash-light.png',
+      image: './assets/splash.png',
       imageWidth: 160,
       backgroundColor: palettes.light.page,
-      dark: { image: './assets/splash-dark.png', backgroundColor: palettes.dark.page },
+      dark: { image: './assets/splash.png', backgroundColor: palettes.dark.page },
     },
   ],
 ];

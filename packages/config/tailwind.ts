@@ -1,4 +1,4 @@
-import { durations, HEADING_SCALE_LIMIT, palettes, type Palette } from './tokens.ts';
+import { durations, headingScaleLimits, palettes, type Palette } from './tokens.ts';
 
 function toVariables(palette: Palette): Record<string, string> {
   const channels = (hex: string): string => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
@@ -18,8 +18,8 @@ const roleColors = Object.keys(palettes.light).map((role) => [role, `rgb(var(--c
 const forWeb = process.env.NATIVEWIND_OS === 'web';
 
 /** A size and line height that follow the browser's text size up to the limit that `Text` sets on phones. */
-function headingSize(...pixels: number[]): string[] {
-  return pixels.map((px) => (forWeb ? `min(${px / 16}rem, ${Math.round(px * HEADING_SCALE_LIMIT)}px)` : `${px}px`));
+function headingSize(limit: number, ...pixels: number[]): string[] {
+  return pixels.map((px) => (forWeb ? `min(${px / 16}rem, ${Math.round(px * limit)}px)` : `${px}px`));
 }
 
 // In pixels, so that large text grows the words and not the gaps, as on a phone.
@@ -34,9 +34,9 @@ export const tailwindPreset = {
     extend: {
       fontFamily: { sans: forWeb ? ['Inter', 'system-ui', 'sans-serif'] : ['Inter'] },
       fontSize: {
-        display: headingSize(32, 40),
-        title: headingSize(24, 36),
-        heading: headingSize(20, 32),
+        display: headingSize(headingScaleLimits.display, 32, 40),
+        title: headingSize(headingScaleLimits.title, 24, 36),
+        heading: headingSize(headingScaleLimits.heading, 20, 32),
         body: ['1rem', '1.5rem'],
         small: ['0.875rem', '1.25rem'],
         label: ['0.75rem', '1rem'],

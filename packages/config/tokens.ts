@@ -55,4 +55,4 @@ export const palettes: Record<'light' | 'dark', Palette> = { light, dark };
 export const durations = { quick: 160, normal: 220, slow: 320 };
 
 /** Headings start large, so they grow less than body text and a long word still fits a narrow phone. */
-export const HEADING_SCALE_LIMIT = 1.4;
+export const headingScaleLimits = { display: 1.3, title: 1.45, heading: 1.65 };

@@ -20,7 +20,7 @@ type Props = {
   children: ReactNode;
 } & ({ onPress?: undefined; label?: undefined } | { onPress: () => void; label: string });
 
-/** A pressable card is one control, so it must hold no other. */
+/** A pressable card is one control, so it holds no other, and its label says all its words in order: see `spoken`. */
 export function Card({ variant = 'normal', tone, className, onPress, label, ...rest }: Props): ReactNode {
   const plain = variant === 'inset' ? 'bg-inset' : 'border-outline bg-card';
   const look = {

@@ -1,4 +1,4 @@
-import { HEADING_SCALE_LIMIT } from '@companion/config/tokens.ts';
+import { headingScaleLimits } from '@companion/config/tokens.ts';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { classes } from '../theme/classes.ts';
@@ -7,13 +7,13 @@ import type { InkTone } from '../theme/tones.ts';
 const WEIGHTS = { regular: 'font-normal', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
 
 const VARIANTS = {
-  display: { size: 'text-display tracking-[-0.6px]', weight: 'bold', large: true },
-  title: { size: 'text-title tracking-[-0.4px]', weight: 'bold', large: true },
-  heading: { size: 'text-heading tracking-[-0.2px]', weight: 'semibold', large: true },
-  body: { size: 'text-body', weight: 'regular', large: false },
-  small: { size: 'text-small', weight: 'regular', large: false },
-  caption: { size: 'text-label', weight: 'medium', large: false },
-  label: { size: 'text-label uppercase tracking-[0.6px]', weight: 'semibold', large: false },
+  display: { size: 'text-display tracking-[-0.6px]', weight: 'bold' },
+  title: { size: 'text-title tracking-[-0.4px]', weight: 'bold' },
+  heading: { size: 'text-heading tracking-[-0.2px]', weight: 'semibold' },
+  body: { size: 'text-body', weight: 'regular' },
+  small: { size: 'text-small', weight: 'regular' },
+  caption: { size: 'text-label', weight: 'medium' },
+  label: { size: 'text-label uppercase tracking-[0.6px]', weight: 'semibold' },
 } as const;
 
 const COLORS: Record<InkTone, string> = {
@@ -27,6 +27,8 @@ const COLORS: Record<InkTone, string> = {
   danger: 'text-danger',
   'on-action': 'text-on-action',
 };
+
+const SCALE_LIMITS: Partial<Record<keyof typeof VARIANTS, number>> = headingScaleLimits;
 
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
@@ -43,12 +45,13 @@ type Props = TextProps & {
 /** Use `className` for layout only: colour, size and weight are props. */
 export function Text({ variant = 'body', tone, weight, tabular, level, className, style, ...rest }: Props): ReactNode {
   const preset = VARIANTS[variant];
-  const headingLevel = level ?? (preset.large && !tabular ? 2 : 0);
+  const scaleLimit = SCALE_LIMITS[variant];
+  const headingLevel = level ?? (scaleLimit && !tabular ? 2 : 0);
   const color = COLORS[tone ?? (variant === 'label' ? 'faint' : 'ink')];
   return (
     <NativeText
       {...(headingLevel > 0 && { role: 'heading', 'aria-level': headingLevel })}
-      maxFontSizeMultiplier={preset.large ? HEADING_SCALE_LIMIT : undefined}
+      maxFontSizeMultiplier={scaleLimit}
       className={classes('min-w-0 font-sans', preset.size, WEIGHTS[weight ?? preset.weight], color, className)}
       style={tabular ? [TABULAR, style] : style}
       {...rest}

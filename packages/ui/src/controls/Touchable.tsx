@@ -8,7 +8,7 @@ const DIMMED: ViewStyle = { opacity: 0.8 };
 const SHRUNK: ViewStyle = { ...DIMMED, transform: [{ scale: 0.97 }] };
 
 type Props = Omit<PressableProps, 'children' | 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> & {
-  /** What a screen reader says. It should begin with the visible words. */
+  /** What a screen reader says. It must contain all the visible words, in their order. */
   label: string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;

@@ -21,7 +21,7 @@ export function Screen({ title, label, onBack, trailing, ...page }: Props): Reac
       {onBack && <RoundButton icon={ArrowLeft} label="Back" onPress={onBack} />}
       <View className="flex-1">
         {label ? (
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {label}
           </Text>
         ) : null}

@@ -7,6 +7,7 @@ import { Text } from '../content/Text.tsx';
 import { RoundButton } from '../controls/Button.tsx';
 import { AboveKeyboard, ScrollBody, StickyFooter } from '../layout/ScrollBody.tsx';
 import { useReducedMotion } from '../theme/appearance.tsx';
+import { createTopmostHook } from './topmost.ts';
 import { usePresence } from './use-presence.ts';
 
 export type SheetOptions = {
@@ -55,10 +56,13 @@ function Panel({ title, subtitle, footer, onClose, hideClose, children }: Props)
 // While it slides out the panel keeps its last content, so a caller may clear its data as it closes.
 const LastOpenPanel = memo(Panel, (_before, next) => !next.open);
 
+const useFrontWindow = createTopmostHook();
+
 function SheetWindow(props: Props): ReactNode {
   const { open, onClose, title, above } = props;
   const [progress] = useState(() => new Animated.Value(0));
   const travel = useReducedMotion() ? 0 : 160;
+  const inFront = useFrontWindow();
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -75,7 +79,14 @@ function SheetWindow(props: Props): ReactNode {
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [travel, 0] });
   const opacity = progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [0, 1, 1] });
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      aria-hidden={Platform.OS === 'web' && !inFront}
+      onRequestClose={onClose}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
         <View className="bg-scrim/60 flex-1" />
       </Animated.View>

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { IconCircle } from '../content/Icon.tsx';
@@ -27,8 +27,8 @@ function readingTime({ text, action }: Toast): number {
 }
 
 /** At the top, where no keyboard, footer or tab bar can hide it. Taps pass through to the header beneath. */
-export function ToastArea(): ReactNode {
-  const toast = useToast((state) => state.toast);
+export function ToastArea({ active }: { active: boolean }): ReactNode {
+  const toast = useToast((state) => (active ? state.toast : null));
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -40,7 +40,8 @@ export function ToastArea(): ReactNode {
   const action = toast?.action;
   return (
     <View
-      aria-live="polite"
+      // Phones are told by `showToast`; Android would say it twice.
+      aria-live={Platform.OS === 'web' ? 'polite' : undefined}
       className="max-w-column absolute w-full self-center px-3"
       style={{ top: top + 8, pointerEvents: action ? 'auto' : 'none' }}
     >
