@@ -7,11 +7,12 @@ trap 'rm -r "$work"' EXIT
 
 # White on black, drawn at twice the largest size for smooth edges.
 convert -size 2048x2048 xc:black -draw "scale 2,2
-  fill none stroke-width 60
-  stroke gray(42%) ellipse 512,538 350,350 310,405
-  stroke none fill gray(42%) circle 759.5,785.5 759.5,815.5
-  fill none stroke white ellipse 512,538 350,350 135,310
-  stroke none fill white circle 264.5,785.5 264.5,815.5 circle 737,270 737,300
+  fill gray(42%) circle 512,538 512,918
+  fill black polygon 512,538 962,2 0,0 0,1024
+  fill white ellipse 512,538 380,380 130,310
+  fill black polygon 512,538 1012,1038 12,1038 circle 512,538 512,858
+  fill gray(42%) circle 759.5,785.5 759.5,815.5
+  fill white circle 264.5,785.5 264.5,815.5 circle 737,270 737,300
   path 'M 366,512 L 396,424 Q 409,388 447,388 L 577,388 Q 615,388 628,424 L 658,512 Z'
   roundrectangle 322,498 702,652 50,50
   roundrectangle 344,610 416,700 22,22

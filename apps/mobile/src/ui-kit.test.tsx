@@ -1,0 +1,107 @@
+import { askToChoose, askToConfirm, Button, FormTextField, KitProvider, Sheet, showToast, Text } from '@companion/ui';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+const wrapper = ({ children }) => (
+  <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+    <KitProvider>{children}</KitProvider>
+  </SafeAreaInsetsContext>
+);
+const modals = () => screen.container.queryAll((node) => node.type === 'Modal');
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const DELETE = { title: 'Delete it?', confirmLabel: 'Delete' };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function show(element) {
+  await render(element, { wrapper });
+  await pass(1000);
+}
+
+async function ask(question) {
+  const answered = jest.fn();
+  await act(() => void question().then(answered));
+  await pass(1000);
+  return answered;
+}
+
+test('a question is answered only once its sheet has gone', async () => {
+  await show(<Text>Page</Text>);
+  const answered = await ask(() => askToChoose({ title: 'How many?', options: [{ value: 0, label: 'None' }] }));
+  await press('None');
+  expect(answered).not.toHaveBeenCalled();
+  await pass(1000);
+  expect(answered).toHaveBeenCalledWith(0);
+  expect(modals()).toHaveLength(0);
+});
+
+test("Android's back button, or a newer question, means no", async () => {
+  await show(<Text>Page</Text>);
+  const first = await ask(() => askToConfirm(DELETE));
+  const second = await ask(() => askToConfirm(DELETE));
+  await fireEvent(modals()[0], 'requestClose');
+  await pass(1000);
+  expect([first.mock.calls, second.mock.calls]).toEqual([[[false]], [[false]]]);
+});
+
+test("a question asked from a sheet is presented from that sheet's window", async () => {
+  await show(<Sheet open title="Details" onClose={jest.fn()} />);
+  await ask(() => askToConfirm(DELETE));
+  expect(within(modals()[0]).getByText('Delete it?')).toBeOnTheScreen();
+});
+
+test('a sheet waits for another to leave, which keeps its content meanwhile', async () => {
+  const onClosed = jest.fn();
+  const sheets = (second) => (
+    <>
+      <Sheet open={second} title="Second" onClose={jest.fn()} />
+      <Sheet open={!second} title={second ? '' : 'First'} onClose={jest.fn()} onClosed={onClosed} />
+    </>
+  );
+  await show(sheets(false));
+  await screen.rerender(sheets(true));
+  expect(screen.getByText('First')).toBeOnTheScreen();
+  expect(modals()).toHaveLength(1);
+  await pass(1000);
+  expect(screen.getByText('Second')).toBeOnTheScreen();
+  expect(modals()).toHaveLength(1);
+  expect(onClosed).toHaveBeenCalledTimes(1);
+});
+
+test('a toast is announced and then goes away', async () => {
+  await show(<Text>Page</Text>);
+  await act(() => showToast('Saved'));
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Saved');
+  await pass(10_000);
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+test('a busy button cannot be pressed again', async () => {
+  const onPress = jest.fn();
+  await show(<Button busy label="Save" onPress={onPress} />);
+  await press('Save');
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test("a form's error is shown and announced, and the typed text stays", async () => {
+  function Form() {
+    const form = useForm({ resolver: () => ({ values: {}, errors: { name: { message: 'Too short.' } } }) });
+    return (
+      <>
+        <FormTextField control={form.control} name="name" label="Name" />
+        <Button label="Save" onPress={form.handleSubmit(jest.fn())} />
+      </>
+    );
+  }
+  await show(<Form />);
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'A');
+  await press('Save');
+  expect(await screen.findByRole('alert')).toHaveTextContent('Too short.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Too short.');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('A');
+});
