@@ -4,7 +4,6 @@ import type { ServerContext } from '../feature.ts';
 import { features } from '../features.ts';
 import { OperatorError } from '../operator-error.ts';
 import { readSettings } from '../settings.ts';
-import { serve } from './serve.ts';
 
 async function withContext(work: (context: ServerContext) => Promise<void>): Promise<void> {
   const context = await openContext(readSettings(process.env));
@@ -19,7 +18,8 @@ const program = new Command('vehicle-companion').description("The server and the
 program
   .command('serve')
   .description("serve the API and the app's web build")
-  .action(() => withContext(serve));
+  // Only this command needs the HTTP server, which is slow to load.
+  .action(async () => withContext((await import('./serve.ts')).serve));
 const imports = program.command('import').description('replace reference data with the contents of a file');
 for (const feature of features) feature.commands?.({ program, imports, withContext });
 

@@ -30,12 +30,12 @@ test('deletion leaves the bare id and nothing else, in the tables and in the fil
   await postForm(server.app, signInPage, account);
   await postForm(server.app, signInPage, { ...account, password: 'not the one' });
   await postForm(server.app, '/auth/forgot-password', account);
-  const { rate_counts, reset_links, sign_in_codes } = await allRows(server);
-  expect([rate_counts, reset_links, sign_in_codes].map((rows) => rows?.length)).toEqual([2, 1, 1]);
+  const { rateCounts, resetLinks, signInCodes } = await allRows(server);
+  expect([rateCounts, resetLinks, signInCodes].map((rows) => rows?.length)).toEqual([2, 1, 1]);
 
   expect((await owner.call('DELETE', '/account')).statusCode).toBe(204);
 
-  expect(await allRows(server)).toEqual({ ...before, deleted_accounts: [{ id }] });
+  expect(await allRows(server)).toEqual({ ...before, deletedAccounts: [{ id }] });
   const { DATA_DIR } = server.context.settings;
   for (const file of await readdir(DATA_DIR)) {
     const content = await readFile(join(DATA_DIR, file));
@@ -47,7 +47,7 @@ test('every table that names an account is erased with it', async () => {
   const { context } = await serverForTest();
   const { rows } = await (
     context.settings.DATABASE_URL
-      ? sql<{ name: string }>`select conrelid::regclass::text as name from pg_constraint
+      ? sql<{ name: string }>`select relname as name from pg_constraint join pg_class on pg_class.oid = conrelid
           where confrelid = 'users'::regclass and confdeltype = 'c'`
       : sql<{ name: string }>`select m.name from sqlite_schema m, pragma_foreign_key_list(m.name) k
           where k."table" = 'users' and k.on_delete = 'CASCADE'`
@@ -91,7 +91,7 @@ test('accounts that a restore brings back are deleted again, past a line that a 
   await newerThanBackup.call('DELETE', '/account');
   await appendFile(join(settings.DATA_DIR, 'deleted-accounts.txt'), `\n${randomUUID().slice(0, 11)}`);
   await backedUp.call('DELETE', '/account');
-  await db.deleteFrom('deleted_accounts').execute();
+  await db.deleteFrom('deletedAccounts').execute();
   await db.insertInto('users').values(row).execute();
 
   expect(await repeatDeletions(server.context)).toBe(1);

@@ -14,7 +14,7 @@ const IDS_PER_TRANSACTION = 200;
 /** Returns how many of the accounts existed. */
 async function erase(trx: Db, ids: string[]): Promise<number> {
   await trx
-    .insertInto('deleted_accounts')
+    .insertInto('deletedAccounts')
     .values(ids.map((id) => ({ id })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();

@@ -45,7 +45,7 @@ export function createPasswords(context: ServerContext, sendResetLink: SendReset
     user: { modelName: 'users' },
     account: { modelName: 'credentials' },
     session: { modelName: 'sessions', expiresIn: UNCLAIMED_SESSION_SECONDS },
-    verification: { modelName: 'reset_links', storeIdentifier: 'hashed', disableCleanup: true },
+    verification: { modelName: 'resetLinks', storeIdentifier: 'hashed', disableCleanup: true },
     emailAndPassword: {
       enabled: true,
       password: { hash: async (password) => readyHash.getStore() ?? hashPassword(password) },
@@ -55,7 +55,7 @@ export function createPasswords(context: ServerContext, sendResetLink: SendReset
       async onPasswordReset({ user }) {
         // Again, after the commit: a sign-in may have added a session while the old password was still visible to it.
         await db.deleteFrom('sessions').where('userId', '=', user.id).execute();
-        await db.deleteFrom('reset_links').where('value', '=', user.id).execute();
+        await db.deleteFrom('resetLinks').where('value', '=', user.id).execute();
         await forgetCounts(db, [user.email], 'passwordsPerEmail');
       },
     },

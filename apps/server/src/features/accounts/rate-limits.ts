@@ -24,7 +24,9 @@ function keyOf(limit: RateLimit, subject: string): string {
 export function tooManyRequests(now: Date, until: Date): HttpProblem {
   const seconds = Math.ceil((until.getTime() - now.getTime()) / 1000);
   const wait = seconds > 60 ? `${Math.ceil(seconds / 60)} minutes` : 'a minute';
-  return new HttpProblem(429, `Too many tries. Wait ${wait}, then try again.`, { 'retry-after': String(seconds) });
+  return new HttpProblem(429, `That was too many requests. Wait ${wait}, then try again.`, {
+    'retry-after': String(seconds),
+  });
 }
 
 /** Adds to a count in one statement, so instances share it exactly. Past the limit, returns when the count ends. */
@@ -38,19 +40,19 @@ export async function addToCount(
   const start = now();
   const end = new Date(start.getTime() + minutes * 60_000).toISOString();
   const { count, expiresAt } = await db
-    .insertInto('rate_counts')
+    .insertInto('rateCounts')
     .values({ key: keyOf(limit, subject), count: amount, expiresAt: end })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet((eb) => {
-        const running = eb('rate_counts.expiresAt', '>', start.toISOString());
+        const running = eb('rateCounts.expiresAt', '>', start.toISOString());
         return {
           count: eb
             .case()
             .when(running)
-            .then(eb('rate_counts.count', '+', amount))
+            .then(eb('rateCounts.count', '+', amount))
             .else(amount)
             .end(),
-          expiresAt: eb.case().when(running).then(eb.ref('rate_counts.expiresAt')).else(end).end(),
+          expiresAt: eb.case().when(running).then(eb.ref('rateCounts.expiresAt')).else(end).end(),
         };
       }),
     )
@@ -88,5 +90,5 @@ export async function countTryFrom(
 export async function forgetCounts(db: Db, subjects: string[], only?: RateLimit): Promise<void> {
   const limits = only ? [only] : (Object.keys(RATE_LIMITS) as RateLimit[]);
   const keys = subjects.flatMap((subject) => limits.map((limit) => keyOf(limit, subject)));
-  await db.deleteFrom('rate_counts').where('key', 'in', keys).execute();
+  await db.deleteFrom('rateCounts').where('key', 'in', keys).execute();
 }

@@ -96,7 +96,7 @@ test("a token works on the installation's other instances, and on no other insta
   expect(await statusOf(sibling.withToken(token))).toBe(200);
   await server.withToken(token).call('DELETE', '/account');
   await stranger.context.db
-    .insertInto('deleted_accounts')
+    .insertInto('deletedAccounts')
     .values({ id: decodeJwt(token).sub! })
     .execute();
   expect([await statusOf(sibling.withToken(token)), await statusOf(stranger.withToken(token))]).toEqual([410, 401]);
@@ -128,7 +128,7 @@ test('expired sessions and codes are cleared, with the guests who cannot return'
   const count = async (table: string) =>
     (await sql`select * from ${sql.table(table)}`.execute(server.context.db)).rows.length;
   await expect
-    .poll(() => Promise.all(['users', 'sessions', 'sign_in_codes'].map(count)), { timeout: 20_000 })
+    .poll(() => Promise.all(['users', 'sessions', 'signInCodes'].map(count)), { timeout: 20_000 })
     .toEqual([3, 2, 0]);
   expect(await statusOf(lapsedGuest)).toBe(401);
 });

@@ -24,7 +24,7 @@ export async function identify(db: Db, tokens: Tokens, authorization = ''): Prom
   const { accountId, sessionId, expired } = claims;
   const session = db.selectFrom('sessions').select('id').where('id', '=', sessionId).where('userId', '=', accountId);
   if (!expired && (await session.executeTakeFirst())) return { accountId, sessionId };
-  const deleted = await db.selectFrom('deleted_accounts').select('id').where('id', '=', accountId).executeTakeFirst();
+  const deleted = await db.selectFrom('deletedAccounts').select('id').where('id', '=', accountId).executeTakeFirst();
   throw deleted ? accountGone() : signedOut();
 }
 
@@ -59,5 +59,5 @@ export async function closeSession(db: Db, sessionId: string): Promise<void> {
 /** Signs everyone out, and voids every sign-in code and reset link, which a restored backup could bring back. */
 export async function endAllSessions({ db }: Pick<ServerContext, 'db'>): Promise<void> {
   await db.deleteFrom('sessions').execute();
-  await db.deleteFrom('reset_links').execute();
+  await db.deleteFrom('resetLinks').execute();
 }

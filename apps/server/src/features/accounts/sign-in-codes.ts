@@ -10,7 +10,7 @@ export async function issueCode({ db, now }: ServerContext, sessionId: string, c
   const code = randomBytes(32).toString('base64url');
   const expiresAt = new Date(now().getTime() + CODE_LIFETIME_MS).toISOString();
   await db
-    .insertInto('sign_in_codes')
+    .insertInto('signInCodes')
     .values({ codeHash: digest(code), sessionId, challenge, expiresAt })
     .execute();
   return code;
@@ -19,7 +19,7 @@ export async function issueCode({ db, now }: ServerContext, sessionId: string, c
 /** Returns the session's id. The first try spends the code, right or wrong. */
 export async function redeemCode({ db, now }: ServerContext, code: string, verifier: string): Promise<string> {
   const spent = await db
-    .deleteFrom('sign_in_codes')
+    .deleteFrom('signInCodes')
     .where('codeHash', '=', digest(code))
     .returningAll()
     .executeTakeFirst();

@@ -6,7 +6,7 @@ const SWEEP_INTERVAL_MS = 5 * 60 * 1000;
 
 async function sweep(context: ServerContext): Promise<void> {
   const { db, now } = context;
-  for (const table of ['sessions', 'sign_in_codes', 'reset_links', 'rate_counts'] as const) {
+  for (const table of ['sessions', 'signInCodes', 'resetLinks', 'rateCounts'] as const) {
     await db.deleteFrom(table).where('expiresAt', '<=', now().toISOString()).execute();
   }
   // A guest with no session can never return. The id is not kept as deleted, since a 410 would wipe the phone's copy.

@@ -15,10 +15,10 @@ declare module '../../db/tables.ts' {
     credentials: Stamped & { userId: string; password: string | null };
     sessions: Stamped & { userId: string; token: string; expiresAt: string };
     /** `value` is the account's id. */
-    reset_links: Stamped & { identifier: string; value: string; expiresAt: string };
-    sign_in_codes: { codeHash: string; sessionId: string; challenge: string; expiresAt: string };
-    rate_counts: { key: string; count: number; expiresAt: string };
-    deleted_accounts: { id: string };
+    resetLinks: Stamped & { identifier: string; value: string; expiresAt: string };
+    signInCodes: { codeHash: string; sessionId: string; challenge: string; expiresAt: string };
+    rateCounts: { key: string; count: number; expiresAt: string };
+    deletedAccounts: { id: string };
   }
 }
 
@@ -50,26 +50,26 @@ async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('ipAddress', 'text')
     .addColumn('userAgent', 'text')
     .execute();
-  await stampedTable(db, 'reset_links')
+  await stampedTable(db, 'resetLinks')
     .addColumn('identifier', 'text', (column) => column.notNull().unique())
     .addColumn('value', 'text', (column) => column.notNull().references('users.id').onDelete('cascade'))
     .addColumn('expiresAt', 'text', (column) => column.notNull())
     .execute();
   await db.schema
-    .createTable('sign_in_codes')
+    .createTable('signInCodes')
     .addColumn('codeHash', 'text', (column) => column.primaryKey())
     .addColumn('sessionId', 'text', (column) => column.notNull().references('sessions.id').onDelete('cascade'))
     .addColumn('challenge', 'text', (column) => column.notNull())
     .addColumn('expiresAt', 'text', (column) => column.notNull())
     .execute();
   await db.schema
-    .createTable('rate_counts')
+    .createTable('rateCounts')
     .addColumn('key', 'text', (column) => column.primaryKey())
     .addColumn('count', 'integer', (column) => column.notNull())
     .addColumn('expiresAt', 'text', (column) => column.notNull())
     .execute();
   await db.schema
-    .createTable('deleted_accounts')
+    .createTable('deletedAccounts')
     .addColumn('id', 'text', (column) => column.primaryKey())
     .execute();
 
@@ -77,8 +77,8 @@ async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     ['credentials', 'userId'],
     ['sessions', 'userId'],
     ['sessions', 'expiresAt'],
-    ['reset_links', 'value'],
-    ['sign_in_codes', 'sessionId'],
+    ['resetLinks', 'value'],
+    ['signInCodes', 'sessionId'],
   ] as const;
   for (const [table, column] of indexes) {
     await db.schema.createIndex(`${table}_by_${column}`).on(table).column(column).execute();

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PROFILE_ELEMENT_ID, type MakerProfile } from '@companion/domain';
-import serveFiles from '@fastify/static';
 import type { FastifyReply } from 'fastify';
 import type { ServerContext, ServerFeature } from '../../feature.ts';
 import { sendProblem } from '../../http/problem.ts';
@@ -32,7 +31,7 @@ async function sendApp(reply: FastifyReply, { settings, profile }: ServerContext
 
 export const webAppFeature: ServerFeature = {
   async routes(app, context): Promise<void> {
-    await app.register(serveFiles, {
+    await app.register(import('@fastify/static'), {
       root: context.settings.WEB_DIR,
       suppressWarning: true,
       index: false,

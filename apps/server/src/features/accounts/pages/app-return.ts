@@ -28,7 +28,7 @@ export function requireAppReturn(context: ServerContext, request: FastifyRequest
   const found = findAppReturn(context, request);
   if (found) return found;
   const app = context.settings.PUBLIC_URL ? `the app, or ${context.settings.PUBLIC_URL},` : 'the app';
-  throw new HttpProblem(400, `This sign-in link is not one of ours. Open ${app} and choose Sign in there.`);
+  throw new HttpProblem(400, `Sign-in starts in the app. Open ${app} and try again from there.`);
 }
 
 export function addressWith(path: string, appReturn: AppReturn | undefined): string {

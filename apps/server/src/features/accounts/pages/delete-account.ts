@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { eraseAccount } from '../deletion.ts';
 import { countTryFrom } from '../rate-limits.ts';
-import { emailField, passwordField, WRONG_PASSWORD, type Field } from './fields.ts';
+import { emailField, passwordField, type Field } from './fields.ts';
 import { serveForm, type PageTools } from './form.ts';
 import { html } from './html.ts';
 import { forgotPasswordLink } from './reset-password.ts';
@@ -21,12 +21,13 @@ export function serveDeletionPage(tools: PageTools): void {
     fields: { email: emailField, password: passwordField, understood: understoodField },
     button: html`<button class="danger">Delete account</button>${forgotPasswordLink()}`,
     after: html`<p class="note">
-      We keep only your account's random id, so that each of your phones erases its copy when it next connects.
+      We keep only your account's random id, so that each of your phones knows to erase its copy.
     </p>`,
     async submit({ email, password }) {
       await countTryFrom(context, 'passwordsPerAddress', request);
       const owner = await (await passwords()).signIn({ email, password });
-      if (!owner) return { errors: { password: WRONG_PASSWORD } };
+      if (!owner)
+        return { errors: { password: 'The email or password is not right, or the account is already deleted.' } };
       await eraseAccount(context, owner.accountId);
       const lead = 'Your data is erased. Each of your phones erases its copy when it next connects.';
       return { page: { title: 'Account deleted', lead } };

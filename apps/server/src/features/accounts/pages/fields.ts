@@ -35,9 +35,6 @@ export const passwordField: Field = {
   rule: textOfAtMost(128).min(1, 'Enter your password.'),
 };
 
-/** The same words for an unknown email. */
-export const WRONG_PASSWORD = 'The email or password is not right. Check both and try again.';
-
 export const newPasswordField: Field = {
   ...passwordField,
   attributes: html`autocomplete="new-password" minlength="8"`,

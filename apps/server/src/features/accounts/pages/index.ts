@@ -6,8 +6,7 @@ import type { Passwords } from '../passwords.ts';
 import { createResetMailer } from '../reset-mail.ts';
 import { serveDeletionPage } from './delete-account.ts';
 import type { PageTools } from './form.ts';
-import { html } from './html.ts';
-import { DeadEnd, sendPage } from './layout.ts';
+import { DeadEnd, sendPage, WEB_APP_LINK } from './layout.ts';
 import { serveResetPages } from './reset-password.ts';
 import { serveSignInPages } from './sign-in.ts';
 
@@ -20,8 +19,8 @@ export async function serveAccountPages(pages: FastifyInstance, context: ServerC
   });
   pages.setErrorHandler((error: FastifyError, request, reply) => {
     const { statusCode, headers, message } = problemOf(error, request);
-    const body = html`<a class="outlined" href="/">Open the app in this browser</a>`;
-    const page = error instanceof DeadEnd ? error.page : { title: 'That did not work', lead: message, body };
+    const page =
+      error instanceof DeadEnd ? error.page : { title: 'That did not work', lead: message, body: WEB_APP_LINK };
     return sendPage(reply.code(statusCode).headers(headers), context.profile, page);
   });
 

@@ -21,6 +21,8 @@ export class DeadEnd extends HttpProblem {
   }
 }
 
+export const WEB_APP_LINK = html`<a class="outlined" href="/">Open the app in this browser</a>`;
+
 const POLICY = [
   "default-src 'none'",
   `style-src 'sha256-${hash('sha256', STYLE, 'base64')}'`,

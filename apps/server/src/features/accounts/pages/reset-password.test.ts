@@ -59,7 +59,7 @@ test('the mailed link points at PUBLIC_URL, and replaces the password', async ()
   const link = await askForLink();
   expect(mails[0]).toEqual({ to: [account.email], content: expect.stringContaining('From: Example Motors <help@') });
   expect((await server.app.inject(link)).body).toContain(account.email);
-  expect(JSON.stringify(await server.context.db.selectFrom('reset_links').selectAll().execute())).not.toContain(
+  expect(JSON.stringify(await server.context.db.selectFrom('resetLinks').selectAll().execute())).not.toContain(
     link.split('=')[1],
   );
   expect((await reset(link, 'short')).body).toContain('Use at least 8 characters.');

@@ -7,7 +7,7 @@ import { addressWith, findAppReturn, type AppReturn } from './app-return.ts';
 import { emailField, newPasswordField } from './fields.ts';
 import { serveForm, type PageTools } from './form.ts';
 import { html, type Html } from './html.ts';
-import { DeadEnd } from './layout.ts';
+import { DeadEnd, WEB_APP_LINK } from './layout.ts';
 
 const FORGOT_PAGE_PATH = '/auth/forgot-password';
 
@@ -20,7 +20,7 @@ export function forgotPasswordLink(appReturn?: AppReturn): Html {
 function spentLink(): DeadEnd {
   return new DeadEnd(400, {
     title: 'This link has expired',
-    lead: `A reset link works once, for ${RESET_LINK_MINUTES} minutes.`,
+    lead: `A reset link works once, for ${RESET_LINK_MINUTES} minutes. If you just saved a new password, sign in with it.`,
     body: html`<a class="primary" href="${FORGOT_PAGE_PATH}">Get a new link</a>`,
   });
 }
@@ -71,9 +71,12 @@ export function serveResetPages(tools: PageTools): void {
       async submit({ password }) {
         await countTryFrom(context, 'passwordsPerAddress', request);
         if (!(await (await passwords()).reset(token, password))) return { page: spentLink().page };
-        const body = html`<a class="outlined" href="/">Open the app in this browser</a>`;
         return {
-          page: { title: 'Password changed', lead: 'Go back to the app and sign in with your new password.', body },
+          page: {
+            title: 'Password changed',
+            lead: 'Go back to the app and sign in with your new password.',
+            body: WEB_APP_LINK,
+          },
         };
       },
     };

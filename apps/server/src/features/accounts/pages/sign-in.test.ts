@@ -92,14 +92,20 @@ test('a wrong password and an unknown email get the same answer', async () => {
   expect(await answerFor('known@example.com')).toBe(await answerFor('unknown@example.com'));
 });
 
-test('simultaneous sign-ups with one email make one account', async () => {
-  const { app } = await serverForTest();
+test('a repeated tap on Create account makes one account and signs in each time', async () => {
+  const server = await serverForTest();
   const account = newTestAccount();
-  const replies = await Promise.all(Array.from({ length: 5 }, () => postForm(app, CREATE_PAGE, account)));
-  expect(replies.map((reply) => errorsIn(reply.body).email ?? reply.statusCode).sort()).toEqual([
-    303,
-    ...Array(4).fill('This email already has an account. Sign in instead.'),
-  ]);
+  const owners = await Promise.all(Array.from({ length: 5 }, () => server.signUp(account)));
+  const ids = await Promise.all(owners.map(async (owner) => (await owner.call('GET', '/account')).json().id));
+  expect(new Set(ids)).toEqual(new Set([expect.any(String)]));
+});
+
+test('an email that is taken is refused beside its field', async () => {
+  const server = await serverForTest();
+  const account = newTestAccount();
+  await server.signUp(account);
+  const { body } = await postForm(server.app, CREATE_PAGE, { ...account, password: 'another password' });
+  expect(errorsIn(body)).toEqual({ email: 'This email already has an account. Sign in instead.' });
 });
 
 test('a sign-up that meets a database fault keeps the form and leaves no half-made account', async () => {

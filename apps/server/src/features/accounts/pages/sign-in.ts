@@ -2,7 +2,7 @@ import { SIGN_IN_PAGE_PATH } from '@companion/domain';
 import { admitGuest } from '../guests.ts';
 import { countTryFrom } from '../rate-limits.ts';
 import { addressWith, addressWithCode, requireAppReturn, type AppReturn } from './app-return.ts';
-import { emailField, nameField, newPasswordField, passwordField, WRONG_PASSWORD } from './fields.ts';
+import { emailField, nameField, newPasswordField, passwordField } from './fields.ts';
 import { serveForm, type PageTools } from './form.ts';
 import { html, type Html } from './html.ts';
 import { forgotPasswordLink } from './reset-password.ts';
@@ -14,7 +14,7 @@ function guestOffer(appReturn: AppReturn): Html {
   return html`<form method="post" action="${addressWith(GUEST_PATH, appReturn)}">
       <button class="tinted">Continue as guest</button>
     </form>
-    <p class="note">A guest needs no email, and keeps a garage on this device until signing out.</p>`;
+    <p class="note">No email needed. Your garage lasts until you sign out.</p>`;
 }
 
 export function serveSignInPages(tools: PageTools): void {
@@ -35,7 +35,7 @@ export function serveSignInPages(tools: PageTools): void {
       async submit(details) {
         await countTryFrom(context, 'passwordsPerAddress', request);
         const owner = await (await passwords()).signIn(details);
-        if (!owner) return { errors: { password: WRONG_PASSWORD } };
+        if (!owner) return { errors: { password: 'The email or password is not right. Check both and try again.' } };
         return { redirect: await addressWithCode(context, appReturn, owner.sessionId) };
       },
     };
@@ -54,7 +54,9 @@ export function serveSignInPages(tools: PageTools): void {
       </section>`,
       async submit(details) {
         await countTryFrom(context, 'newAccountsPerAddress', request);
-        const owner = await (await passwords()).signUp(details);
+        const { signUp, signIn } = await passwords();
+        // With no script to disable the button, a double tap posts twice, and the browser follows the second reply.
+        const owner = (await signUp(details)) ?? (await signIn(details));
         if (!owner) return { errors: { email: 'This email already has an account. Sign in instead.' } };
         return { redirect: await addressWithCode(context, appReturn, owner.sessionId) };
       },

@@ -22,9 +22,9 @@ header { display: grid; gap: 4px; }
 h1 { font-size: 2rem; line-height: 1.25; font-weight: 700; letter-spacing: -0.02em; }
 header p, .note { color: var(--secondary); }
 strong { color: var(--ink); font-weight: 600; }
-.brand { display: flex; align-items: center; gap: 12px; margin-bottom: 16px; font-weight: 600; }
+.brand { display: flex; flex-wrap: wrap; align-items: center; gap: 12px; margin-bottom: 16px; font-weight: 600; }
 .brand svg { flex: none; width: 40px; height: 40px; padding: 8px; border-radius: 12px; background: var(--accent); }
-.brand span { flex: 1; }
+.brand span { flex: 1 1 6em; }
 .brand small {
   padding: 4px 12px; border-radius: 99px; background: var(--caution-tint); color: var(--caution); font-size: 0.75rem;
 }
@@ -44,7 +44,7 @@ label { display: block; font-size: 0.875rem; line-height: 1.43; font-weight: 600
 .note, .error, .alert { font-size: 0.875rem; line-height: 1.43; }
 .error, .alert { color: var(--danger); font-weight: 500; }
 .alert { padding: 12px 16px; border-radius: 16px; background: var(--danger-tint); }
-section .note { text-align: center; }
+.divider, section .note { text-align: center; }
 button, a {
   display: grid; place-items: center; width: 100%; min-height: 52px; padding: 8px 16px; border: 1px solid transparent;
   border-radius: 16px; background: none; color: var(--action); font: inherit; font-weight: 600; text-align: center;

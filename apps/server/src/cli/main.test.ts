@@ -1,0 +1,55 @@
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { json } from 'node:stream/consumers';
+import { expect, onTestFinished, test } from 'vitest';
+import { scratchInstallation } from '../testing/index.ts';
+
+const MAIN = join(import.meta.dirname, 'main.ts');
+
+const LIST_IMPORTS = `data:text/javascript,import { registerHooks } from 'node:module';
+  registerHooks({ resolve: (name, context, next) => (console.log('imports', name), next(name, context)) });`;
+
+test('--help loads neither the HTTP server nor better-auth', () => {
+  const { stdout } = spawnSync(process.execPath, ['--import', LIST_IMPORTS, MAIN, '--help'], { encoding: 'utf8' });
+  expect(stdout).toContain('imports commander');
+  expect(stdout).toContain('Usage: vehicle-companion');
+  expect(stdout).not.toMatch(/^imports (better-auth|fastify|nodemailer)$/m);
+});
+
+test('a bad setting ends the command with its name and no stack', () => {
+  const { status, stderr } = spawnSync(process.execPath, [MAIN, 'serve'], {
+    env: { SMTP_URL: 'mail' },
+    encoding: 'utf8',
+  });
+  expect(status).toBe(1);
+  expect(stderr).toContain('SMTP_URL: must be an smtp://');
+  expect(stderr).not.toContain('    at ');
+});
+
+test('a server that is told to stop finishes the request in flight, then ends', async () => {
+  const { environment, remove } = await scratchInstallation();
+  onTestFinished(remove);
+  const server = spawn(process.execPath, [MAIN, 'serve'], { env: { ...environment, PORT: '0' } });
+  onTestFinished(() => void server.kill('SIGKILL'));
+  const exit = once(server, 'exit');
+  let address;
+  for await (const line of createInterface(server.stdout)) if ((address = /http:\S+/.exec(line)?.[0])) break;
+
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const call = request(`${address}/api/auth/session`, { method: 'POST', headers });
+  await once(call, 'continue');
+  server.kill('SIGTERM');
+  const isListening = () =>
+    fetch(`${address}/api/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  await expect.poll(isListening, { timeout: 20_000 }).toBe(false);
+  const [reply] = await once(call.end('{"guest":true}'), 'response');
+
+  expect(await json(reply)).toHaveProperty('token');
+  expect(await exit).toEqual([0, null]);
+});
