@@ -1,1 +1,3 @@
-export {};
+export * from './choices.ts';
+export * from './history.ts';
+export * from './schedule.ts';

@@ -34,6 +34,8 @@ export const receiptPhotoEntity = defineEntity({
   maxPerParent: 10,
 });
 
+export const MAX_INTERVAL_MONTHS = 360;
+
 /** The owner's change to one item of the schedule, or an item of their own. */
 export const scheduleChoiceEntity = defineEntity({
   label: 'Schedule item',
@@ -42,7 +44,7 @@ export const scheduleChoiceEntity = defineEntity({
     serviceType: serviceTypeSchema,
     intervalDistance: z.int().min(1).max(MAX_ODOMETER).nullable().default(null),
     intervalUnit: distanceUnitSchema.default('mi'),
-    intervalMonths: z.int().min(1).max(360).nullable().default(null),
+    intervalMonths: z.int().min(1).max(MAX_INTERVAL_MONTHS).nullable().default(null),
     enabled: z.boolean().default(true),
   }),
   together: [['intervalDistance', 'intervalUnit', 'intervalMonths']],

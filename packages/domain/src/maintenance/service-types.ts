@@ -30,3 +30,15 @@ const labels = new Map<string, string>(Object.entries(SERVICE_TYPE_LABELS));
 export function serviceTypeLabel(serviceType: string): string {
   return labels.get(serviceType) ?? serviceType;
 }
+
+/** Owners type their own names in any case, and those are still one service. */
+export function serviceKey(serviceType: string): string {
+  return serviceType.trim().toLowerCase();
+}
+
+/** The service that a typed name stands for: a fixed one, one of the owner's, or else a new one of that name. */
+export function serviceTypeNamed(name: string, ownTypes: readonly string[]): string {
+  const key = serviceKey(name);
+  const isNamed = (type: string): boolean => serviceKey(type) === key || serviceKey(serviceTypeLabel(type)) === key;
+  return [...labels.keys(), ...ownTypes].find(isNamed) ?? name.trim();
+}
