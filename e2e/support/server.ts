@@ -19,7 +19,7 @@ export class LiveServer {
 
   private constructor(dataDir: string) {
     this.dataDir = dataDir;
-    this.#settings = { HOST: '127.0.0.1', PORT: '0', DATA_DIR: dataDir, DATABASE_URL: '', MAKER_PROFILE: '' };
+    this.#settings = { HOST: '127.0.0.1', PORT: '0', DATA_DIR: dataDir };
   }
 
   static async create(settings: ServerSettings = {}): Promise<LiveServer> {
@@ -78,6 +78,7 @@ export class LiveServer {
   }
 
   #spawnOptions(): { env: NodeJS.ProcessEnv } {
-    return { env: { ...process.env, ...this.#settings } };
+    // Nothing is inherited, so that a test never reaches the developer's own database or mail server.
+    return { env: this.#settings };
   }
 }
