@@ -2,6 +2,7 @@ import type { FileShelf } from '@companion/client';
 import { Directory, File, Paths } from 'expo-file-system';
 import { plainFileName } from './file-name';
 import { newId } from './ids';
+import { deleteIfPresent, discardSharedFiles } from './temporary-files';
 
 let writesUnderWay = 0;
 
@@ -12,10 +13,6 @@ function folderOf(accountId: string): Directory {
 
 function fileOf(accountId: string, name: string): File {
   return new File(folderOf(accountId), plainFileName(name));
-}
-
-function deleteIfPresent(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
 }
 
 /** A file gets its name only when it is whole. */
@@ -48,7 +45,11 @@ export function accountFiles(accountId: string): FileShelf {
       const folder = folderOf(accountId);
       return folder.exists ? folder.list().flatMap((entry) => (entry instanceof File ? [entry.name] : [])) : [];
     },
-    removeAll: async () => deleteIfPresent(folderOf(accountId)),
+    async removeAll() {
+      deleteIfPresent(folderOf(accountId));
+      // Exports hold the account's data too.
+      discardSharedFiles();
+    },
   };
 }
 

@@ -7,7 +7,6 @@ declare module '../phone' {
   interface Phone {
     photos: {
       cameraAllowed: boolean;
-      galleryAllowed: boolean;
       /** What the system camera gives; null cancels. */
       shot: Picture | null;
       /** What the owner picks, past any limit as some Android pickers allow; none cancels. */
@@ -29,7 +28,6 @@ function pickerResult(pictures: Picture[]): object {
 
 fitPart('photos', () => ({
   cameraAllowed: true,
-  galleryAllowed: true,
   shot: { width: 4032, height: 3024 },
   picked: [],
   interrupted: [],
@@ -39,12 +37,7 @@ fitPart('photos', () => ({
 fakeModule('expo-image-picker', {
   requestCameraPermissionsAsync: async () => ({ granted: phone.photos.cameraAllowed }),
   launchCameraAsync: async () => pickerResult(phone.photos.shot ? [phone.photos.shot] : []),
-  async launchImageLibraryAsync() {
-    if (phone.photos.galleryAllowed) return pickerResult(phone.photos.picked);
-    throw Object.assign(new Error('Missing photo library permission'), {
-      code: 'ERR_MISSING_PHOTO_LIBRARY_PERMISSION',
-    });
-  },
+  launchImageLibraryAsync: async () => pickerResult(phone.photos.picked),
   getPendingResultAsync: async () =>
     phone.photos.interrupted.length > 0 ? pickerResult(phone.photos.interrupted.splice(0)) : null,
 });
