@@ -1,7 +1,6 @@
-import type { Description } from './vpic.ts';
+import { vpic, type Description, type ModelYears } from './vpic.ts';
 
 const FIRST_RAM_YEAR = 2011;
-const DODGE_TRUCKS = ['Ram', 'Ram Chassis Cab'];
 const PLATFORM_CODES = /^D[A-Z]\d\b/;
 
 const BADGES: Record<string, string> = {
@@ -13,7 +12,6 @@ const BADGES: Record<string, string> = {
 /** Ram became a make with the 2011 models, but vPIC files them under Dodge until 2012, with 1500 as the series. */
 function asRam(found: Description): Description {
   if (found.model === 'Dakota') return { ...found, make: 'Ram' };
-  if (!DODGE_TRUCKS.includes(found.model)) return found;
   const trim = PLATFORM_CODES.test(found.trim ?? '') ? null : found.trim;
   // The Cargo Van has no series, and its name stands as the trim.
   return { make: 'Ram', model: found.series ?? trim ?? 'Truck', series: null, trim: found.series && trim };
@@ -21,8 +19,20 @@ function asRam(found: Description): Description {
 
 /** vPIC's description under the names that the vehicle was sold with. */
 export function asSold(found: Description, year: number): Description {
-  const named = found.make === 'Dodge' && year >= FIRST_RAM_YEAR ? asRam(found) : found;
+  const named = makeAsSold(found.make, found.model, year) === found.make ? found : asRam(found);
   return { ...named, model: BADGES[named.model] ?? named.model };
+}
+
+/** The make that a vehicle was sold under, where a government list says Dodge for a Ram. */
+export function makeAsSold(make: string, model: string, year: number): string {
+  return nameKey(make) === 'DODGE' && year >= FIRST_RAM_YEAR && /^(RAM|DAKOTA)/.test(nameKey(model)) ? 'Ram' : make;
+}
+
+/** The models that decoding can give for a make, with their first and last model years. */
+export function modelsOf(make: string): ModelYears[] {
+  const models = vpic().modelsOf(nameKey(make));
+  if (nameKey(make) === 'RAM') models.push({ model: 'Dakota', from: FIRST_RAM_YEAR, to: FIRST_RAM_YEAR + 1 });
+  return models.map((years) => ({ ...years, model: BADGES[years.model] ?? years.model }));
 }
 
 /** A name without its case and punctuation, so that "Mercedes Benz" is "MERCEDES-BENZ" and "Citroën" is "Citroen". */

@@ -1,14 +1,6 @@
-import { fileURLToPath } from 'node:url';
 import Sqlite from 'better-sqlite3';
 import { OperatorError } from '../../operator-error.ts';
-
-export const EXTRACT_PATH = fileURLToPath(new URL('../../../reference/vpic.sqlite', import.meta.url));
-
-/** vPIC's numbers for what a pattern says. */
-export const ELEMENT = { model: 28, series: 34, trim: 38 } as const;
-
-/** The last year of a schema that is still in force. */
-export const OPEN_ENDED = 9999;
+import { ELEMENT, EXTRACT_PATH, OPEN_ENDED } from './extract-file.ts';
 
 /** A prefix that goes unused for longer is taken to be retired. */
 export const YEARS_TO_RETIRE = 10;
@@ -38,6 +30,12 @@ export interface Description {
   trim: string | null;
 }
 
+export interface ModelYears {
+  model: string;
+  from: number;
+  to: number;
+}
+
 export interface Vpic {
   /** The year in which the data was last changed. */
   year: number;
@@ -48,6 +46,7 @@ export interface Vpic {
   /** Every make that vPIC lists for the prefix, whether or not one was built under it. */
   makesOf: (prefix: Prefix) => string[];
   usesOf: (prefix: Prefix) => PrefixUse[];
+  modelsOf: (makeKey: string) => ModelYears[];
 }
 
 const PATTERNS_OF_YEAR = `
@@ -80,6 +79,9 @@ function open(): Vpic {
     `select distinct make, year_from as "from", iif(year_to = ${OPEN_ENDED}, year_from, year_to) as "to"
      from prefix_schema cross join pattern using (schema) where wmi = ? and element = ${ELEMENT.model}`,
   );
+  const models = db.prepare<[string], ModelYears>(
+    'select model, year_from as "from", year_to as "to" from model_years where make_key = ?',
+  );
 
   return {
     year: db.pragma('user_version', { simple: true }) as number,
@@ -96,6 +98,7 @@ function open(): Vpic {
     },
     makesOf: ({ wmi }) => makes.all(wmi),
     usesOf: ({ wmi }) => uses.all(wmi),
+    modelsOf: (makeKey) => models.all(makeKey),
   };
 }
 

@@ -1,0 +1,7 @@
+import { nameKey } from '../vin/index.ts';
+
+/** One spelling for a campaign, so that 20V-036, 20v036 and 20V036000 meet. */
+export function campaignKey(code: string): string {
+  const key = nameKey(code);
+  return /^\d\d[A-Z]\d{3}$/.test(key) ? `${key}000` : key;
+}
