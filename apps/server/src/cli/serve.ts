@@ -1,8 +1,21 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
 import { buildServer } from '../app.ts';
 import type { ServerContext } from '../feature.ts';
 import { OperatorError } from '../operator-error.ts';
+
+const LONGEST_DRAIN_MS = 25_000;
+
+async function drain(app: FastifyInstance): Promise<void> {
+  // A connection whose request was in flight is kept alive after its reply, and would hold up the end for a minute.
+  const closer = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), LONGEST_DRAIN_MS);
+  await app.close().finally(() => {
+    clearInterval(closer);
+    clearTimeout(deadline);
+  });
+}
 
 /** Serves until told to stop, then finishes the requests in flight. */
 export async function serve(context: ServerContext): Promise<void> {
@@ -20,6 +33,6 @@ export async function serve(context: ServerContext): Promise<void> {
     }
     await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   } finally {
-    await app.close();
+    await drain(app);
   }
 }

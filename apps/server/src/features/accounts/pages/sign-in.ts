@@ -14,7 +14,7 @@ function guestOffer(appReturn: AppReturn): Html {
   return html`<form method="post" action="${addressWith(GUEST_PATH, appReturn)}">
       <button class="tinted">Continue as guest</button>
     </form>
-    <p class="note">No email needed. Your garage lasts until you sign out.</p>`;
+    <p class="note">A guest's garage lasts until sign-out.</p>`;
 }
 
 export function serveSignInPages(tools: PageTools): void {
