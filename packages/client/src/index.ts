@@ -7,3 +7,4 @@ export type * from './ports.ts';
 export * from './session/index.ts';
 export * from './store/index.ts';
 export * from './sync/index.ts';
+export * from './vehicles/index.ts';

@@ -1,0 +1,1 @@
+export { OpenGroupLayout as default } from '@/features/shell';

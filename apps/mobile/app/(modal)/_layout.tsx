@@ -1,0 +1,1 @@
+export { AccountGroupLayout as default } from '@/features/shell';

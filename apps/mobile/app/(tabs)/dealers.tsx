@@ -1,0 +1,1 @@
+export { DealersTabScreen as default } from '@/features/dealers';

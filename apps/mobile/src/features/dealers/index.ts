@@ -1,0 +1,1 @@
+export { DealersTabScreen } from './screens/DealersTabScreen';

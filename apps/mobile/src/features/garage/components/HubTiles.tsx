@@ -1,0 +1,52 @@
+import { Tile, TileGrid, type Glyph, type Tone } from '@companion/ui';
+import { router, type Href } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Umbrella from 'lucide-react-native/icons/umbrella';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import type { OwnedVehicle } from '@/shared/queries';
+import { routes } from '@/shared/routes';
+import type { StatusLine } from '@/shared/status-line';
+
+interface HubTile {
+  title: string;
+  icon: Glyph;
+  to: Href;
+  status?: StatusLine;
+  tone?: Tone;
+}
+
+export function HubTiles({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
+  const { id } = vehicle;
+  const tiles: HubTile[] = [
+    { title: 'Recalls', icon: ShieldAlert, to: routes.recalls(id) },
+    { title: 'Maintenance', icon: Wrench, to: routes.maintenance(id) },
+    { title: 'Roadside', icon: LifeBuoy, to: routes.roadside({ vehicleId: id }), status: { text: 'Day and night' } },
+    { title: 'Accident', icon: TriangleAlert, to: routes.accidentReports(id), tone: 'danger' },
+    { title: 'Service Booking', icon: CalendarPlus, to: routes.book(id) },
+    { title: 'Dealer', icon: MapPin, to: routes.findDealer({ vehicleId: id }) },
+    { title: 'Insurance', icon: Umbrella, to: routes.insurance(id) },
+    { title: 'Manuals', icon: BookOpen, to: routes.manuals(id) },
+  ];
+  return (
+    <TileGrid>
+      {tiles.map(({ title, icon, to, status, tone }) => (
+        <Tile
+          key={title}
+          title={title}
+          icon={icon}
+          tinted={Boolean(status?.concern)}
+          tone={status?.concern ? status.tone : tone}
+          detail={status?.text}
+          detailTone={status?.tone}
+          onPress={() => router.push(to)}
+        />
+      ))}
+    </TileGrid>
+  );
+}

@@ -1,0 +1,2 @@
+export { GarageScreen } from './screens/GarageScreen';
+export { HubScreen } from './screens/HubScreen';

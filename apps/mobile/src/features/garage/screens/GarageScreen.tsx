@@ -1,0 +1,35 @@
+import { RoundButton, Screen } from '@companion/ui';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useMakerProfile } from '@/shared/app-state';
+import { Loaded } from '@/shared/failures';
+import { HelpButtons } from '@/shared/HelpButtons';
+import { useOwnedVehicles } from '@/shared/queries';
+import { routes } from '@/shared/routes';
+import { EmptyGarage, FirstPullProgress } from '../components/EmptyGarage';
+import { GarageCard } from '../components/GarageCard';
+
+export function GarageScreen(): ReactNode {
+  const { brandName } = useMakerProfile();
+  const vehicles = useOwnedVehicles();
+  const hasVehicles = Boolean(vehicles.data?.length);
+  return (
+    <Screen
+      underTabBar
+      title="Garage"
+      label={brandName}
+      trailing={
+        hasVehicles && <RoundButton icon={Plus} label="Add vehicle" onPress={() => router.push(routes.addVehicle)} />
+      }
+    >
+      {hasVehicles && <FirstPullProgress />}
+      <Loaded query={vehicles} what="your garage">
+        {(owned) =>
+          hasVehicles ? owned.map((vehicle) => <GarageCard key={vehicle.id} vehicle={vehicle} />) : <EmptyGarage />
+        }
+      </Loaded>
+      {!hasVehicles && <HelpButtons />}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { describeVehicle, vinGroups } from '@companion/domain';
+import { Button, Card, Divider, RoundButton, Screen, Text, ValueRow } from '@companion/ui';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDeleteVehicle } from '@/features/vehicles';
+import { CopyButton } from '@/shared/CopyButton';
+import { FailureNotice } from '@/shared/failures';
+import type { OwnedVehicle } from '@/shared/queries';
+import { goBack, routes } from '@/shared/routes';
+import { VehicleRoute } from '@/shared/VehicleRoute';
+import { HubTiles } from '../components/HubTiles';
+import { OdometerLine } from '../components/OdometerLine';
+
+function Hub({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
+  const deletion = useDeleteVehicle(vehicle);
+  const details = [vehicle.trim, vehicle.color, vehicle.plate].filter(Boolean).join(' · ');
+  const edit = (): void => router.push(routes.editVehicle(vehicle.id));
+  return (
+    <Screen
+      label="Vehicle"
+      title={vehicle.nickname}
+      onBack={() => goBack()}
+      trailing={<RoundButton icon={Pencil} label="Edit vehicle" onPress={edit} />}
+    >
+      <Card variant="lead" className="pb-2">
+        <View className="pb-1">
+          <Text variant="heading">{describeVehicle(vehicle)}</Text>
+          {details ? (
+            <Text variant="small" tone="secondary">
+              {details}
+            </Text>
+          ) : null}
+        </View>
+        <OdometerLine vehicle={vehicle} />
+        <Divider />
+        <ValueRow
+          tabular
+          label="VIN"
+          value={vinGroups(vehicle.vin).join(' ')}
+          trailing={<CopyButton what="VIN" text={vehicle.vin} />}
+        />
+      </Card>
+      <HubTiles vehicle={vehicle} />
+      <FailureNotice title="Couldn't delete" error={deletion.error} />
+      <Button variant="quiet" tone="danger" icon={Trash} label="Delete vehicle" onPress={() => deletion.mutate()} />
+    </Screen>
+  );
+}
+
+export function HubScreen(): ReactNode {
+  return <VehicleRoute>{(vehicle) => <Hub vehicle={vehicle} />}</VehicleRoute>;
+}

@@ -1,0 +1,28 @@
+import { KitProvider } from '@companion/ui';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { holdSplash } from '@/device/splash';
+import { WiredAppContext } from '@/shared/app-state';
+import { wireApp } from '@/wiring';
+import { RootStack } from '../components/RootStack';
+
+holdSplash();
+
+export function RootLayout(): ReactNode {
+  const [app] = useState(wireApp);
+  useEffect(() => app.start(), [app]);
+  return (
+    <WiredAppContext value={app}>
+      <QueryClientProvider client={app.queries}>
+        <GestureHandlerRootView style={{ flex: 1 }}>
+          <KitProvider>
+            <StatusBar style="auto" />
+            <RootStack />
+          </KitProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </WiredAppContext>
+  );
+}

@@ -1,0 +1,67 @@
+import { countVehicleContents, readOdometer, relabelDistances, saveReading } from '@companion/client';
+import { formatMileage, localDay, type CurrentOdometer, type Fields } from '@companion/domain';
+import { askToChoose, showToast } from '@companion/ui';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useAccount } from '@/shared/app-state';
+import { confirmOdometer } from '@/shared/confirm-odometer';
+import type { OwnedVehicle } from '@/shared/queries';
+import { routes } from '@/shared/routes';
+import { deleteQuestion } from './copy';
+
+/** Gives false when the owner goes back to fix the figure. */
+export function useSaveOdometer(vehicle: OwnedVehicle): UseMutationResult<boolean, Error, number> {
+  const { store } = useAccount();
+  return useMutation({
+    async mutationFn(odometer) {
+      const now = new Date();
+      if (!(await confirmOdometer(await readOdometer(store, vehicle), odometer, localDay(now)))) return false;
+      await store.edit((editor) => saveReading(editor, vehicle, odometer, now));
+      showToast(`Odometer saved: ${formatMileage(odometer, vehicle.odometerUnit)}`);
+      return true;
+    },
+  });
+}
+
+export interface VehicleEdit {
+  changed: Partial<Fields<'vehicle'>>;
+  /** The unit changed, and the figures keep their numbers. */
+  relabel: boolean;
+  /** What the odometer would be had the owner not typed over it. */
+  before: CurrentOdometer;
+  odometer: number;
+}
+
+/** Gives false when the owner goes back to fix the odometer. */
+export function useSaveVehicle({ id }: OwnedVehicle): UseMutationResult<boolean, Error, VehicleEdit> {
+  const { store } = useAccount();
+  return useMutation({
+    async mutationFn({ changed, relabel, before, odometer }) {
+      const now = new Date();
+      if (!(await confirmOdometer(before, odometer, localDay(now)))) return false;
+      await store.edit(async (editor) => {
+        await editor.update('vehicle', id, changed);
+        if (relabel) await relabelDistances(editor, id, before.unit);
+        if (odometer !== before.value) await saveReading(editor, { id, odometerUnit: before.unit }, odometer, now);
+      });
+      showToast('Vehicle saved');
+      return true;
+    },
+  });
+}
+
+/** Asks first, counting what will go. `bookingNote` says what becomes of upcoming bookings. */
+export function useDeleteVehicle(vehicle: OwnedVehicle, bookingNote?: string): UseMutationResult<void, Error, void> {
+  const { store } = useAccount();
+  return useMutation({
+    async mutationFn() {
+      const contents = await countVehicleContents(store, vehicle.id);
+      const answer = await askToChoose(deleteQuestion(vehicle, contents, bookingNote));
+      if (answer === 'export') router.push(routes.exportHistory(vehicle.id));
+      if (answer !== 'delete') return;
+      await store.edit((editor) => editor.remove(vehicle.id));
+      router.dismissTo(routes.garage);
+      showToast(`${vehicle.nickname} was deleted`);
+    },
+  });
+}

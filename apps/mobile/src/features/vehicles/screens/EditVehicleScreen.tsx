@@ -1,0 +1,110 @@
+import {
+  changedFields,
+  convertDistance,
+  describeVehicle,
+  typedOdometerSchema,
+  vehicleEntity,
+  type CurrentOdometer,
+  type DistanceUnit,
+} from '@companion/domain';
+import { askToChoose, Button, FlowShell, FormTextField, Segments } from '@companion/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { FailureNotice, Loaded } from '@/shared/failures';
+import { OdometerField, UNIT_CHOICES } from '@/shared/OdometerField';
+import { useOdometer, type OwnedVehicle } from '@/shared/queries';
+import { goBack, routes } from '@/shared/routes';
+import { useLeaveGuard } from '@/shared/use-leave-guard';
+import { VehicleRoute } from '@/shared/VehicleRoute';
+import { unitQuestion } from '../copy';
+import { useSaveVehicle } from '../queries';
+
+const TITLE = 'Edit vehicle';
+
+const editFormSchema = vehicleEntity.schema
+  .pick({ nickname: true, trim: true, plate: true, color: true })
+  .extend({ odometer: typedOdometerSchema });
+
+function EditForm(props: { vehicle: OwnedVehicle; odometer: CurrentOdometer }): ReactNode {
+  // What sync brings while the form is open is not the owner's edit, so the form keeps what it opened with.
+  const [{ vehicle, odometer: opened }] = useState(props);
+  const [shown, setShown] = useState({ before: opened, relabel: false });
+  const { nickname, trim, plate, color } = vehicle;
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(editFormSchema),
+    defaultValues: { nickname, trim: trim ?? '', plate, color, odometer: String(opened.value) },
+  });
+  const save = useSaveVehicle(vehicle);
+  const unit = shown.before.unit;
+  const release = useLeaveGuard(formState.isDirty || unit !== opened.unit);
+  const close = (): void => goBack(routes.hub(vehicle.id));
+
+  async function switchUnit(next: DistanceUnit): Promise<void> {
+    if (next === unit) return;
+    const way = next === opened.unit ? 'convert' : await askToChoose(unitQuestion(opened.value, opened.unit, next));
+    if (!way) return;
+    const value = way === 'convert' ? convertDistance(opened.value, opened.unit, next) : opened.value;
+    setShown({ before: { ...opened, value, unit: next }, relabel: way === 'relabel' });
+    setValue('odometer', String(value), { shouldDirty: true });
+  }
+
+  const submit = handleSubmit(({ odometer, ...details }) => {
+    const changed = changedFields(vehicle, { ...details, trim: details.trim?.trim() || null, odometerUnit: unit });
+    const onSuccess = (saved: boolean): void => {
+      if (!saved) return;
+      release();
+      close();
+    };
+    save.mutate({ ...shown, changed, odometer }, { onSuccess });
+  });
+
+  const footer = (
+    <>
+      <FailureNotice title="Couldn't save" error={save.error} />
+      <Button size="large" label="Save" busy={save.isPending} onPress={submit} />
+    </>
+  );
+  return (
+    <FlowShell title={TITLE} subtitle={describeVehicle(vehicle)} onClose={close} footer={footer}>
+      <FormTextField control={control} name="nickname" label="Nickname" autoCapitalize="words" />
+      <OdometerField control={control} unit={unit} />
+      <Segments label="Odometer unit" options={UNIT_CHOICES} value={unit} onChange={switchUnit} />
+      <FormTextField optional control={control} name="trim" label="Trim" autoCapitalize="words" />
+      <FormTextField
+        optional
+        control={control}
+        name="plate"
+        label="License plate"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormTextField
+        optional
+        control={control}
+        name="color"
+        label="Color"
+        hint="The plate and color help a tow driver find you."
+        autoCapitalize="words"
+      />
+    </FlowShell>
+  );
+}
+
+function EditVehicle({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
+  const odometer = useOdometer(vehicle);
+  const [opened, setOpened] = useState(odometer.data);
+  if (!opened && odometer.data) setOpened(odometer.data);
+  if (opened) return <EditForm vehicle={vehicle} odometer={opened} />;
+  return (
+    <FlowShell title={TITLE} onClose={() => goBack()}>
+      <Loaded query={odometer} what="this vehicle">
+        {() => null}
+      </Loaded>
+    </FlowShell>
+  );
+}
+
+export function EditVehicleScreen(): ReactNode {
+  return <VehicleRoute>{(vehicle) => <EditVehicle vehicle={vehicle} />}</VehicleRoute>;
+}

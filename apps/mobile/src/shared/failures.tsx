@@ -1,0 +1,56 @@
+import { CallFailure, EditRefused, isFailure } from '@companion/client';
+import { ErrorState, LoadingState, Notice } from '@companion/ui';
+import type { UseQueryResult } from '@tanstack/react-query';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+/** What to tell the owner. The client's and the adapters' errors are written for them; SQLite's are not. */
+export function explain(error: unknown): string {
+  if (error instanceof CallFailure || error instanceof EditRefused) return error.message;
+  const message = error instanceof Error ? error.message : '';
+  return /^[A-Z][^\n:]*[.!]$/.test(message) ? message : 'Something went wrong on this phone. Try again.';
+}
+
+interface NoticeProps {
+  /** What failed: "Couldn't save". */
+  title: string;
+  error: unknown;
+  onRetry?: () => void;
+}
+
+/** For a failure beside content that stays, such as a form. It shows nothing while there is no error. */
+export function FailureNotice({ title, error, onRetry }: NoticeProps): ReactNode {
+  if (!error) return null;
+  const offline = isFailure(error, 'offline');
+  return (
+    <Notice
+      tone={offline ? 'caution' : 'danger'}
+      icon={offline ? WifiOff : undefined}
+      title={title}
+      text={explain(error)}
+      action={onRetry && { label: 'Retry', icon: RotateCw, onPress: onRetry }}
+    />
+  );
+}
+
+interface LoadedProps<Data> {
+  query: UseQueryResult<Data>;
+  /** Completes "Opening …" and "Couldn't open …". */
+  what: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** A query's data, or its loading or error state. */
+export function Loaded<Data>({ query, what, children }: LoadedProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  if (!query.isError) return <LoadingState label={`Opening ${what}…`} />;
+  return (
+    <ErrorState
+      icon={isFailure(query.error, 'offline') ? WifiOff : undefined}
+      title={`Couldn't open ${what}`}
+      text={explain(query.error)}
+      onRetry={() => void query.refetch()}
+    />
+  );
+}

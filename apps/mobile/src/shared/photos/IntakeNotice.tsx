@@ -1,0 +1,28 @@
+import { Notice } from '@companion/ui';
+import type { ReactNode } from 'react';
+import { openAppSettings } from '@/device/links';
+import { FailureNotice } from '../failures';
+import { counted } from '../wording';
+import type { PhotoIntake } from './use-photo-intake';
+
+/** Says what kept any photo from being added. */
+export function IntakeNotice({ intake, limit }: { intake: PhotoIntake; limit: number }): ReactNode {
+  const { outcome, error } = intake;
+  if (!outcome) return <FailureNotice title="Couldn't save the photo" error={error} />;
+  if (outcome.denied) {
+    return (
+      <Notice
+        tone="caution"
+        title="Camera access is off"
+        text="The app needs the camera to take this photo. Allow it in Settings, or choose a photo that you already have."
+        action={{ label: 'Open Settings', onPress: () => void openAppSettings() }}
+      />
+    );
+  }
+  const reasons = [
+    outcome.leftOut > 0 && `${counted(outcome.leftOut, 'photo')} didn't fit: the limit is ${limit}.`,
+    outcome.unreadable > 0 && `${counted(outcome.unreadable, 'image')} couldn't be read.`,
+  ].filter(Boolean);
+  if (reasons.length === 0) return null;
+  return <Notice tone="caution" title={`Kept ${counted(outcome.kept, 'photo')}`} text={reasons.join(' ')} />;
+}

@@ -1,0 +1,19 @@
+import type { Tone } from '@companion/ui';
+
+/** What can lead a Garage card, most pressing first. */
+export const CONCERNS = ['unsafe', 'recall', 'overdue', 'accidentDraft', 'dueSoon'] as const;
+
+/** A feature's word on one vehicle, for its tile on the Hub. */
+export interface StatusLine {
+  /** Short, and read under the tile's title: "1 open". */
+  text: string;
+  tone?: Tone;
+  /** Set when it needs the owner's attention. */
+  concern?: (typeof CONCERNS)[number];
+  /** For the Garage card, where no title stands above it: "1 open recall". Without it, `text` is used. */
+  headline?: string;
+}
+
+export function mostPressing<Line extends StatusLine>(lines: (Line | undefined)[]): Line | undefined {
+  return CONCERNS.map((concern) => lines.find((line) => line?.concern === concern)).find(Boolean);
+}

@@ -1,0 +1,20 @@
+import { localDay, type CalendarDay } from '@companion/domain';
+import { useSyncExternalStore } from 'react';
+import { onForeground } from '@/device/foreground';
+
+const LOOK_EVERY_MS = 30_000;
+
+// Looking often covers midnight, a changed clock and a new time zone alike.
+function watchClock(onChange: () => void): () => void {
+  const timer = setInterval(onChange, LOOK_EVERY_MS);
+  const stopListening = onForeground(onChange);
+  return () => {
+    clearInterval(timer);
+    stopListening();
+  };
+}
+
+/** Follows the new day while the app stays open. */
+export function useToday(): CalendarDay {
+  return useSyncExternalStore(watchClock, () => localDay(new Date()));
+}

@@ -1,0 +1,2 @@
+export * from './relabel-distances.ts';
+export * from './vehicle-contents.ts';
