@@ -1,4 +1,27 @@
+import { endpoints, LEFT_NETWORK_MESSAGE } from '@companion/domain';
 import type { ServerFeature } from '../../feature.ts';
+import { HttpProblem } from '../../http/problem.ts';
+import { serveEndpoint } from '../../http/serve-endpoint.ts';
+import { addDealerCommands } from './commands.ts';
+import { findDealer, searchDealers } from './network.ts';
+import { dealerMigrations } from './tables.ts';
+import { zips } from './zips.ts';
 
-// Migration names start at 0006.
-export const dealersFeature: ServerFeature = {};
+export { openingPeriods } from '@companion/domain';
+export type { NetworkDealer } from './dealer-index.ts';
+export { findDealer };
+
+export const dealersFeature: ServerFeature = {
+  migrations: dealerMigrations,
+  commands: addDealerCommands,
+  routes(app, context): void {
+    // A missing extract should stop the start, not the first owner.
+    zips();
+    serveEndpoint(app, endpoints.searchDealers, ({ query }) => searchDealers(context, query));
+    serveEndpoint(app, endpoints.getDealer, async ({ params }) => {
+      const dealer = await findDealer(context, params.id);
+      if (!dealer) throw new HttpProblem(404, LEFT_NETWORK_MESSAGE);
+      return dealer;
+    });
+  },
+};

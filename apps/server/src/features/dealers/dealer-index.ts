@@ -1,0 +1,68 @@
+import { isOpenAt, type Coordinates, type Dealer, type DealerQuery } from '@companion/domain';
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
+import { zoneClock } from './zone-clock.ts';
+
+export const DEFAULT_SLOT_CAPACITY = 2;
+
+export interface NetworkDealer extends Dealer {
+  /** How many bookings one slot takes. */
+  slotCapacity: number;
+}
+
+/** A dealer without its clock, which depends on the date. */
+export type DealerListing = Omit<NetworkDealer, 'clock'>;
+
+type Filters = Pick<DealerQuery, 'certified' | 'openNow'>;
+
+interface Selection {
+  minute: number | null;
+  listings: DealerListing[];
+  tree: KDBush;
+}
+
+function withClock(listing: DealerListing, now: Date): NetworkDealer {
+  return { ...listing, clock: zoneClock(listing.timeZone, now) };
+}
+
+/** One dealer list in memory, by id and by position. */
+export class DealerIndex {
+  readonly #byId: Map<string, DealerListing>;
+  readonly #selections = new Map<string, Selection>();
+
+  constructor(listings: DealerListing[]) {
+    this.#byId = new Map(listings.map((listing) => [listing.id, listing]));
+  }
+
+  find(id: string, now: Date): NetworkDealer | null {
+    const listing = this.#byId.get(id);
+    return listing ? withClock(listing, now) : null;
+  }
+
+  nearest(origin: Coordinates, { limit, ...filters }: Filters & { limit: number }, now: Date): NetworkDealer[] {
+    const { listings, tree } = this.#select(filters, now);
+    const places = around(tree, origin.lng, origin.lat, limit);
+    return places.map((place) => withClock(listings[place] as DealerListing, now));
+  }
+
+  /**
+   * Each pair of filters has its own tree, or a search at night would pass every closed dealer on its way to an open
+   * one. Doors open and close on the minute, so a tree of open dealers lasts that long.
+   */
+  #select({ certified, openNow }: Filters, now: Date): Selection {
+    const key = `${certified} ${openNow}`;
+    const minute = openNow ? Math.floor(now.getTime() / 60_000) : null;
+    const known = this.#selections.get(key);
+    if (known?.minute === minute) return known;
+
+    const listings = [...this.#byId.values()].filter(
+      ({ certifiedRepair, hours, timeZone }) =>
+        (!certified || certifiedRepair) && (!openNow || isOpenAt({ hours, clock: zoneClock(timeZone, now) }, now)),
+    );
+    const tree = new KDBush(listings.length);
+    for (const { lng, lat } of listings) tree.add(lng, lat);
+    const selection = { minute, listings, tree: tree.finish() };
+    this.#selections.set(key, selection);
+    return selection;
+  }
+}

@@ -1,0 +1,47 @@
+import { fileURLToPath } from 'node:url';
+import type { Coordinates } from '@companion/domain';
+import Sqlite from 'better-sqlite3';
+import { OperatorError } from '../../operator-error.ts';
+
+export const ZIPS_PATH = fileURLToPath(new URL('../../../reference/zips.sqlite', import.meta.url));
+
+export interface ZipArea extends Coordinates {
+  zip: string;
+  /** Such as "Allston, MA". The territories have none. */
+  town: string | null;
+  timeZone: string;
+}
+
+export interface Zips {
+  find: (zip: string) => ZipArea | undefined;
+  /** Looks about 30 miles around. */
+  nearest: (position: Coordinates) => ZipArea | undefined;
+  sampleSites: () => (ZipArea & { site: string; town: string })[];
+}
+
+function open(): Zips {
+  let db: Sqlite.Database;
+  try {
+    db = new Sqlite(ZIPS_PATH, { readonly: true });
+  } catch {
+    throw new OperatorError(`The ZIP data is missing from ${ZIPS_PATH}. Run "npm run setup".`);
+  }
+  const byCode = db.prepare<[string], ZipArea>('select * from zip where zip = ?');
+  const byPosition = db.prepare<Coordinates, ZipArea>(`
+    select * from zip where lat between :lat - 0.5 and :lat + 0.5 and lng between :lng - 0.5 and :lng + 0.5
+    order by (lat - :lat) * (lat - :lat) + (lng - :lng) * (lng - :lng) limit 1`);
+  const sites = db.prepare<[], ZipArea & { site: string; town: string }>(
+    'select * from sample_site join zip using (zip) order by site',
+  );
+  return {
+    find: (zip) => byCode.get(zip),
+    nearest: (position) => byPosition.get(position),
+    sampleSites: () => sites.all(),
+  };
+}
+
+let opened: Zips | undefined;
+
+export function zips(): Zips {
+  return (opened ??= open());
+}
