@@ -6,7 +6,7 @@ import { textWidth } from '../theme/text-width';
 import type { Tone } from '../theme/tones.ts';
 import { Card, Divider } from './Card.tsx';
 import { Icon, IconCircle, type Glyph } from './Icon.tsx';
-import { Text } from './Text.tsx';
+import { DetailLine, Text } from './Text.tsx';
 import { spoken } from './use-announcement.ts';
 
 export const ROW_LAYOUT = 'min-h-14 flex-row items-center gap-3 py-3';
@@ -29,11 +29,7 @@ export function RowContent({ title, detail, value, icon, tone }: RowWording): Re
           <Text weight="medium" tone={tone === 'danger' ? 'danger' : 'ink'}>
             {title}
           </Text>
-          {detail ? (
-            <Text variant="small" tone="secondary">
-              {detail}
-            </Text>
-          ) : null}
+          <DetailLine text={detail} />
         </View>
         {value ? (
           <Text tabular weight="medium" tone="secondary" className="shrink">
@@ -86,11 +82,7 @@ export function ValueRow({ label, value, detail, tabular, trailing }: ValueProps
         <Text selectable weight="semibold" tabular={tabular}>
           {value}
         </Text>
-        {detail ? (
-          <Text variant="small" tone="secondary">
-            {detail}
-          </Text>
-        ) : null}
+        <DetailLine text={detail} />
       </View>
       {trailing}
     </View>

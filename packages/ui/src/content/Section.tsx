@@ -6,7 +6,7 @@ import { Touchable } from '../controls/Touchable.tsx';
 import { Card } from './Card.tsx';
 import { Icon } from './Icon.tsx';
 import { ROW_LAYOUT, RowContent, type RowWording } from './ListRow.tsx';
-import { Text } from './Text.tsx';
+import { DetailLine, Text } from './Text.tsx';
 import { spoken } from './use-announcement.ts';
 
 type HeadingProps = { title: string; detail?: string; trailing?: ReactNode };
@@ -20,11 +20,7 @@ export function SectionHeading({ title, detail, trailing }: HeadingProps): React
         </Text>
         {trailing}
       </View>
-      {detail ? (
-        <Text variant="small" tone="secondary">
-          {detail}
-        </Text>
-      ) : null}
+      <DetailLine text={detail} />
     </View>
   );
 }

@@ -58,3 +58,13 @@ export function Text({ variant = 'body', tone, weight, tabular, level, className
     />
   );
 }
+
+/** The optional quiet line under a title. */
+export function DetailLine({ text }: { text: string | undefined }): ReactNode {
+  if (!text) return null;
+  return (
+    <Text variant="small" tone="secondary">
+      {text}
+    </Text>
+  );
+}
