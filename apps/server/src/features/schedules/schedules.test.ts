@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { GENERAL_SCHEDULE } from '@companion/domain';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { ImportFile } from '../../imports/index.ts';
+import { startTestServer } from '../../testing/index.ts';
+import { findTemplate } from './find-template.ts';
+import { importSchedules } from './import-schedules.ts';
+
+const HEADER = 'make,model,years,serviceType,intervalMiles,intervalMonths';
+let server, log;
+
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+async function load(...lines) {
+  const path = join(server.context.settings.DATA_DIR, 'schedules.csv');
+  await writeFile(path, lines.join('\n'));
+  log = [];
+  return importSchedules(server.context, new ImportFile(path, (line) => log.push(line)));
+}
+
+const template = (make, model, year) => findTemplate(server.context.db, { make, model, year });
+
+it("serves general guidance, then the maker's schedule, to the vehicle's owner alone", async () => {
+  const [owner, stranger] = [await server.signInAsGuest(), await server.signInAsGuest()];
+  const id = randomUUID();
+  const vehicle = { id, vin: '1C4RJFBGXGC300123', nickname: 'Car', odometer: 1, odometerUnit: 'mi' };
+  await owner.call('POST', '/vehicles', vehicle);
+  const ask = (who) => who.call('GET', `/vehicles/${id}/schedule`);
+  expect((await ask(owner)).json()).toEqual(GENERAL_SCHEDULE);
+
+  const example = await readFile(new URL('../../../../../examples/schedules.csv', import.meta.url), 'utf8');
+  expect(await load(example)).toMatchObject({ unknownModels: [], unknownServices: ['Transfer case fluid'] });
+  const { source, items } = (await ask(owner)).json();
+  expect(source).toBe('maker');
+  expect(items[0]).toEqual({ serviceType: 'oil_change', intervalMiles: 10_000, intervalMonths: 12 });
+  expect((await ask(stranger)).statusCode).toBe(404);
+});
+
+it("gives a model its own rows, else its make's, and never a similar model's", async () => {
+  const { unknownModels } = await load(
+    HEADER,
+    'JEEP,Cherokee,2014-2018,oil_change,1000,',
+    'Jeep,cherokee,2019+,Oil Change,2000,',
+    'Jeep,,,oil_change,3000,',
+    'Chrysler,TOWN AND COUNTRY,2016,oil_change,4000,',
+    'Ram,Ram 1500,all,oil_change,6000,',
+    'Fiat,500,,oil_change,7000,',
+    'Dodge,Durnago,,oil_change,8000,',
+  );
+  expect(unknownModels).toEqual(['Dodge Durnago']);
+  const expected = [
+    ['Jeep', 'Cherokee', 2018, 1000],
+    ['Jeep', 'Cherokee', 2030, 2000],
+    ['Jeep', 'Cherokee', 2013, 3000],
+    ['Jeep', 'Grand Cherokee', 2016, 3000],
+    ['Chrysler', 'Town & Country', 2016, 4000],
+    ['Ram', '1500', 2011, 6000],
+  ];
+  for (const [make, model, year, intervalMiles] of expected) {
+    expect((await template(make, model, year)).items).toMatchObject([{ serviceType: 'oil_change', intervalMiles }]);
+  }
+  expect(await template('Fiat', '500e', 2016)).toEqual(GENERAL_SCHEDULE);
+  expect(await template('Chrysler', 'Town & Country', 2015)).toEqual(GENERAL_SCHEDULE);
+});
+
+it.each(['7,500', '7.500', '7 500', '7500.00', '7,500 miles'])('reads %s as a spreadsheet saves it', async (miles) => {
+  await load('Schedules', '', 'Make;Model;Model Year;Service;Miles;Months', `Jeep;;2011 – 2020;Coolant;${miles};6,0`);
+  const coolant = { serviceType: 'coolant', intervalMiles: 7_500, intervalMonths: 6 };
+  expect((await template('Jeep', 'Compass', 2016)).items).toEqual([coolant]);
+});
+
+it('names each bad row, and keeps the schedules loaded before', async () => {
+  await load(HEADER, 'Jeep,,,coolant,9000,');
+  const bad = load(
+    HEADER,
+    'Jeep,,2011-2020,oil_change,5000,6',
+    'Jeep,,2020+,Oil change,8000,6',
+    'Ford,,,oil_change,5000,6',
+    'Jeep,,2020-2011,coolant,5000,',
+    'Jeep,,,battery,,',
+    'Jeep,,,tires,7.5,1.5',
+  );
+  await expect(bad).rejects.toThrow('It has 5 bad rows.');
+  expect(log).toEqual([
+    'Line 3: Line 2 already gives this service for one of these model years.',
+    expect.stringMatching(/^Line 4: make "Ford": Write one of: .*Jeep/),
+    'Line 5: years "2020-2011": Write model years as 2016, 2011-2020 or 2021+.',
+    'Line 6: It needs miles, months or both.',
+    expect.stringMatching(/^Line 7: intervalMiles "7.5": Write a whole number .* intervalMonths "1.5": Write a whole/),
+  ]);
+  expect((await template('Jeep', 'Compass', 2016)).items).toMatchObject([{ intervalMiles: 9_000 }]);
+});
