@@ -93,3 +93,9 @@ export async function seedVehicle(page: Page, changes: object = {}): Promise<str
   await expect(page.getByRole('heading', { name: vehicle.nickname, exact: true })).toBeVisible();
   return vehicle.id;
 }
+
+/** Like `seedVehicle`, with the sample VIN that shows a state, such as "Do not drive". */
+export async function seedSampleVehicle(page: Page, state: string, changes: object = {}): Promise<string> {
+  const { vins } = await callApi<{ vins: { vin: string; shows: string }[] }>(page, 'GET', '/sample-vins');
+  return seedVehicle(page, { vin: vins.find(({ shows }) => shows === state)?.vin, ...changes });
+}

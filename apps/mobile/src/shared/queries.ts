@@ -14,11 +14,11 @@ export function useOwnedVehicles(): UseQueryResult<OwnedVehicle[]> {
   });
 }
 
-export function useOdometer(vehicle: OwnedVehicle): UseQueryResult<CurrentOdometer> {
+export function useOdometer(vehicle: OwnedVehicle | undefined): UseQueryResult<CurrentOdometer> {
   return useLocalQuery({
-    key: ['odometer', vehicle.id, vehicle.odometerUnit],
+    key: ['odometer', vehicle?.id, vehicle?.odometerUnit],
     watch: ['reading', 'record'],
-    read: (store) => readOdometer(store, vehicle),
+    read: vehicle && ((store) => readOdometer(store, vehicle)),
   });
 }
 

@@ -6,7 +6,8 @@ interface LocalQuery<Data> {
   key: readonly unknown[];
   /** It is read again whenever one of these changes, by an edit or by sync. */
   watch: StoreTopic[];
-  read: (store: LocalStore) => Promise<Data>;
+  /** Without it the query waits. */
+  read: ((store: LocalStore) => Promise<Data>) | undefined;
   enabled?: boolean;
 }
 
@@ -15,7 +16,7 @@ export function useLocalQuery<Data>({ key, watch, read, enabled = true }: LocalQ
   const account = useAppState((state) => state.account);
   return useQuery({
     queryKey: [account?.id, ...key],
-    queryFn: account && enabled ? () => read(account.store) : skipToken,
+    queryFn: account && read && enabled ? () => read(account.store) : skipToken,
     meta: { watch },
     staleTime: Infinity,
   });

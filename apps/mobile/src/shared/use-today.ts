@@ -18,3 +18,8 @@ function watchClock(onChange: () => void): () => void {
 export function useToday(): CalendarDay {
   return useSyncExternalStore(watchClock, () => localDay(new Date()));
 }
+
+/** The time to the half minute, for words such as "3 min ago" or "Open until 6 PM". */
+export function useNow(): Date {
+  return new Date(useSyncExternalStore(watchClock, () => Date.now() - (Date.now() % LOOK_EVERY_MS)));
+}

@@ -2,8 +2,9 @@ import { jest } from '@jest/globals';
 import { offlineFailure, type OpenAccount, type Transport } from '@companion/client';
 import { addTestVehicle, createStandIn, testPhone, type StandIn } from '@companion/client/testing';
 import type { NewVehicle } from '@companion/domain';
-import { configure, screen, userEvent } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
 import path from 'node:path';
 import { tokenVault } from '@/device/token-vault';
 import { fitPart, phone } from './phone';
@@ -27,11 +28,12 @@ jest.doMock('@companion/client', () => ({
   httpTransport: () => transport,
 }));
 
-/** Starts the whole app, with its real routes and phone adapters. */
+/** Starts the whole app, with its real routes and phone adapters. `renderRouter` would fake the timers, which stops sync. */
 export async function launchApp(initialUrl = '/'): Promise<void> {
-  await renderRouter(path.join(__dirname, '../../app'), { initialUrl });
-  // renderRouter turns on fake timers, which would stop sheets, sync and the database from moving by themselves.
-  jest.useRealTimers();
+  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  // The app moves by itself here, as on a phone, so an update outside act() is no mistake.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await render(<ExpoRoot context={getMockContext(path.join(__dirname, '../../app'))} location={initialUrl} />);
 }
 
 export async function restartApp(initialUrl = '/'): Promise<void> {

@@ -14,6 +14,9 @@ export const roadsideRequestEntity = defineEntity({
     ...optionalCoordinateFields,
     landmark: textOfAtMost(200).default(''),
     createdAt: instantSchema,
+    /** What the agent gave, as the owner noted it. */
+    reference: textOfAtMost(60).default(''),
+    arrivalAt: instantSchema.nullable().default(null),
   }),
   together: [['lat', 'lng']],
   maxPerParent: 1_000,

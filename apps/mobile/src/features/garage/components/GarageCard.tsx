@@ -9,6 +9,7 @@ import { HelpButtons } from '@/shared/HelpButtons';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import { OdometerLine } from './OdometerLine';
+import { StatusRow } from './StatusRow';
 
 export function GarageCard({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   return (
@@ -29,6 +30,7 @@ export function GarageCard({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
         </View>
         <Icon icon={ChevronRight} tone="faint" />
       </Touchable>
+      <StatusRow vehicle={vehicle} />
       <OdometerLine vehicle={vehicle} />
       <HelpButtons vehicle={vehicle} />
     </Card>

@@ -9,6 +9,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
+import { useRecallStatus } from '@/features/recalls';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import type { StatusLine } from '@/shared/status-line';
@@ -24,7 +25,7 @@ interface HubTile {
 export function HubTiles({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const { id } = vehicle;
   const tiles: HubTile[] = [
-    { title: 'Recalls', icon: ShieldAlert, to: routes.recalls(id) },
+    { title: 'Recalls', icon: ShieldAlert, to: routes.recalls(id), status: useRecallStatus(vehicle) },
     { title: 'Maintenance', icon: Wrench, to: routes.maintenance(id) },
     { title: 'Roadside', icon: LifeBuoy, to: routes.roadside({ vehicleId: id }), status: { text: 'Day and night' } },
     { title: 'Accident', icon: TriangleAlert, to: routes.accidentReports(id), tone: 'danger' },

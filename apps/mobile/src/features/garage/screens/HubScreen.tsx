@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SafetyWarning } from '@/features/recalls';
 import { useDeleteVehicle } from '@/features/vehicles';
 import { CopyButton } from '@/shared/CopyButton';
 import { FailureNotice } from '@/shared/failures';
@@ -25,6 +26,7 @@ function Hub({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       onBack={() => goBack()}
       trailing={<RoundButton icon={Pencil} label="Edit vehicle" onPress={edit} />}
     >
+      <SafetyWarning vehicle={vehicle} />
       <Card variant="lead" className="pb-2">
         <View className="pb-1">
           <Text variant="heading">{describeVehicle(vehicle)}</Text>

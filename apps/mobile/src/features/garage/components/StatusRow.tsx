@@ -1,0 +1,44 @@
+import { Card, Icon, Text, type Glyph } from '@companion/ui';
+import { router, type Href } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
+import { SafetyWarning, useRecallStatus } from '@/features/recalls';
+import type { OwnedVehicle } from '@/shared/queries';
+import { routes } from '@/shared/routes';
+import { mostPressing, type StatusLine } from '@/shared/status-line';
+
+type LinkedLine = StatusLine & { icon: Glyph; to: Href };
+
+function linked(line: StatusLine | undefined, icon: Glyph, to: Href): LinkedLine | undefined {
+  return line && { ...line, icon, to };
+}
+
+/** What matters most now. With nothing pressing it tells how recalls stand, which is never assumed to be fine. */
+export function StatusRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
+  const recalls = linked(useRecallStatus(vehicle), ShieldAlert, routes.recalls(vehicle.id));
+  const line = mostPressing([recalls]) ?? recalls;
+  if (!line)
+    return (
+      <Card variant="inset" className="min-h-12">
+        {null}
+      </Card>
+    );
+  if (line.concern === 'unsafe') return <SafetyWarning vehicle={vehicle} />;
+  const { headline = line.text, icon, tone, to } = line;
+  return (
+    <Card
+      variant="inset"
+      tone={tone}
+      label={headline}
+      onPress={() => router.push(to)}
+      className="min-h-12 flex-row items-center gap-2.5"
+    >
+      <Icon icon={icon} tone={tone ?? 'secondary'} />
+      <Text variant="small" weight="semibold" tone={tone ?? 'secondary'} className="flex-1">
+        {headline}
+      </Text>
+      <Icon icon={ChevronRight} tone={tone ?? 'faint'} size={16} />
+    </Card>
+  );
+}

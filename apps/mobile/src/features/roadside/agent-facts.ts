@@ -1,0 +1,64 @@
+import { describeVehicle, formatMileage, vinGroups, type CurrentOdometer, type Fields } from '@companion/domain';
+import type { LocationFix, LocationState } from '@/device/location';
+import type { OwnedVehicle } from '@/shared/queries';
+
+export interface AgentFact {
+  label: string;
+  /** As it reads in "Copy …". */
+  name: string;
+  value: string;
+  detail?: string;
+  /** What is copied. Null when there is nothing to tell. */
+  text: string | null;
+}
+
+const FEET_PER_METER = 3.28084;
+
+export function coordinatesText({ lat, lng }: LocationFix): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+function fixQuality({ accuracyMeters, takenAt }: LocationFix, now: Date, metric: boolean): string {
+  const minutes = Math.round((now.getTime() - Date.parse(takenAt)) / 60_000);
+  const age = minutes < 1 ? 'just now' : `${minutes} min ago`;
+  if (accuracyMeters === null) return `Found ${age}`;
+  const radius = metric ? `${Math.ceil(accuracyMeters)} m` : `${Math.ceil(accuracyMeters * FEET_PER_METER)} ft`;
+  return `Within ${radius}, found ${age}`;
+}
+
+const WITHOUT_FIX = {
+  searching: { value: 'Finding your location…' },
+  slow: { value: 'Still finding your location…', detail: "Don't wait. Tell the agent a landmark or mile marker." },
+  denied: { value: 'Location unavailable', detail: "The app isn't allowed to use it. Tell the agent a landmark." },
+  unavailable: { value: 'Location unavailable', detail: 'Location may be switched off. Tell the agent a landmark.' },
+};
+
+export function locationFact(location: LocationState, now: Date, metric: boolean): AgentFact {
+  const named = { label: 'Location', name: 'location' };
+  if (!location.fix) return { ...named, ...WITHOUT_FIX[location.status], text: null };
+  const value = coordinatesText(location.fix);
+  return { ...named, value, detail: fixQuality(location.fix, now, metric), text: value };
+}
+
+export function vinFact({ vin }: OwnedVehicle): AgentFact {
+  return { label: 'VIN', name: 'VIN', value: vinGroups(vin).join(' '), text: vin };
+}
+
+/** Only what is known. */
+export function otherFacts(vehicle?: OwnedVehicle, odometer?: CurrentOdometer, driver?: Fields<'driver'>): AgentFact[] {
+  const values = {
+    Vehicle: vehicle && describeVehicle(vehicle),
+    Color: vehicle?.color,
+    'License plate': vehicle?.plate,
+    Odometer: odometer && formatMileage(odometer.value, odometer.unit),
+    Name: driver?.name,
+    'Callback number': driver?.phone,
+  };
+  return Object.entries(values).flatMap(([label, value]) =>
+    value ? [{ label, name: label.toLowerCase(), value, text: value }] : [],
+  );
+}
+
+export function factsAsText(facts: Pick<AgentFact, 'label' | 'text'>[]): string {
+  return facts.flatMap(({ label, text }) => (text ? [`${label}: ${text}`] : [])).join('\n');
+}

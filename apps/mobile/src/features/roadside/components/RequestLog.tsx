@@ -1,0 +1,87 @@
+import { formatInstant, roadsideRequestEntity } from '@companion/domain';
+import { Button, FormTextField, ListRow, RowGroup, SectionHeading, Sheet } from '@companion/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { FailureNotice } from '@/shared/failures';
+import { HELP } from '../copy';
+import { useLoggedRequests, useNoteRequest, type LoggedRequest } from '../queries';
+
+const notesFormSchema = roadsideRequestEntity.schema.pick({ reference: true }).extend({
+  minutes: z
+    .string()
+    .trim()
+    .regex(/^\d{0,3}$/, 'Enter the minutes as a number, such as 45.'),
+});
+
+function arrivalText({ arrivalAt }: LoggedRequest): string | undefined {
+  return arrivalAt ? `Expected ${formatInstant(arrivalAt)}` : undefined;
+}
+
+function NotesForm({ request, onSaved }: { request: LoggedRequest; onSaved: () => void }): ReactNode {
+  const note = useNoteRequest(request.id);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(notesFormSchema),
+    defaultValues: { reference: request.reference, minutes: '' },
+  });
+  const submit = handleSubmit(({ reference, minutes }) => {
+    const arrivalAt = minutes ? new Date(new Date().getTime() + Number(minutes) * 60_000).toISOString() : undefined;
+    note.mutate({ reference, arrivalAt }, { onSuccess: onSaved });
+  });
+  return (
+    <>
+      <FormTextField optional control={control} name="reference" label="Reference number" autoCapitalize="characters" />
+      <FormTextField
+        optional
+        control={control}
+        name="minutes"
+        label="Arrives in"
+        suffix="min"
+        inputMode="numeric"
+        hint={arrivalText(request)}
+      />
+      <FailureNotice title="Couldn't save" error={note.error} />
+      <Button size="large" label="Save" busy={note.isPending} onPress={submit} />
+    </>
+  );
+}
+
+interface Props {
+  vehicleId: string | null;
+  /** The request whose notes are open. */
+  openId: string | null;
+  onOpen: (id: string | null) => void;
+}
+
+export function RequestLog({ vehicleId, openId, onOpen }: Props): ReactNode {
+  const requests = useLoggedRequests(vehicleId).data ?? [];
+  const opened = requests.find(({ id }) => id === openId);
+  if (requests.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title="Your requests" />
+      <RowGroup>
+        {requests.map((request) => (
+          <ListRow
+            key={request.id}
+            icon={HELP[request.type].icon}
+            title={HELP[request.type].title}
+            detail={[
+              formatInstant(request.createdAt),
+              request.landmark,
+              request.reference && `Reference ${request.reference}`,
+              arrivalText(request),
+            ]
+              .filter(Boolean)
+              .join('\n')}
+            onPress={() => onOpen(request.id)}
+          />
+        ))}
+      </RowGroup>
+      <Sheet title="What the agent said" open={opened !== undefined} onClose={() => onOpen(null)}>
+        {opened && <NotesForm request={opened} onSaved={() => onOpen(null)} />}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { RoadsideScreen } from './screens/RoadsideScreen';

@@ -1,0 +1,14 @@
+import type { Fields, MakerProfile } from '@companion/domain';
+
+export interface PhoneLine {
+  label: string;
+  number: string;
+}
+
+/** The maker's number first, unless it is the sample one and the owner has a number that reaches someone. */
+export function phoneLines(profile: MakerProfile, driver?: Fields<'driver'>): [PhoneLine, ...PhoneLine[]] {
+  const maker = { label: 'Call roadside assistance', number: profile.roadsideNumber };
+  if (!driver?.ownRoadsideNumber) return [maker];
+  const own = { label: `Call ${driver.ownRoadsideName || 'your own number'}`, number: driver.ownRoadsideNumber };
+  return profile.sample ? [own, { ...maker, label: 'Call the sample number' }] : [maker, own];
+}

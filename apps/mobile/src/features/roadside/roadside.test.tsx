@@ -1,0 +1,61 @@
+import { expect, test } from '@jest/globals';
+import { DRIVER_ROW_ID } from '@companion/domain';
+import { screen } from '@testing-library/react-native';
+import { launchApp, onOtherPhone, ownerWithVehicle, press, restartApp, signedIn } from '@/testing/app';
+import { phone } from '@/testing/phone';
+
+const TROUBLES = {
+  'the token expired': () => signedIn(-60),
+  'the API hanging': () => phone.backend.behave('hang'),
+  'location never answering': () => void (phone.location.position = null),
+  'the database failing': () => void (phone.database.failsToOpen = true),
+};
+const CASES = [
+  ...Object.entries(TROUBLES).map(([name, cause]) => [name, [cause]]),
+  ['all of these together', Object.values(TROUBLES)],
+];
+
+test.each(CASES)('two taps reach the dialer with %s', async (_name, causes) => {
+  await ownerWithVehicle();
+  await launchApp();
+  await screen.findByText('Daily');
+  await screen.unmount();
+  phone.killApp();
+  for (const cause of causes) await cause();
+
+  await launchApp();
+  // The button for no vehicle gives way to the vehicle's own, wherever the database opens.
+  await press(phone.database.failsToOpen ? 'Roadside' : 'Roadside for Daily');
+  await press(/^Call roadside assistance/);
+  await screen.findByText('Call started');
+  expect(phone.dialer.dialled).toEqual(['tel:18005550199']);
+});
+
+test('a device that cannot call shows the number to copy, and claims no call', async () => {
+  phone.dialer.canCall = false;
+  phone.location.permission = 'denied';
+  await launchApp('/roadside');
+  await screen.findByText('Location unavailable');
+  await press(/^Call roadside assistance/);
+  await screen.findByText(/This device can't place calls/);
+  await press('Copy number');
+  await screen.findByText('Copied number');
+  expect(screen.queryByText('Call started')).toBeNull();
+});
+
+test("in sample mode the owner's own number comes first, and dialling twice logs one request", async () => {
+  await ownerWithVehicle();
+  const club = { ownRoadsideName: 'Motor club', ownRoadsideNumber: '313-555-0142' };
+  await onOtherPhone(({ store }) => store.edit((editor) => editor.create('driver', null, club, DRIVER_ROW_ID)));
+  await launchApp();
+  await screen.findByText('Daily');
+  await restartApp('/roadside');
+  await screen.findByText('1-800-555-0199 reaches no one');
+  await press(/^Call Motor club/);
+  await press('Lockout', 'radio');
+  await press(/^Call Motor club/);
+  await screen.findByRole('button', { name: /^Lockout/ });
+  expect(screen.queryByRole('button', { name: /^Tow/ })).toBeNull();
+  await press('Call 911');
+  expect(phone.dialer.dialled).toEqual(['tel:3135550142', 'tel:3135550142', 'tel:911']);
+});

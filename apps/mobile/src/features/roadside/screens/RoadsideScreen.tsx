@@ -1,0 +1,108 @@
+import { helpTypeSchema } from '@companion/domain';
+import { Button, ChoiceChips, ListRow, RowGroup, Screen, Text } from '@companion/ui';
+import { router, useLocalSearchParams } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactNode } from 'react';
+import { useLocation } from '@/device/location';
+import { useAppState, useMakerProfile } from '@/shared/app-state';
+import { callOrShow } from '@/shared/call-or-show';
+import { CopyButton } from '@/shared/CopyButton';
+import { FailureNotice } from '@/shared/failures';
+import { useDriver, useOwnedVehicles } from '@/shared/queries';
+import { goBack, routes } from '@/shared/routes';
+import { AgentCard } from '../components/AgentCard';
+import { CallStarted } from '../components/CallStarted';
+import { HelpChoice, SafetyAdvice } from '../components/HelpChoice';
+import { RequestLog } from '../components/RequestLog';
+import { phoneLines, type PhoneLine } from '../phone-lines';
+import { useLogRequest } from '../queries';
+
+/** The call button needs only the built-in profile. Everything else here may be missing, slow or broken. */
+export function RoadsideScreen(): ReactNode {
+  const params = useLocalSearchParams<{ vehicleId?: string; type?: string }>();
+  const profile = useMakerProfile();
+  const hasAccount = useAppState((state) => state.account !== null);
+  const vehicles = useOwnedVehicles().data ?? [];
+  const lines = phoneLines(profile, useDriver().data);
+  const location = useLocation();
+  const log = useLogRequest();
+  const [vehicleId, setVehicleId] = useState(params.vehicleId);
+  const [type, setType] = useState(helpTypeSchema.catch('tow').parse(params.type));
+  const [landmark, setLandmark] = useState('');
+  const [callStarted, setCallStarted] = useState(false);
+  const [notesOf, setNotesOf] = useState<string | null>(null);
+  const vehicle = vehicles.find(({ id }) => id === vehicleId) ?? vehicles[0];
+  const requestId = log.data;
+
+  function call({ number }: PhoneLine): void {
+    void callOrShow(number).then(setCallStarted);
+    const fields = { type, lat: location.fix?.lat, lng: location.fix?.lng, landmark: landmark.trim() };
+    log.mutate({ vehicleId: vehicle?.id ?? vehicleId ?? null, fields });
+  }
+
+  const [first, second] = lines;
+  const footer = (
+    <>
+      {callStarted && <CallStarted onNote={requestId ? () => setNotesOf(requestId) : undefined} />}
+      {profile.sample && !second && (
+        <Text variant="small" weight="medium" tone="caution" className="text-center">
+          This is a sample number. It reaches no one.
+        </Text>
+      )}
+      <Button size="call" icon={Phone} label={first.label} detail={first.number} onPress={() => call(first)} />
+    </>
+  );
+  const emergency = (
+    <Button
+      size="large"
+      variant="tinted"
+      tone="danger"
+      label={`Call ${profile.emergencyNumber}`}
+      onPress={() => void callOrShow(profile.emergencyNumber)}
+    />
+  );
+  return (
+    <Screen label={vehicle?.nickname} title="Roadside" onBack={() => goBack()} trailing={emergency} footer={footer}>
+      <FailureNotice title="This request couldn't be saved" error={log.error} />
+      {vehicles.length > 1 && (
+        <ChoiceChips
+          label="Vehicle"
+          options={vehicles.map(({ id, nickname }) => ({ value: id, label: nickname }))}
+          value={vehicle?.id}
+          onChange={setVehicleId}
+        />
+      )}
+      <HelpChoice value={type} onChange={setType} />
+      {second && (
+        <Button
+          size="large"
+          variant="secondary"
+          icon={Phone}
+          label={second.label}
+          detail={profile.sample ? `${second.number} reaches no one` : second.number}
+          onPress={() => call(second)}
+        />
+      )}
+      <AgentCard vehicle={vehicle} location={location} landmark={landmark} onLandmark={setLandmark} />
+      <SafetyAdvice type={type} />
+      <RowGroup>
+        <ListRow
+          icon={Phone}
+          title={first.number}
+          detail="To call from another phone"
+          trailing={<CopyButton what="number" text={first.number} />}
+        />
+        {hasAccount && (
+          <ListRow
+            icon={UserRound}
+            title="Your numbers"
+            detail="Your callback number, and a second roadside number such as a motor club's"
+            onPress={() => router.push(routes.driver)}
+          />
+        )}
+      </RowGroup>
+      <RequestLog vehicleId={vehicle?.id ?? null} openId={notesOf} onOpen={setNotesOf} />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { RecallsBackground } from '@/features/recalls';
+
+/** The features' work that belongs to no screen, for as long as an account is open. */
+export function AccountBackground({ signedIn }: { signedIn: boolean }): ReactNode {
+  return signedIn && <RecallsBackground />;
+}

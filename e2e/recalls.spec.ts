@@ -1,0 +1,40 @@
+import { blockApi, expect, restoreApi, screenshot, test } from './support/index.ts';
+import { button, seedSampleVehicle, seedVehicle, shown, signInAsGuest } from './support/owner.ts';
+
+test.beforeEach(({ page }) => signInAsGuest(page));
+
+test('a vehicle that the data cannot speak for is never called clear', async ({ page }) => {
+  await seedVehicle(page);
+  await button(page, /^Recalls.*Couldn't be checked/).click();
+  await expect(shown(page, "This vehicle couldn't be checked")).toBeVisible();
+  await expect(page.getByText('No open recalls')).toHaveCount(0);
+  await screenshot(page, 'recalls-unchecked');
+});
+
+test('a clear vehicle says so with its time, offline too', async ({ page }) => {
+  await seedSampleVehicle(page, 'No recalls');
+  await button(page, /^Recalls.*None open/).click();
+  await expect(shown(page, 'No open recalls.')).toBeVisible();
+  await screenshot(page, 'recalls-clear');
+  await blockApi(page);
+  await page.reload();
+  await expect(shown(page, 'Showing the last check')).toBeVisible();
+  await expect(shown(page, /^Checked .* Recall data as of/)).toBeVisible();
+  await restoreApi(page);
+  await button(page, 'Retry').click();
+  await expect(page.getByText('Showing the last check')).toHaveCount(0);
+});
+
+test('do not drive leads the Hub and the Garage card, and offers a tow', async ({ page }) => {
+  await seedSampleVehicle(page, 'Do not drive');
+  await expect(button(page, 'Get a tow')).toBeInViewport();
+  await screenshot(page, 'hub-do-not-drive');
+  await button(page, 'See recall').click();
+  await expect(button(page, /^Book repair/)).toBeVisible();
+  await screenshot(page, 'recalls-open');
+  await page.goto('/');
+  await expect(shown(page, 'Do not drive (sample)')).toBeVisible();
+  await screenshot(page, 'garage-do-not-drive');
+  await button(page, 'Get a tow').click();
+  await expect(page.getByRole('radio', { name: 'Tow' })).toBeChecked();
+});
