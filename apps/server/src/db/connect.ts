@@ -33,9 +33,13 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+export function sqliteFileIn(dataDir: string): string {
+  return join(dataDir, 'companion.sqlite');
+}
+
 function sqliteDialect(dataDir: string): Dialect {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(join(dataDir, 'companion.sqlite'), { timeout: 10_000 });
+  const database = new Sqlite(sqliteFileIn(dataDir), { timeout: 10_000 });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');

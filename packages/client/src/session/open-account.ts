@@ -1,4 +1,5 @@
 import type { Api } from '../api/api.ts';
+import { isFailure } from '../api/call-failure.ts';
 import type { DevicePorts } from '../ports.ts';
 import { LocalStore } from '../store/local-store.ts';
 import { exchangeRows } from '../sync/exchange-rows.ts';
@@ -30,20 +31,30 @@ export function openAccount(id: string, api: Api, device: DevicePorts, hasToken:
     await exchangeRows(api, store);
     files.request();
   });
+  let hasSwept = false;
   store.onChange(({ topics, byOwner }) => {
     if (byOwner) rows.request();
-    if (topics.has('sync')) sweep.request();
+    // The first sweep clears what a killed app left behind.
+    if (topics.has('erased') || !hasSwept) sweep.request();
+    hasSwept = true;
   });
+  async function syncRows(): Promise<void> {
+    // Behind a run that times out, a second would only double the owner's wait.
+    await rows.running?.catch((error: unknown) => {
+      if (isFailure(error, 'timeout')) throw error;
+    });
+    await rows.run();
+  }
   return {
     id,
     api,
     store,
     requestSync: () => rows.request(),
-    syncRows: () => rows.run(),
+    syncRows,
     async online(call) {
-      await rows.run();
+      await syncRows();
       const result = await call(api);
-      await rows.run();
+      await syncRows();
       return result;
     },
     close() {

@@ -2,6 +2,9 @@ import type { EndpointInput, Endpoints } from '@companion/domain';
 import { createApi, type Api, type Transport } from '../api/api.ts';
 import { isFailure } from '../api/call-failure.ts';
 import type { DevicePorts, TextSlot } from '../ports.ts';
+import { LocalStore } from '../store/local-store.ts';
+import { readSyncProgress, type SyncProgress } from '../sync/sync-progress.ts';
+import { BEING_WIPED, DormantAccounts } from './dormant-accounts.ts';
 import { openAccount, type OpenAccount } from './open-account.ts';
 import { nextSession, NO_SESSION, readToken, type SessionEvent, type SessionState } from './session-state.ts';
 
@@ -26,12 +29,14 @@ export class SessionKeeper {
   /** For calls that need no token. */
   readonly openApi: Api;
   readonly #parts: SessionParts;
+  readonly #dormant: DormantAccounts;
   #state: SessionState = NO_SESSION;
   #account: OpenAccount | null = null;
   #effects: Promise<unknown> = Promise.resolve();
 
   constructor(parts: SessionParts) {
     this.#parts = parts;
+    this.#dormant = new DormantAccounts(parts.device);
     this.openApi = createApi(parts.transport, { token: () => null });
   }
 
@@ -54,15 +59,7 @@ export class SessionKeeper {
   async catchUp(): Promise<void> {
     const now = this.#parts.device.now();
     await this.#dispatch({ type: 'timePassed', now });
-    const account = this.#account;
-    const from = this.#state.token;
-    const claims = readToken(from);
-    account?.requestSync();
-    if (!account || !from || !claims || now.getTime() - claims.issuedAt.getTime() < RENEW_AFTER_MS) return;
-    await account.api
-      .startSession({ body: {} })
-      .then(({ token }) => this.#dispatch({ type: 'renewed', from, token }))
-      .catch(() => undefined);
+    await Promise.allSettled([this.#syncAndRenew(now), this.#checkDormantAccounts()]);
   }
 
   /** Ends the session and removes the account's data from this device, with or without a signal. */
@@ -83,15 +80,65 @@ export class SessionKeeper {
     await this.#dispatch({ type: 'accountRemoved', accountId: account.id });
   }
 
+  /** The accounts whose data stayed on this device when another signed in, with what each has not sent. */
+  otherAccounts(): Promise<(SyncProgress & { id: string })[]> {
+    return this.#inTurn(async () => {
+      const found = [];
+      for (const [id, note] of await this.#dormant.list()) {
+        if (id === this.#state.accountId || note === BEING_WIPED) continue;
+        const store = new LocalStore(id, this.#parts.device);
+        found.push({ id, ...(await readSyncProgress(store).finally(() => store.close())) });
+      }
+      return found;
+    });
+  }
+
+  /** Removes one of `otherAccounts` from this device. */
+  removeOtherAccount(accountId: string): Promise<void> {
+    return this.#dispatch({ type: 'accountRemoved', accountId });
+  }
+
   /** Stops background work and closes the database. */
   async close(): Promise<void> {
     await this.#effects;
     await this.#account?.close();
   }
 
-  /** Events take effect one after another, so a wipe ends before the next sign-in opens anything. */
+  async #syncAndRenew(now: Date): Promise<void> {
+    const account = this.#account;
+    const from = this.#state.token;
+    const claims = readToken(from);
+    account?.requestSync();
+    if (!account || !from || !claims || now.getTime() - claims.issuedAt.getTime() < RENEW_AFTER_MS) return;
+    const { token } = await account.api.startSession({ body: {} });
+    await this.#dispatch({ type: 'renewed', from, token });
+  }
+
+  /** Finishes interrupted wipes, and asks whether an account that is not signed in has been deleted since. */
+  async #checkDormantAccounts(): Promise<void> {
+    const dormant = await this.#inTurn(async () => {
+      const entries = await this.#dormant.list();
+      const { accountId: openId, token } = this.#state;
+      for (const [accountId, note] of entries) {
+        const isInUse = accountId === openId && token !== null;
+        if (note === BEING_WIPED && !isInUse) await this.#apply({ type: 'accountRemoved', accountId });
+      }
+      return entries.filter(([, note]) => note && note !== BEING_WIPED);
+    });
+    for (const [accountId, oldToken] of dormant) {
+      // Signing out is the question, so that a kept token is sure to open nothing.
+      const answer = await this.#parts.transport('endSession', {}, oldToken).catch((error: unknown) => error);
+      if (isFailure(answer, 'accountGone')) await this.#dispatch({ type: 'accountRemoved', accountId });
+    }
+  }
+
   #dispatch(event: SessionEvent): Promise<void> {
-    const done = this.#effects.then(() => this.#apply(event));
+    return this.#inTurn(() => this.#apply(event));
+  }
+
+  /** Events take effect one after another, so a wipe ends before the next sign-in opens anything. */
+  #inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const done = this.#effects.then(work);
     this.#effects = done.catch(() => undefined);
     return done;
   }
@@ -100,17 +147,19 @@ export class SessionKeeper {
     const { tokenSlot, accountIdSlot, device } = this.#parts;
     const before = this.#state;
     const after = nextSession(before, event);
-    const leaving = after.accountId === before.accountId ? null : this.#account;
+    const hasMoved = after.accountId !== before.accountId;
+    const leaving = hasMoved ? this.#account : null;
     this.#state = after;
     if (after !== before) this.#publish();
+    await this.#dormant.follow(event, before, after);
     if (after.token !== before.token) await tokenSlot.write(after.token);
     await leaving?.close();
     if (event.type === 'accountRemoved') {
       await device.deleteDatabase(event.accountId);
       await device.files(event.accountId).removeAll();
     }
-    // Last, so that an interrupted wipe leaves the account on the Sign-in screen, where it can be removed again.
-    if (after.accountId !== before.accountId) await accountIdSlot.write(after.accountId);
+    if (hasMoved) await accountIdSlot.write(after.accountId);
+    if (event.type === 'accountRemoved') await this.#dormant.forget(event.accountId);
   }
 
   #publish(): void {

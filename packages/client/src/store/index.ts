@@ -1,2 +1,3 @@
+export { EditRefused } from './edit-refused.ts';
 export * from './local-store.ts';
-export { EditRefused, type NewRow, type RowEditor } from './row-editor.ts';
+export type { NewRow, RowEditor } from './row-editor.ts';

@@ -1,8 +1,12 @@
-import { parentsFirst, type FieldValues, type RowChange } from '@companion/domain';
+import { inBatches, parentsFirst, type FieldValues, type RowChange } from '@companion/domain';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { LocalDb, LocalTables } from './tables.ts';
 
-export interface LocalRow extends Omit<LocalTables['rows'], 'fields'> {
+type StoredRow = Omit<LocalTables['rows'], 'stamps'>;
+
+export const ROW_COLUMNS = ['id', 'entity', 'parentId', 'version', 'fields'] as const;
+
+export interface LocalRow extends Omit<StoredRow, 'fields'> {
   fields: FieldValues | null;
 }
 
@@ -13,7 +17,7 @@ export function anyOf(values: Iterable<string>): RawBuilder<string> {
   return sql`(select value from json_each(${JSON.stringify([...values])}))`;
 }
 
-export function toLocalRow(stored: LocalTables['rows']): LocalRow {
+export function toLocalRow(stored: StoredRow): LocalRow {
   return { ...stored, fields: stored.fields === null ? null : JSON.parse(stored.fields) };
 }
 
@@ -23,28 +27,22 @@ export function toChange({ position: _position, ...stored }: Selectable<LocalTab
 
 export async function findRow(db: LocalDb, id: string | null): Promise<LocalRow | undefined> {
   if (id === null) return undefined;
-  const stored = await db.selectFrom('rows').selectAll().where('id', '=', id).executeTakeFirst();
+  const stored = await db.selectFrom('rows').select(ROW_COLUMNS).where('id', '=', id).executeTakeFirst();
   return stored && toLocalRow(stored);
 }
 
 /** The live rows among `rootIds` and everything live below them, parents first. */
 export async function liveFamilies(db: LocalDb, rootIds: string[]): Promise<LiveRow[]> {
-  const { rows } = await sql<LocalTables['rows']>`
+  const { rows } = await sql<StoredRow>`
     with recursive family(id) as (
       select id from rows where id in ${anyOf(rootIds)} and fields is not null
       union select rows.id from family join rows on rows.parentId = family.id where rows.fields is not null
-    ) select rows.* from family join rows using (id)`.execute(db);
+    ) select id, entity, parentId, version, fields from family join rows using (id)`.execute(db);
   return (rows.map(toLocalRow) as LiveRow[]).sort(parentsFirst);
 }
 
-const ROWS_PER_STATEMENT = 500;
-
-function inBatches<Item>(items: Item[]): Item[][] {
-  const count = Math.ceil(items.length / ROWS_PER_STATEMENT);
-  return Array.from({ length: count }, (_, at) => items.slice(at * ROWS_PER_STATEMENT, (at + 1) * ROWS_PER_STATEMENT));
-}
-
-export async function putRows(db: LocalDb, rows: LocalRow[]): Promise<void> {
+/** A row without stamps keeps those that it has. */
+export async function putRows(db: LocalDb, rows: (LocalRow & { stamps?: string })[]): Promise<void> {
   for (const batch of inBatches(rows)) {
     await db
       .insertInto('rows')
@@ -54,6 +52,7 @@ export async function putRows(db: LocalDb, rows: LocalRow[]): Promise<void> {
           parentId: row.ref('excluded.parentId'),
           version: row.ref('excluded.version'),
           fields: row.ref('excluded.fields'),
+          stamps: row.fn.coalesce('excluded.stamps', 'rows.stamps'),
         })),
       )
       .execute();
@@ -78,8 +77,15 @@ export async function queueFiles(db: LocalDb, rowIds: string[], direction: 'uplo
 export async function eraseRows(db: LocalDb, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   const erased = anyOf(ids);
-  await db.updateTable('rows').set({ fields: null }).where('id', 'in', erased).execute();
+  await db.updateTable('rows').set({ fields: null, stamps: null }).where('id', 'in', erased).execute();
   await db.deleteFrom('outbox').where('rowId', 'in', erased).execute();
   await db.deleteFrom('fileQueue').where('rowId', 'in', erased).execute();
   await db.deleteFrom('deviceValues').where('ownerId', 'in', erased).execute();
+}
+
+/** Erases rows that the server does not have, ids included, since another phone or a retry may still make them. */
+export async function forgetRows(db: LocalDb, ids: string[]): Promise<void> {
+  await eraseRows(db, ids);
+  await db.deleteFrom('rows').where('id', 'in', anyOf(ids)).execute();
+  await db.deleteFrom('offerQueue').where('rowId', 'in', anyOf(ids)).execute();
 }

@@ -1,7 +1,8 @@
 import { toOwnerRow, type EntityName, type NewFields, type OwnerRow } from '@companion/domain';
 import type { z } from 'zod';
 import type { DevicePorts, FileShelf } from '../ports.ts';
-import { anyOf, findRow, toLocalRow } from './local-rows.ts';
+import { explainFullDisk } from './edit-refused.ts';
+import { anyOf, findRow, ROW_COLUMNS, toLocalRow } from './local-rows.ts';
 import { openLocalDb } from './open-local-db.ts';
 import { RowEditor } from './row-editor.ts';
 import type { LocalDb } from './tables.ts';
@@ -22,6 +23,8 @@ export interface DeviceValue<Value> {
 /** The owner of a device value that belongs to no row. */
 export const WHOLE_ACCOUNT = '';
 
+const closedError = (): Promise<never> => Promise.reject(new Error('This account is no longer open.'));
+
 /** One account's data on this device: the source for every screen. */
 export class LocalStore {
   /** A file is named by its row's id, or by that id, a dot and anything. It is deleted when the row is. */
@@ -30,18 +33,28 @@ export class LocalStore {
   readonly #accountId: string;
   readonly #listeners = new Set<(change: StoreChange) => void>();
   readonly #awaitingRow = new Set<string>();
+  #fileWrites: Promise<unknown> = Promise.resolve();
   #opening: Promise<LocalDb> | undefined;
   #closed = false;
 
   constructor(accountId: string, device: DevicePorts) {
     this.#accountId = accountId;
     this.device = device;
-    this.files = device.files(accountId);
+    const shelf = device.files(accountId);
+    this.files = {
+      ...shelf,
+      // A download that ends after sign-out must not leave its file on the wiped phone.
+      write: (name, bytes) => {
+        const writing = this.#closed ? closedError() : shelf.write(name, bytes).catch(explainFullDisk);
+        this.#fileWrites = Promise.all([this.#fileWrites, writing.catch(() => undefined)]).then(() => undefined);
+        return writing;
+      },
+    };
   }
 
   /** For reading. It opens on first use, and tries again on the next after a failure. */
   db(): Promise<LocalDb> {
-    if (this.#closed) return Promise.reject(new Error('This account is no longer open.'));
+    if (this.#closed) return closedError();
     this.#opening ??= this.device
       .openDatabase(this.#accountId)
       .then(openLocalDb)
@@ -60,7 +73,7 @@ export class LocalStore {
   /** Every live row of an entity, or those under one parent, in no set order. */
   async list<Name extends EntityName>(entity: Name, parentId?: string | null): Promise<OwnerRow<Name>[]> {
     const db = await this.db();
-    const live = db.selectFrom('rows').selectAll().where('entity', '=', entity).where('fields', 'is not', null);
+    const live = db.selectFrom('rows').select(ROW_COLUMNS).where('entity', '=', entity).where('fields', 'is not', null);
     const stored = await (parentId === undefined ? live : live.where('parentId', 'is', parentId)).execute();
     return stored.map((row) => toOwnerRow(entity, toLocalRow(row)));
   }
@@ -99,6 +112,9 @@ export class LocalStore {
     try {
       for (const [id, bytes] of files) await this.files.write(id, bytes);
       return await this.edit(work);
+    } catch (error) {
+      for (const id of files.keys()) await this.files.remove(id).catch(() => undefined);
+      throw error;
     } finally {
       for (const id of files.keys()) this.#awaitingRow.delete(id);
     }
@@ -160,6 +176,7 @@ export class LocalStore {
     if (this.#closed) return;
     this.#closed = true;
     this.#listeners.clear();
+    await this.#fileWrites;
     const db = await this.#opening?.catch(() => undefined);
     // Asking for the connection waits for work that is already queued.
     await db?.connection().execute(async () => undefined);

@@ -7,15 +7,16 @@ import {
   type Driver,
 } from 'kysely';
 import type { SqlConnection } from '../ports.ts';
+import { explainFullDisk } from './edit-refused.ts';
 import { migrateLocal } from './migrations.ts';
 import type { LocalDb } from './tables.ts';
 
 /** Kysely queues work on SQLite's one connection, so transactions never overlap. */
 function driverFor(sqlite: SqlConnection): Driver {
-  const run = async (statement: string): Promise<void> => void (await sqlite.all(statement, []));
+  const run = async (statement: string): Promise<void> => void (await sqlite.all(statement, []).catch(explainFullDisk));
   const connection: DatabaseConnection = {
     executeQuery: async <Row>({ sql, parameters }: { sql: string; parameters: readonly unknown[] }) => ({
-      rows: (await sqlite.all(sql, parameters)) as Row[],
+      rows: (await sqlite.all(sql, parameters).catch(explainFullDisk)) as Row[],
     }),
     streamQuery: () => {
       throw new Error('The local store does not stream.');

@@ -2,17 +2,19 @@ import {
   changedFields,
   judgeChange,
   judgeFields,
-  ownerMayWrite,
+  pickFields,
+  rowIdSchema,
   rulesOf,
   withCompanionFields,
+  writableFields,
   type ChangeSurroundings,
   type EntityName,
   type FieldValues,
   type NewFields,
-  type Refusal,
   type RowChange,
   type Verdict,
 } from '@companion/domain';
+import { EditRefused } from './edit-refused.ts';
 import {
   anyOf,
   eraseRows,
@@ -25,16 +27,6 @@ import {
 } from './local-rows.ts';
 import type { LocalDb } from './tables.ts';
 
-/** An edit that breaks a rule. Its message is written for the owner. */
-export class EditRefused extends Error {
-  readonly reason: Refusal['reason'];
-
-  constructor({ reason, detail }: Refusal) {
-    super(detail);
-    this.reason = reason;
-  }
-}
-
 export interface NewRow<Name extends EntityName> {
   id?: string;
   fields: NewFields<Name>;
@@ -45,13 +37,9 @@ function accepted(verdict: Verdict): FieldValues | null {
   return verdict.fields;
 }
 
-function pick(fields: FieldValues | null, names: string[]): FieldValues {
-  return Object.fromEntries(names.map((name) => [name, fields?.[name]]));
-}
-
 /** The owner's edits within one transaction. Each writes its row and its outbox entry together. */
 export class RowEditor {
-  /** The entities that were written, for the screens that show them. */
+  /** The entities that were written, for the screens that show them, and `erased` after a delete. */
   readonly touched = new Set<string>();
   readonly db: LocalDb;
   readonly #newId: () => string;
@@ -90,6 +78,8 @@ export class RowEditor {
         await this.update(entity, id, given);
         continue;
       }
+      // The server would refuse the whole request over a malformed id, and the queue would never move again.
+      rowIdSchema.parse(id);
       const change = this.#change('create', { id, entity, parentId }, changedFields({}, given));
       const fields = accepted(
         rules.parent && !parentId
@@ -98,7 +88,7 @@ export class RowEditor {
       );
       rows.push({ id, entity, parentId, version: null, fields });
       // Defaults are not sent, so they cannot overwrite what another phone put in the same row.
-      changes.push({ ...change, fields: pick(fields, withCompanionFields(rules, Object.keys(change.fields))) });
+      changes.push({ ...change, fields: pickFields(fields, withCompanionFields(rules, Object.keys(change.fields))) });
     }
     await putRows(this.db, rows);
     const ids = rows.map(({ id }) => id);
@@ -116,11 +106,12 @@ export class RowEditor {
     const names = withCompanionFields(rules, Object.keys(changed));
     if (current && names.length === 0) return;
     const target = { id, entity, parentId: row?.parentId ?? null };
-    const change = this.#change('update', target, pick({ ...current, ...changed }, names));
+    const change = this.#change('update', target, pickFields({ ...current, ...changed }, names));
     const fields = accepted(judgeChange(change, { row, parent: undefined, siblingCount: 0 }));
     // Fields from a later release stay as they are.
     await putRows(this.db, [{ ...target, version: row?.version ?? null, fields: { ...row?.fields, ...fields } }]);
-    if (await this.#reachesServer(target)) await queueChanges(this.db, [{ ...change, fields: pick(fields, names) }]);
+    if (await this.#reachesServer(target))
+      await queueChanges(this.db, [{ ...change, fields: pickFields(fields, names) }]);
     this.touched.add(entity);
   }
 
@@ -138,6 +129,7 @@ export class RowEditor {
       .where((item) => item.or([item('rowId', 'in', anyOf(ids)), item('parentId', 'in', anyOf(ids))]))
       .execute();
     if (await this.#reachesServer(row)) await queueChanges(this.db, [change]);
+    this.touched.add('erased');
     for (const { entity } of family) this.touched.add(entity);
   }
 
@@ -178,13 +170,4 @@ export class RowEditor {
     const parent = await findRow(this.db, parentId);
     return parent !== undefined && this.#reachesServer(parent);
   }
-}
-
-/** The part of a row that its owner may send. */
-export function writableFields({ entity, fields }: Pick<LocalRow, 'entity' | 'fields'>): FieldValues {
-  const rules = rulesOf(entity);
-  return pick(
-    fields,
-    Object.keys(fields ?? {}).filter((name) => rules && ownerMayWrite(rules, name)),
-  );
 }

@@ -12,9 +12,13 @@ export interface LocalTables {
     version: number | null;
     /** Null once deleted. */
     fields: string | null;
+    /** The server's, kept only to hand back after a restore. */
+    stamps: string | null;
   };
   outbox: Omit<RowChange, 'fields'> & { position: Generated<number>; fields: string };
   fileQueue: { rowId: string; direction: 'upload' | 'download' };
+  /** The rows still to offer after a restore. While it has any, nothing else is sent or pulled. */
+  offerQueue: { position: Generated<number>; rowId: string };
   notSynced: Refusal & {
     id: string;
     action: RowChange['action'];

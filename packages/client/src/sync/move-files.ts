@@ -2,13 +2,19 @@ import { sql } from 'kysely';
 import type { Api } from '../api/api.ts';
 import { isFailure, unreadableFailure } from '../api/call-failure.ts';
 import type { LocalStore } from '../store/local-store.ts';
+import { findRow } from '../store/local-rows.ts';
 
-async function upload(api: Api, store: LocalStore, id: string): Promise<void> {
-  const body = await store.files.read(id);
-  if (body) await api.uploadFile({ params: { id }, body });
+interface QueuedFile {
+  id: string;
+  direction: 'upload' | 'download';
+  sha256: string;
 }
 
-async function download(api: Api, store: LocalStore, id: string, sha256: string): Promise<void> {
+/** Bytes that are here go up whichever way they were queued, since a restored server may have lost them. */
+async function moveFile(api: Api, store: LocalStore, { id, direction, sha256 }: QueuedFile): Promise<void> {
+  const body = await store.files.read(id);
+  if (body) return api.uploadFile({ params: { id }, body });
+  if (direction === 'upload') return;
   const bytes = await api.downloadFile({ params: { id } });
   if ((await store.device.sha256Hex(bytes)) !== sha256) throw unreadableFailure(200);
   await store.files.write(id, bytes);
@@ -23,16 +29,20 @@ export async function moveFiles(api: Api, store: LocalStore): Promise<void> {
   const queue = await db
     .selectFrom('fileQueue')
     .innerJoin('rows', 'rows.id', 'fileQueue.rowId')
-    .select(['rows.id', 'direction', sql<string>`fields ->> 'sha256'`.as('sha256')])
+    .crossJoin('syncState')
+    .select(['rows.id', 'direction', 'epoch', sql<string>`fields ->> 'sha256'`.as('sha256')])
     .where('version', 'is not', null)
     .orderBy('direction', 'desc')
     .execute();
   let trouble: unknown;
-  for (const { id, direction, sha256 } of queue) {
+  for (const file of queue) {
     try {
-      await (direction === 'upload' ? upload(api, store, id) : download(api, store, id, sha256));
-      await db.deleteFrom('fileQueue').where('rowId', '=', id).execute();
-      store.announce(['files', 'sync']);
+      await moveFile(api, store, file);
+      // What was moved before a restore may be gone from the server, so it stays queued.
+      const isSameEpoch = sql<boolean>`(select epoch from syncState) = ${file.epoch}`;
+      await db.deleteFrom('fileQueue').where('rowId', '=', file.id).where(isSameEpoch).execute();
+      const isDeleted = !(await findRow(db, file.id))?.fields;
+      store.announce(['files', 'sync', ...(isDeleted ? ['erased'] : [])]);
     } catch (error) {
       if (!isFailure(error, 'notFound', 'refused', 'server')) throw error;
       trouble = error;

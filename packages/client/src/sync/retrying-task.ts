@@ -3,6 +3,8 @@ const LONGEST_RETRY_MS = 5 * 60_000;
 
 /** Background work that runs one at a time and, after a failure, tries again with growing pauses. */
 export class RetryingTask {
+  /** The run under way, if there is one. */
+  running: Promise<void> | undefined;
   readonly #work: () => Promise<void>;
   #current: Promise<void> = Promise.resolve();
   #next: Promise<void> | undefined;
@@ -36,13 +38,15 @@ export class RetryingTask {
     clearTimeout(this.#timer);
     if (this.#stopped) return;
     try {
-      await this.#work();
+      await (this.running = this.#work());
       this.#failures = 0;
     } catch (error) {
       const pause = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.#failures++);
       // The random part keeps phones from returning all at once after an outage.
       if (!this.#stopped) this.#timer = setTimeout(() => this.request(), pause * (0.5 + Math.random() / 2));
       throw error;
+    } finally {
+      this.running = undefined;
     }
   }
 }

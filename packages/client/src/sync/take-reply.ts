@@ -3,35 +3,20 @@ import type { DevicePorts } from '../ports.ts';
 import {
   anyOf,
   eraseRows,
+  forgetRows,
   liveFamilies,
   putRows,
   queueFiles,
   toChange,
   type LiveRow,
-  type LocalRow,
 } from '../store/local-rows.ts';
 import type { LocalDb } from '../store/tables.ts';
-import { holdBack, type NotSyncedItem } from './not-synced.ts';
-
-type Hold = (item: Omit<NotSyncedItem, 'id' | 'refusedAt'>) => Promise<void>;
+import { groupForOwner, holdBack, holdRows } from './not-synced.ts';
 
 const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
-/** Splits deleted rows into what the owner would keep or discard as one: a vehicle alone, or a row with its children. */
-function groupForOwner(family: LiveRow[]): LiveRow[][] {
-  const groupOf = new Map<string | null, LiveRow[]>();
-  const groups: LiveRow[][] = [];
-  for (const row of family) {
-    const group = groupOf.get(row.parentId) ?? [];
-    if (group.length === 0) groups.push(group);
-    group.push(row);
-    if (row.entity !== 'vehicle') groupOf.set(row.id, group);
-  }
-  return groups;
-}
-
 /** A delete beats any edit, but unsent work under it is held for the owner instead of vanishing. */
-async function takeDeletions(db: LocalDb, rows: SyncedRow[], hold: Hold): Promise<LiveRow[]> {
+async function takeDeletions(db: LocalDb, device: DevicePorts, rows: SyncedRow[]): Promise<LiveRow[]> {
   const deleted = idsOf(rows.filter((row) => !row.fields));
   const family = deleted.length > 0 ? await liveFamilies(db, deleted) : [];
   if (family.length === 0) return [];
@@ -41,11 +26,10 @@ async function takeDeletions(db: LocalDb, rows: SyncedRow[], hold: Hold): Promis
   const unsent = new Set(waiting.map(({ rowId }) => rowId));
   for (const group of groupForOwner(family)) {
     const [root] = group;
-    if (!root || !group.some(({ id }) => unsent.has(id))) continue;
+    if (!group.some(({ id }) => unsent.has(id))) continue;
     const gone = deleted.includes(root.parentId ?? '') ? rulesOf(root.entity)?.parent : root.entity;
     const detail = `The ${rulesOf(gone ?? '')?.label.toLowerCase()} was deleted on another device.`;
-    const { id: rowId, parentId } = root;
-    await hold({ action: 'create', rowId, parentId, fields: {}, rows: group, reason: 'deleted', detail });
+    await holdRows(db, device, group, { reason: 'deleted', detail });
   }
   await eraseRows(db, idsOf(family));
   return family;
@@ -54,10 +38,10 @@ async function takeDeletions(db: LocalDb, rows: SyncedRow[], hold: Hold): Promis
 /** Moves a refused change out of the queue. The server's row, taken afterwards, rolls it back. */
 async function takeRefusal(
   db: LocalDb,
+  device: DevicePorts,
   change: RowChange,
   refusal: Refusal,
   isOnServer: boolean,
-  hold: Hold,
 ): Promise<LiveRow[]> {
   const stillQueued = await db.deleteFrom('outbox').where('id', '=', change.id).returning('id').execute();
   if (stillQueued.length === 0) return [];
@@ -65,16 +49,11 @@ async function takeRefusal(
   const family = await liveFamilies(db, [rowId]);
   if (isOnServer) {
     const action = change.action === 'delete' ? 'delete' : 'update';
-    await hold({ ...refusal, action, rowId, parentId, fields, rows: family.slice(0, 1) });
+    await holdBack(db, device, { ...refusal, action, rowId, parentId, fields, rows: family.slice(0, 1) });
     return [];
   }
-  if (family.length > 0) await hold({ ...refusal, action: 'create', rowId, parentId, fields: {}, rows: family });
-  await eraseRows(db, idsOf(family));
-  // The server never had these ids, so another phone may still make them.
-  await db
-    .deleteFrom('rows')
-    .where('id', 'in', anyOf(idsOf(family)))
-    .execute();
+  for (const group of groupForOwner(family)) await holdRows(db, device, group, refusal);
+  await forgetRows(db, idsOf(family));
   return family;
 }
 
@@ -84,7 +63,7 @@ async function takeRows(db: LocalDb, rows: SyncedRow[]): Promise<void> {
   const ids = anyOf(idsOf(rows));
   const queued = await db.selectFrom('outbox').selectAll().where('rowId', 'in', ids).orderBy('position').execute();
   // Every row's parents are in the reply, so a pending delete above a row is seen before the row.
-  const shown = new Map<string | null, LocalRow>([...rows].sort(parentsFirst).map((row) => [row.id, { ...row }]));
+  const shown = new Map<string | null, SyncedRow>([...rows].sort(parentsFirst).map((row) => [row.id, { ...row }]));
   for (const change of queued.map(toChange)) {
     const row = shown.get(change.rowId);
     if (row?.fields) row.fields = change.action === 'delete' ? null : { ...row.fields, ...change.fields };
@@ -100,26 +79,25 @@ async function takeRows(db: LocalDb, rows: SyncedRow[]): Promise<void> {
   await putRows(db, [...shown.values()]);
 }
 
-/** Stores outcomes, rows and cursor within the caller's transaction, and names the entities that changed. */
+/** Stores outcomes, rows and cursor within the caller's transaction, and names the topics that changed. */
 export async function takeReply(
   db: LocalDb,
   sent: RowChange[],
   reply: SyncReply,
-  device: Pick<DevicePorts, 'newId' | 'now'>,
+  device: DevicePorts,
 ): Promise<string[]> {
   const now = device.now().toISOString();
-  const hold: Hold = (item) => holdBack(db, { ...item, id: device.newId(), refusedAt: now });
   const refusals = new Map(reply.outcomes.map(({ changeId, refusal }) => [changeId, refusal]));
   const applied = idsOf(sent.filter(({ id }) => refusals.get(id) === null));
   if (applied.length > 0) await db.deleteFrom('outbox').where('id', 'in', anyOf(applied)).execute();
 
-  const removed = [await takeDeletions(db, reply.rows, hold)];
+  const removed = [await takeDeletions(db, device, reply.rows)];
   const onServer = new Set(idsOf(reply.rows));
   let { cursor } = reply;
   for (const change of sent) {
     const refusal = refusals.get(change.id);
     if (!refusal) continue;
-    removed.push(await takeRefusal(db, change, refusal, onServer.has(change.rowId), hold));
+    removed.push(await takeRefusal(db, device, change, refusal, onServer.has(change.rowId)));
     // The row's children were erased here with it, and only a full pull brings them back.
     if (change.action === 'delete') cursor = 0;
   }
@@ -128,5 +106,6 @@ export async function takeReply(
     .updateTable('syncState')
     .set({ epoch: reply.epoch, cursor, latest: reply.latest, ...(cursor >= reply.latest && { syncedAt: now }) })
     .execute();
-  return [...reply.rows, ...removed.flat()].map(({ entity }) => entity);
+  const erased = removed.flat();
+  return [...[...reply.rows, ...erased].map(({ entity }) => entity), ...(erased.length > 0 ? ['erased'] : [])];
 }

@@ -5,6 +5,8 @@ import { bytesSchema, idParamsSchema, noContentSchema, type Endpoint } from '../
 export const MAX_CHANGES_PER_SYNC = 500;
 export const MAX_SYNC_BYTES = 4 * 1024 * 1024;
 export const SYNC_PAGE_ROWS = 500;
+/** A page ends with the row that takes its fields past this. */
+export const SYNC_PAGE_BYTES = 256 * 1024;
 
 const fieldValuesSchema = z.record(z.string(), z.unknown());
 export type FieldValues = z.infer<typeof fieldValuesSchema>;
@@ -28,6 +30,8 @@ export const syncedRowSchema = z.object({
   version: z.int(),
   /** Null once deleted. */
   fields: fieldValuesSchema.nullable(),
+  /** Says which edit last set each field. A phone only keeps it, to hand it back after a restore. */
+  stamps: z.string().optional(),
 });
 export type SyncedRow = z.infer<typeof syncedRowSchema>;
 
@@ -37,9 +41,11 @@ export const refusalSchema = z.object({
 });
 export type Refusal = z.infer<typeof refusalSchema>;
 
+const epochSchema = z.string().max(64);
+
 export const syncRequestSchema = z.object({
   /** Null before the first reply. */
-  epoch: z.string().max(64).nullable().default(null),
+  epoch: epochSchema.nullable().default(null),
   cursor: z.int().min(0).default(0),
   changes: z.array(rowChangeSchema).max(MAX_CHANGES_PER_SYNC).default([]),
 });
@@ -47,6 +53,8 @@ export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
 export const syncReplySchema = z.object({
   epoch: z.string(),
+  /** The server went back to a backup. This reply holds nothing else, and the phone must offer its rows first. */
+  restored: z.boolean(),
   cursor: z.int(),
   /** The account's counter. The phone has everything once its cursor reaches it. */
   latest: z.int(),
@@ -56,6 +64,24 @@ export const syncReplySchema = z.object({
 });
 export type SyncReply = z.infer<typeof syncReplySchema>;
 
+/** A row that the server had before a restore, as one phone knows it. */
+export const offeredRowSchema = rowChangeSchema.pick({ id: true, entity: true, parentId: true }).extend({
+  fields: fieldValuesSchema.nullable(),
+  stamps: z.string().max(10_000).default('{}'),
+});
+export type OfferedRow = z.infer<typeof offeredRowSchema>;
+
+export const offerOutcomeSchema = z.object({
+  rowId: z.string(),
+  /** Why the server neither has the row nor takes it. */
+  refusal: refusalSchema.optional(),
+  /** The vehicle that has this VIN now. The offered one was merged into it, and its rows belong there. */
+  sameAs: z.string().optional(),
+  /** The server has the photo's row without its bytes. */
+  wantsFile: z.boolean().optional(),
+});
+export type OfferOutcome = z.infer<typeof offerOutcomeSchema>;
+
 export const syncEndpoints = {
   sync: {
     method: 'POST',
@@ -63,6 +89,13 @@ export const syncEndpoints = {
     summary: "Send a phone's changes and get newer rows",
     body: syncRequestSchema,
     reply: syncReplySchema,
+  },
+  offerRows: {
+    method: 'POST',
+    path: '/sync/offers',
+    summary: "Give a phone's rows back after a restore, parents first; nothing is taken if the epoch has changed again",
+    body: z.object({ epoch: epochSchema, rows: z.array(offeredRowSchema).max(MAX_CHANGES_PER_SYNC) }),
+    reply: z.object({ epoch: z.string(), outcomes: z.array(offerOutcomeSchema) }),
   },
   uploadFile: {
     method: 'PUT',

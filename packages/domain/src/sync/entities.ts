@@ -46,7 +46,8 @@ export function parentsFirst(a: { entity: string }, b: { entity: string }): numb
   return depthOf(a.entity) - depthOf(b.entity);
 }
 
-function depthOf(entity: string): number {
+/** 0 for what belongs to the account alone. An entity from a later release comes last. */
+export function depthOf(entity: string): number {
   const parent = rulesOf(entity)?.parent;
   if (parent === undefined) return Number.MAX_SAFE_INTEGER;
   return parent === null ? 0 : depthOf(parent) + 1;

@@ -27,6 +27,17 @@ export function ownerMayWrite(rules: EntityRules, field: string): boolean {
   return Object.hasOwn(rules.schema.shape, field) && !rules.serverFields?.includes(field);
 }
 
+export function pickFields(fields: FieldValues | null, names: string[]): FieldValues {
+  return Object.fromEntries(names.map((name) => [name, fields?.[name]]));
+}
+
+/** The part of a row that its owner may send. */
+export function writableFields({ entity, fields }: Pick<SyncedRow, 'entity' | 'fields'>): FieldValues {
+  const rules = rulesOf(entity);
+  const names = Object.keys(fields ?? {}).filter((name) => rules && ownerMayWrite(rules, name));
+  return pickFields(fields, names);
+}
+
 /** The named fields, and those that must travel with them. */
 export function withCompanionFields(rules: EntityRules, names: string[]): string[] {
   const groups = rules.together?.filter((group) => group.some((field) => names.includes(field))) ?? [];

@@ -1,5 +1,12 @@
-import { toOwnerRow, type EntityName, type OwnerRow, type SyncedRow } from '@companion/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import {
+  SYNC_PAGE_BYTES,
+  SYNC_PAGE_ROWS,
+  toOwnerRow,
+  type EntityName,
+  type OwnerRow,
+  type SyncedRow,
+} from '@companion/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/tables.ts';
 
 type RowQuery<Selected> = SelectQueryBuilder<Tables, 'ownerRows', Selected>;
@@ -31,28 +38,46 @@ export class AccountRows {
 
   /** Deleted rows too. */
   async byIds(ids: string[]): Promise<SyncedRow[]> {
-    return ids.length > 0 ? this.#read(this.all().where('id', 'in', ids)) : [];
+    return ids.length > 0 ? this.#read(this.#all().where('id', 'in', ids)) : [];
   }
 
-  inVersionOrder(after: number, upTo: number, limit: number): Promise<SyncedRow[]> {
-    return this.#read(
-      this.all().where('version', '>', after).where('version', '<=', upTo).orderBy('version').limit(limit),
-    );
+  /** The account's counter. Whatever is numbered up to it is committed. */
+  async latest(): Promise<number> {
+    const stored = this.db.selectFrom('syncCounters').select('counter').where('accountId', '=', this.accountId);
+    return (await stored.executeTakeFirst())?.counter ?? 0;
   }
 
-  protected all(): RowQuery<object> {
+  /** The first rows numbered in a range, and the number that they reach. */
+  async page(after: number, upTo: number): Promise<{ rows: SyncedRow[]; reached: number }> {
+    const newer = this.#all().where('version', '>', after).orderBy('version');
+    const sizes = await newer
+      .select(['version', sql<number>`coalesce(octet_length(fields), 0)`.as('bytes')])
+      .where('version', '<=', upTo)
+      .limit(SYNC_PAGE_ROWS)
+      .execute();
+    let total = 0;
+    const last = sizes.find(({ bytes }, at) => (total += bytes) > SYNC_PAGE_BYTES || at === SYNC_PAGE_ROWS - 1);
+    const reached = last?.version ?? upTo;
+    return { rows: await this.#read(newer.where('version', '<=', reached)), reached };
+  }
+
+  protected liveChildren(parentIds: string[]): Promise<SyncedRow[]> {
+    return this.#read(this.#all().where('parentId', 'in', parentIds).where('fields', 'is not', null));
+  }
+
+  #all(): RowQuery<object> {
     return this.db.selectFrom('ownerRows').where('accountId', '=', this.accountId);
   }
 
   #liveUnder(entity: string, parentId: string | null): RowQuery<object> {
-    return this.all()
+    return this.#all()
       .where('parentId', parentId === null ? 'is' : '=', parentId)
       .where('entity', '=', entity)
       .where('fields', 'is not', null);
   }
 
   async #read(query: RowQuery<object>): Promise<SyncedRow[]> {
-    const stored = await query.select(['id', 'entity', 'parentId', 'version', 'fields']).execute();
+    const stored = await query.select(['id', 'entity', 'parentId', 'version', 'fields', 'stamps']).execute();
     return stored.map((row) => ({ ...row, fields: row.fields === null ? null : JSON.parse(row.fields) }));
   }
 }

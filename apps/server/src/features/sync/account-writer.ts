@@ -1,10 +1,20 @@
-import { entities, type SyncedRow } from '@companion/domain';
-import { sql } from 'kysely';
+import {
+  entities,
+  inBatches,
+  quotaRefusal,
+  rulesOf,
+  usageAfter,
+  type AccountUsage,
+  type ChangeSurroundings,
+  type Refusal,
+  type SyncedRow,
+} from '@companion/domain';
 import type { Db } from '../../db/tables.ts';
 import type { ServerContext } from '../../feature.ts';
 import { AccountRows } from './account-rows.ts';
 
 type RowKey = Pick<SyncedRow, 'id' | 'entity' | 'parentId'>;
+type RowContent = Omit<SyncedRow, 'version'>;
 type ErasureListener = (writer: AccountWriter, row: RowKey) => Promise<void>;
 
 const erasureListeners = new WeakMap<ServerContext, ErasureListener[]>();
@@ -14,47 +24,126 @@ export function beforeErasing(context: ServerContext, listener: ErasureListener)
   erasureListeners.set(context, [...(erasureListeners.get(context) ?? []), listener]);
 }
 
-const PARENT_ENTITIES = [...new Set(Object.values(entities).flatMap(({ parent }) => parent ?? []))];
+const PARENT_ENTITIES = new Set(Object.values(entities).map(({ parent }) => parent));
 
-/** Writes one account's rows while its lock is held, giving each changed row its own number. */
+const siblingKey = ({ entity, parentId }: Omit<RowKey, 'id'>): string => `${entity} ${parentId}`;
+
+/**
+ * Writes one account's rows while its lock is held, giving each changed row its own number.
+ * It remembers the rows that it has met and saves staged ones together, so a batch costs a few queries in all.
+ */
 export class AccountWriter extends AccountRows {
   lastVersion: number;
+  usage: AccountUsage;
   readonly #listeners: ErasureListener[];
+  readonly #met = new Map<string | null, SyncedRow | undefined>([[null, undefined]]);
+  readonly #staged = new Map<string, SyncedRow>();
+  readonly #siblingCounts = new Map<string, number>();
 
-  constructor(trx: Db, accountId: string, lastVersion: number, listeners: ErasureListener[]) {
+  constructor(trx: Db, accountId: string, lastVersion: number, usage: AccountUsage, listeners: ErasureListener[]) {
     super(trx, accountId);
     this.lastVersion = lastVersion;
+    this.usage = usage;
     this.#listeners = listeners;
   }
 
-  async put({ id, entity, parentId, fields }: Omit<SyncedRow, 'version'>): Promise<void> {
-    const changed = { version: ++this.lastVersion, fields: fields && JSON.stringify(fields) };
-    await this.db
-      .insertInto('ownerRows')
-      .values({ accountId: this.accountId, id, entity, parentId, ...changed })
-      .onConflict((conflict) => conflict.columns(['accountId', 'id']).doUpdateSet(changed))
-      .execute();
+  /** Reads, in one query, the rows that a batch will ask for. */
+  async preload(ids: (string | null)[]): Promise<void> {
+    const unmet = [...new Set(ids)].filter((id): id is string => !this.#met.has(id));
+    for (const id of unmet) this.#met.set(id, undefined);
+    for (const row of await this.byIds(unmet)) this.#met.set(row.id, row);
+  }
+
+  /** Unlike the other reads, it sees staged rows. */
+  async find(id: string | null): Promise<SyncedRow | undefined> {
+    if (!this.#met.has(id)) await this.preload([id]);
+    return this.#met.get(id);
+  }
+
+  async surroundings(key: RowKey): Promise<ChangeSurroundings & { row: SyncedRow | undefined }> {
+    const [row, parent] = [await this.find(key.id), await this.find(key.parentId)];
+    // An account with fewer rows than the limit cannot have reached it.
+    const mayBeFull = !row && this.usage.rowCount >= (rulesOf(key.entity)?.maxPerParent ?? Infinity);
+    if (mayBeFull && !this.#siblingCounts.has(siblingKey(key))) {
+      await this.saveStaged();
+      this.#siblingCounts.set(siblingKey(key), await this.count(key.entity, key.parentId));
+    }
+    return { row, parent, siblingCount: this.#siblingCounts.get(siblingKey(key)) ?? 0 };
+  }
+
+  async put(row: RowContent): Promise<void> {
+    this.#stage(await this.find(row.id), row);
+    await this.saveStaged();
+  }
+
+  /** Like `put`, but within the account's limits, and saved with the next `put` or at the transaction's end. */
+  async stageIfRoom(row: RowContent): Promise<Refusal | null> {
+    const before = await this.find(row.id);
+    const refusal = quotaRefusal(this.usage, usageAfter(this.usage, before, row));
+    if (!refusal) this.#stage(before, row);
+    return refusal;
   }
 
   /** Erases a row's content, its children's and their files, and keeps the ids. */
-  async erase(row: RowKey): Promise<void> {
+  async erase(key: RowKey): Promise<void> {
+    const row = await this.find(key.id);
+    // An unknown id is kept too, so that a late create finds it. A full account would refuse that create anyway.
+    if (!row) await this.stageIfRoom({ ...key, fields: null });
+    if (!row?.fields) return;
+    await this.saveStaged();
     for (const listener of this.#listeners) await listener(this, row);
-    await this.put({ ...row, fields: null });
-    const files = this.db.deleteFrom('ownerFiles').where('accountId', '=', this.accountId);
-    if (!PARENT_ENTITIES.includes(row.entity)) return void (await files.where('rowId', '=', row.id).execute());
+    await this.#eraseWithChildren([this.#met.get(row.id) ?? row]);
+    await this.saveStaged();
+  }
 
-    const below = sql<string>`(
-      with recursive family(id) as (
-        select cast(${row.id} as text)
-        union select child.id from family join "ownerRows" child
-          on child."accountId" = ${this.accountId} and child."parentId" = family.id and child.fields is not null
-      ) select id from family where id <> ${row.id})`;
-    await files.where('rowId', 'in', below).execute();
-    const { numAffectedRows = 0n } = await sql`
-      update "ownerRows" set fields = null, version = ${this.lastVersion} + numbered.place
-      from (select id, row_number() over (order by id) as place from ${below} as below) as numbered
-      where "ownerRows"."accountId" = ${this.accountId} and "ownerRows".id = numbered.id`.execute(this.db);
-    this.lastVersion += Number(numAffectedRows);
+  async saveStaged(): Promise<void> {
+    const { accountId } = this;
+    const rows = [...this.#staged.values()];
+    this.#staged.clear();
+    for (const batch of inBatches(rows)) {
+      await this.db
+        .insertInto('ownerRows')
+        .values(
+          batch.map(({ fields, stamps = '{}', ...row }) => ({
+            ...row,
+            accountId,
+            stamps,
+            fields: fields && JSON.stringify(fields),
+          })),
+        )
+        .onConflict((conflict) =>
+          conflict.columns(['accountId', 'id']).doUpdateSet((row) => ({
+            version: row.ref('excluded.version'),
+            fields: row.ref('excluded.fields'),
+            stamps: row.ref('excluded.stamps'),
+          })),
+        )
+        .execute();
+    }
+  }
+
+  async #eraseWithChildren(rows: SyncedRow[]): Promise<void> {
+    for (const batch of inBatches(rows)) {
+      for (const row of batch) this.#stage(row, { ...row, fields: null });
+      const photoIds = batch.filter(({ entity }) => rulesOf(entity)?.hasFile).map(({ id }) => id);
+      const files = this.db.deleteFrom('ownerFiles').where('accountId', '=', this.accountId);
+      if (photoIds.length > 0) await files.where('rowId', 'in', photoIds).execute();
+      const parentIds = batch.filter(({ entity }) => PARENT_ENTITIES.has(entity)).map(({ id }) => id);
+      if (parentIds.length > 0) await this.#eraseWithChildren(await this.liveChildren(parentIds));
+    }
+  }
+
+  /** A row keeps the entity and the parent that it was made with. */
+  #stage(before: SyncedRow | undefined, content: RowContent): void {
+    const { id, entity, parentId } = before ?? content;
+    const { fields, stamps = before?.stamps } = content;
+    const row = { id, entity, parentId, fields, stamps: fields ? stamps : undefined, version: ++this.lastVersion };
+    this.usage = usageAfter(this.usage, before, row);
+    const siblings = this.#siblingCounts.get(siblingKey(row));
+    const added = Number(Boolean(fields)) - Number(Boolean(before?.fields));
+    if (siblings !== undefined) this.#siblingCounts.set(siblingKey(row), siblings + added);
+    this.#met.set(id, row);
+    this.#staged.set(id, row);
   }
 }
 
@@ -68,22 +157,20 @@ export function writeAccount<Result>(
   work: (writer: AccountWriter) => Promise<Result>,
 ): Promise<Result> {
   return context.db.transaction().execute(async (trx) => {
-    const { counter } = await trx
+    const { counter, ...usage } = await trx
       .insertInto('syncCounters')
-      .values({ accountId, counter: 1 })
+      .values({ accountId, counter: 1, rowCount: 0, textSize: 0, photoBytes: 0 })
       .onConflict((conflict) =>
         conflict.column('accountId').doUpdateSet((row) => ({ counter: row('syncCounters.counter', '+', 1) })),
       )
-      .returning('counter')
+      .returning(['counter', 'rowCount', 'textSize', 'photoBytes'])
       .executeTakeFirstOrThrow();
-    const writer = new AccountWriter(trx, accountId, counter - 1, erasureListeners.get(context) ?? []);
+    const writer = new AccountWriter(trx, accountId, counter - 1, usage, erasureListeners.get(context) ?? []);
     const result = await work(writer);
-    if (writer.lastVersion > counter) {
-      await trx
-        .updateTable('syncCounters')
-        .set({ counter: writer.lastVersion })
-        .where('accountId', '=', accountId)
-        .execute();
+    await writer.saveStaged();
+    if (writer.lastVersion >= counter) {
+      const totals = { ...writer.usage, counter: writer.lastVersion };
+      await trx.updateTable('syncCounters').set(totals).where('accountId', '=', accountId).execute();
     }
     return result;
   });

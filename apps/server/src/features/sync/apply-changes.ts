@@ -1,52 +1,61 @@
 import { judgeChange, type Refusal, type RowChange, type SyncReply } from '@companion/domain';
 import type { AccountWriter } from './account-writer.ts';
+import { stampFields } from './epochs.ts';
 
-/** Counts each group of siblings once per batch, so a long import takes time in proportion to its length. */
-type SiblingCounts = Map<string, number>;
+/** A repeat is recognised until the account has made this many later changes. */
+export const RECEIPTS_KEPT = 50_000;
 
-async function applyChange(writer: AccountWriter, change: RowChange, counts: SiblingCounts): Promise<Refusal | null> {
-  const { rowId: id, entity } = change;
-  const found = await writer.byIds(change.parentId ? [id, change.parentId] : [id]);
-  const row = found.find((candidate) => candidate.id === id);
-  const parent = found.find((candidate) => candidate.id === change.parentId);
-  const isNew = !row && change.action === 'create';
-  const siblings = `${entity} ${change.parentId}`;
-  const siblingCount = isNew ? (counts.get(siblings) ?? (await writer.count(entity, change.parentId))) : 0;
+type Receipts = Map<string, Refusal | null>;
 
-  const verdict = judgeChange(change, { row, parent, siblingCount });
-  if (isNew) counts.set(siblings, siblingCount + (verdict.refusal ? 0 : 1));
+async function applyChange(writer: AccountWriter, change: RowChange, epoch: string): Promise<Refusal | null> {
+  const key = { id: change.rowId, entity: change.entity, parentId: change.parentId };
+  const around = await writer.surroundings(key);
+  const verdict = judgeChange(change, around);
   if (verdict.refusal) return verdict.refusal;
-  const key = { id, entity, parentId: row ? row.parentId : change.parentId };
-  if (verdict.fields) {
-    await writer.put({ ...key, fields: verdict.fields });
-  } else if (row?.fields !== null) {
-    await writer.erase(key);
-    counts.clear();
-  }
-  return null;
+  if (!verdict.fields) return writer.erase(key).then(() => null);
+  const stamps = stampFields(around.row?.stamps, Object.keys(change.fields), epoch, writer);
+  return writer.stageIfRoom({ ...key, fields: verdict.fields, stamps });
 }
 
-/** A receipt commits with each change's effect, so a repeat gets the same outcome and does nothing. */
-export async function applyChanges(writer: AccountWriter, changes: RowChange[]): Promise<SyncReply['outcomes']> {
-  const { db, accountId } = writer;
-  const changeIds = changes.map(({ id }) => id);
+async function findReceipts({ db, accountId }: AccountWriter, changeIds: string[]): Promise<Receipts> {
   const stored = await db
     .selectFrom('changeReceipts')
     .select(['changeId', 'refusal'])
     .where('accountId', '=', accountId)
     .where('changeId', 'in', changeIds)
     .execute();
-  const receipts = new Map<string, Refusal | null>(
-    stored.map(({ changeId, refusal }) => [changeId, JSON.parse(refusal ?? 'null')]),
-  );
-  const counts: SiblingCounts = new Map();
-  const issued = [];
+  return new Map(stored.map(({ changeId, refusal }) => [changeId, JSON.parse(refusal ?? 'null')]));
+}
+
+async function keepReceipts({ db, accountId }: AccountWriter, issued: Receipts): Promise<void> {
+  const places = db.selectFrom('changeReceipts').select('place').where('accountId', '=', accountId);
+  let place = (await places.orderBy('place', 'desc').limit(1).executeTakeFirst())?.place ?? 0;
+  const receipts = [...issued].map(([changeId, refusal]) => ({
+    accountId,
+    changeId,
+    place: ++place,
+    refusal: refusal && JSON.stringify(refusal),
+  }));
+  await db.insertInto('changeReceipts').values(receipts).execute();
+  if (place <= RECEIPTS_KEPT) return;
+  const own = db.deleteFrom('changeReceipts').where('accountId', '=', accountId);
+  await own.where('place', '<=', place - RECEIPTS_KEPT).execute();
+}
+
+/** A receipt commits with each change's effect, so a repeat gets the same outcome and does nothing. */
+export async function applyChanges(
+  writer: AccountWriter,
+  changes: RowChange[],
+  epoch: string,
+): Promise<SyncReply['outcomes']> {
+  const changeIds = changes.map(({ id }) => id);
+  const earlier = await findReceipts(writer, changeIds);
+  await writer.preload(changes.flatMap(({ rowId, parentId }) => [rowId, parentId]));
+  const issued: Receipts = new Map();
   for (const change of changes) {
-    if (receipts.has(change.id)) continue;
-    const refusal = await applyChange(writer, change, counts);
-    receipts.set(change.id, refusal);
-    issued.push({ accountId, changeId: change.id, refusal: refusal && JSON.stringify(refusal) });
+    if (earlier.has(change.id) || issued.has(change.id)) continue;
+    issued.set(change.id, await applyChange(writer, change, epoch));
   }
-  if (issued.length > 0) await db.insertInto('changeReceipts').values(issued).execute();
-  return changeIds.map((changeId) => ({ changeId, refusal: receipts.get(changeId) ?? null }));
+  if (issued.size > 0) await keepReceipts(writer, issued);
+  return changeIds.map((changeId) => ({ changeId, refusal: earlier.get(changeId) ?? issued.get(changeId) ?? null }));
 }

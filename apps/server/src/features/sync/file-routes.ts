@@ -16,7 +16,9 @@ export function fileRoutes(app: FastifyInstance, context: ServerContext): void {
       return writeAccount(context, accountId, async (writer) => {
         const [row] = await writer.byIds([params.id]);
         if (!row?.fields || !rulesOf(row.entity)?.hasFile) throw new HttpProblem(404, 'This photo was not found.');
-        if (row.fields.sha256 !== sha256) throw new HttpProblem(422, 'The photo did not arrive whole.');
+        if (row.fields.sha256 !== sha256 || row.fields.sizeBytes !== body.length) {
+          throw new HttpProblem(422, 'The photo did not arrive whole.');
+        }
         await writer.db
           .insertInto('ownerFiles')
           .values({ accountId, rowId: row.id, bytes: body })

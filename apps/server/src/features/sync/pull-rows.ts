@@ -1,4 +1,4 @@
-import { SYNC_PAGE_ROWS, type SyncedRow, type SyncReply, type SyncRequest } from '@companion/domain';
+import type { SyncedRow, SyncReply, SyncRequest } from '@companion/domain';
 import type { AccountRows } from './account-rows.ts';
 
 async function withParents(account: AccountRows, page: SyncedRow[], alsoIds: (string | null)[]): Promise<SyncedRow[]> {
@@ -23,17 +23,8 @@ export async function pullRows(
   account: AccountRows,
   { cursor, changes }: SyncRequest,
 ): Promise<Pick<SyncReply, 'cursor' | 'latest' | 'rows'>> {
-  const stored = await account.db
-    .selectFrom('syncCounters')
-    .select('counter')
-    .where('accountId', '=', account.accountId)
-    .executeTakeFirst();
-  const latest = stored?.counter ?? 0;
-  const page = latest > cursor ? await account.inVersionOrder(cursor, latest, SYNC_PAGE_ROWS) : [];
+  const latest = await account.latest();
+  const { rows, reached } = latest > cursor ? await account.page(cursor, latest) : { rows: [], reached: latest };
   const named = changes.flatMap(({ rowId, parentId }) => [rowId, parentId]);
-  return {
-    cursor: page[SYNC_PAGE_ROWS - 1]?.version ?? latest,
-    latest,
-    rows: await withParents(account, page, named),
-  };
+  return { cursor: reached, latest, rows: await withParents(account, rows, named) };
 }

@@ -1,9 +1,10 @@
-import type { ColumnDefinitionBuilder } from 'kysely';
+import type { AccountUsage } from '@companion/domain';
+import { sql, type ColumnDefinitionBuilder } from 'kysely';
 import type { SchemaChanges } from '../../db/migrate.ts';
 
 declare module '../../db/tables.ts' {
   interface Tables {
-    syncCounters: { accountId: string; counter: number };
+    syncCounters: AccountUsage & { accountId: string; counter: number };
     /** Every owner entity, with its fields as JSON, or null once deleted. Ids only count within their account. */
     ownerRows: {
       accountId: string;
@@ -12,22 +13,28 @@ declare module '../../db/tables.ts' {
       parentId: string | null;
       version: number;
       fields: string | null;
+      stamps: string;
     };
-    changeReceipts: { accountId: string; changeId: string; refusal: string | null };
+    /** `place` numbers an account's receipts in order, so that the oldest can be dropped. */
+    changeReceipts: { accountId: string; changeId: string; place: number; refusal: string | null };
     ownerFiles: { accountId: string; rowId: string; bytes: Uint8Array };
   }
 }
 
 const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
+// Through the counter, whose lock a writer holds already. Through `users`, a writer and a deletion could deadlock.
 const goesWithAccount = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull().references('users.id').onDelete('cascade');
+  column.notNull().references('syncCounters.accountId').onDelete('cascade');
 
 export const syncMigrations: SchemaChanges = {
   '0003-sync': async ({ schema }, types) => {
     await schema
       .createTable('syncCounters')
-      .addColumn('accountId', 'text', (column) => goesWithAccount(column).primaryKey())
+      .addColumn('accountId', 'text', (column) => column.primaryKey().references('users.id').onDelete('cascade'))
       .addColumn('counter', 'bigint', required)
+      .addColumn('rowCount', 'bigint', required)
+      .addColumn('textSize', 'bigint', required)
+      .addColumn('photoBytes', 'bigint', required)
       .execute();
     await schema
       .createTable('ownerRows')
@@ -37,6 +44,7 @@ export const syncMigrations: SchemaChanges = {
       .addColumn('parentId', 'text')
       .addColumn('version', 'bigint', required)
       .addColumn('fields', 'text')
+      .addColumn('stamps', 'text', required)
       .addPrimaryKeyConstraint('ownerRowsKey', ['accountId', 'id'])
       .execute();
     await schema.createIndex('ownerRowsByVersion').on('ownerRows').columns(['accountId', 'version']).execute();
@@ -44,14 +52,17 @@ export const syncMigrations: SchemaChanges = {
       .createIndex('ownerRowsByParent')
       .on('ownerRows')
       .columns(['accountId', 'parentId', 'entity'])
+      .where(sql.ref('fields'), 'is not', null)
       .execute();
     await schema
       .createTable('changeReceipts')
       .addColumn('accountId', 'text', goesWithAccount)
       .addColumn('changeId', 'text', required)
+      .addColumn('place', 'bigint', required)
       .addColumn('refusal', 'text')
       .addPrimaryKeyConstraint('changeReceiptsKey', ['accountId', 'changeId'])
       .execute();
+    await schema.createIndex('changeReceiptsByPlace').on('changeReceipts').columns(['accountId', 'place']).execute();
     await schema
       .createTable('ownerFiles')
       .addColumn('accountId', 'text', goesWithAccount)

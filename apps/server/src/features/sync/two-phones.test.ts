@@ -26,7 +26,7 @@ afterEach(() => Promise.all([first.close(), second.close()]));
 
 async function reconnect() {
   offline = false;
-  for (const phone of [first, second, first]) await phone.syncRows();
+  for (const phone of [first, second, first, second]) await phone.syncRows();
 }
 
 it('keeps edits to different fields from both phones', async () => {
@@ -80,8 +80,13 @@ it('holds the photos past 20 that two phones took together', async () => {
   }
   await reconnect();
   expect(await second.store.list('accidentPhoto', reportId)).toHaveLength(20);
-  const held = await listNotSynced(second.store);
-  expect(held.map(({ reason }) => reason)).toEqual(['limit', 'limit']);
-  await second.store.sweepFiles();
-  for (const { rowId } of held) expect(await second.store.files.read(rowId)).not.toBeNull();
+  const reasons = [];
+  for (const { store } of [first, second]) {
+    await store.sweepFiles();
+    for (const { rowId, reason } of await listNotSynced(store)) {
+      reasons.push(reason);
+      expect(await store.files.read(rowId)).not.toBeNull();
+    }
+  }
+  expect(reasons).toEqual(['limit', 'limit']);
 });

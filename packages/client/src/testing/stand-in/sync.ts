@@ -26,8 +26,9 @@ export const syncCalls: StandInCalls<typeof syncEndpoints> = {
     // A set's iterator reaches what is added along the way, so this takes in grandparents too.
     for (const id of wanted) wanted.add(account.rows.get(id ?? '')?.parentId ?? null);
     const rows = all.filter(({ id }) => wanted.has(id));
-    return { epoch: 'first', cursor: account.counter, latest: account.counter, outcomes, rows };
+    return { epoch: 'first', restored: false, cursor: account.counter, latest: account.counter, outcomes, rows };
   },
+  offerRows: () => refuse(409, 'The stand-in API has no backups, so it asks for no rows.'),
   uploadFile({ account, params, body }) {
     if (!account.rows.get(params.id)?.fields) refuse(404, 'This photo was not found.');
     account.files.set(params.id, body);
