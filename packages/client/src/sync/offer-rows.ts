@@ -1,4 +1,4 @@
-import { depthOf, entities, type OfferedRow, type OfferOutcome } from '@companion/domain';
+import { depthOf, entities, inBatches, type OfferedRow, type OfferOutcome } from '@companion/domain';
 import { sql } from 'kysely';
 import type { Api } from '../api/api.ts';
 import { unreadableFailure } from '../api/call-failure.ts';
@@ -24,25 +24,36 @@ export function startOffering(db: LocalDb, epoch: string): Promise<void> {
 }
 
 /** A batch ends where the depth changes, because a vehicle's outcome can give its children another parent. */
-async function nextOffers(db: LocalDb, size: BatchSize): Promise<OfferedRow[]> {
+async function nextOffers(db: LocalDb, size: BatchSize): Promise<{ epoch: string; offers: OfferedRow[] }> {
   const queued = await db
     .selectFrom('offerQueue')
     .innerJoin('rows', 'rows.id', 'offerQueue.rowId')
-    .select(['id', 'entity', 'parentId', 'fields', 'stamps'])
+    .crossJoin('syncState')
+    .select(['epoch', 'id', 'entity', 'parentId', 'fields', 'stamps'])
     .orderBy('position')
     .limit(size.most)
     .execute();
-  return size
+  const offers = size
     .fit(queued.filter(({ entity }) => depthOf(entity) === depthOf(queued[0]?.entity ?? entity)))
-    .map((row) => ({ ...row, fields: JSON.parse(row.fields ?? 'null'), stamps: row.stamps ?? '{}' }));
+    .map(({ epoch: _epoch, ...row }) => ({
+      ...row,
+      fields: JSON.parse(row.fields ?? 'null'),
+      stamps: row.stamps ?? '{}',
+    }));
+  return { epoch: queued[0]?.epoch ?? '', offers };
 }
 
 /** The same VIN was added again after the restore. This phone's rows and unsent work move to that vehicle. */
 async function adoptId(db: LocalDb, oldId: string, newId: string): Promise<void> {
   await sql`update or replace rows set id = ${newId} where id = ${oldId}`.execute(db);
-  for (const table of ['rows', 'outbox', 'notSynced'] as const) {
+  // Taken out and put back, so that the tables derived from `rows` follow.
+  const children = await db.deleteFrom('rows').where('parentId', '=', oldId).returningAll().execute();
+  for (const batch of inBatches(children.map((row) => ({ ...row, parentId: newId })))) {
+    await db.insertInto('rows').values(batch).execute();
+  }
+  for (const table of ['outbox', 'notSynced'] as const) {
     await db.updateTable(table).set({ parentId: newId }).where('parentId', '=', oldId).execute();
-    if (table !== 'rows') await db.updateTable(table).set({ rowId: newId }).where('rowId', '=', oldId).execute();
+    await db.updateTable(table).set({ rowId: newId }).where('rowId', '=', oldId).execute();
   }
   await db.deleteFrom('deviceValues').where('ownerId', '=', oldId).execute();
 }
@@ -67,8 +78,9 @@ async function takeOutcomes(db: LocalDb, device: DevicePorts, outcomes: OfferOut
 export async function offerRows(api: Api, store: LocalStore): Promise<void> {
   const db = await store.db();
   const size = new BatchSize();
-  for (let offers; (offers = await nextOffers(db, size)).length > 0;) {
-    const epoch = (await db.selectFrom('syncState').select('epoch').executeTakeFirstOrThrow()).epoch ?? '';
+  for (;;) {
+    const { epoch, offers } = await nextOffers(db, size);
+    if (offers.length === 0) return;
     const { sent, reply } = await size.send(offers, (rows) => api.offerRows({ body: { epoch, rows } }));
     // An empty call shows that the row is at fault, and not a proxy that refuses everything.
     const answer = reply ?? (await api.offerRows({ body: { epoch, rows: [] } }));

@@ -1,3 +1,39 @@
+import { resolve } from 'node:path';
 import type { ServerFeature } from '../../feature.ts';
 
-export const backupFeature: ServerFeature = {};
+// Loaded on use, because it opens databases with the list of features that this file is in.
+const backups = (): Promise<typeof import('./backups.ts')> => import('./backups.ts');
+
+export const backupFeature: ServerFeature = {
+  commands({ program, withContext }): void {
+    program
+      .command('backup')
+      .description('save the whole database in one new file; the server may keep running')
+      .argument('<file>', 'where to save it')
+      .action((file: string) =>
+        withContext(async (context) => {
+          await (await backups()).takeBackup(context, resolve(file));
+          console.log(`Saved ${file}. It holds owners' data and the signing key, so keep it private.`);
+        }),
+      );
+    program
+      .command('restore')
+      .description('replace the whole database with a backup and sign everyone out; stop the server first')
+      .argument('<file>', 'a file made by "backup", on either kind of database')
+      .action((file: string) =>
+        withContext(async (context) => {
+          await (await backups()).restoreBackup(context, resolve(file));
+          console.log(`Restored ${file}. As owners sign in again, their phones give back what is newer.`);
+        }),
+      );
+    program
+      .command('move-to-postgres')
+      .description('copy the SQLite database in DATA_DIR into the empty one at DATABASE_URL; stop the server first')
+      .action(() =>
+        withContext(async (context) => {
+          const old = await (await backups()).moveToPostgres(context);
+          console.log(`Moved. Start the server with this DATABASE_URL, and delete ${old} once all is well.`);
+        }),
+      );
+  },
+};

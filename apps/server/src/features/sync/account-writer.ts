@@ -9,8 +9,10 @@ import {
   type Refusal,
   type SyncedRow,
 } from '@companion/domain';
+import { engineOf } from '../../db/connect.ts';
 import type { Db } from '../../db/tables.ts';
 import type { ServerContext } from '../../feature.ts';
+import { HttpProblem } from '../../http/problem.ts';
 import { AccountRows } from './account-rows.ts';
 
 type RowKey = Pick<SyncedRow, 'id' | 'entity' | 'parentId'>;
@@ -157,6 +159,10 @@ export function writeAccount<Result>(
   work: (writer: AccountWriter) => Promise<Result>,
 ): Promise<Result> {
   return context.db.transaction().execute(async (trx) => {
+    // Taken before the counter, as a deletion takes them, so that the two cannot deadlock.
+    const user = trx.selectFrom('users').select('id').where('id', '=', accountId);
+    const found = await (engineOf(context.settings) === 'postgres' ? user.forKeyShare() : user).executeTakeFirst();
+    if (!found) throw new HttpProblem(401, 'You are signed out. Sign in again.');
     const { counter, ...usage } = await trx
       .insertInto('syncCounters')
       .values({ accountId, counter: 1, rowCount: 0, textSize: 0, photoBytes: 0 })

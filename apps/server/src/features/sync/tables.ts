@@ -22,15 +22,14 @@ declare module '../../db/tables.ts' {
 }
 
 const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
-// Through the counter, whose lock a writer holds already. Through `users`, a writer and a deletion could deadlock.
 const goesWithAccount = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull().references('syncCounters.accountId').onDelete('cascade');
+  column.notNull().references('users.id').onDelete('cascade');
 
 export const syncMigrations: SchemaChanges = {
   '0003-sync': async ({ schema }, types) => {
     await schema
       .createTable('syncCounters')
-      .addColumn('accountId', 'text', (column) => column.primaryKey().references('users.id').onDelete('cascade'))
+      .addColumn('accountId', 'text', (column) => goesWithAccount(column).primaryKey())
       .addColumn('counter', 'bigint', required)
       .addColumn('rowCount', 'bigint', required)
       .addColumn('textSize', 'bigint', required)
