@@ -80,7 +80,9 @@ it('reads the schedule and a page of History by index, without walking or sortin
   await readSchedule(store, vehicle, TEST_DAY);
   await readHistoryPage(store, vehicle.id, { serviceType: 'tires' }, ['2026-01-01', 1, 'id']);
   await readYearTotals(store, vehicle.id);
-  const statements = prepare.mock.calls.map(([text]) => text).filter((text) => !/outbox|syncState|notSynced/.test(text));
+  const statements = prepare.mock.calls
+    .map(([text]) => text)
+    .filter((text) => !/outbox|syncState|notSynced/.test(text));
   const steps = statements.flatMap((text) => database.prepare(`explain query plan ${text}`).all());
   const tableSteps = steps.map(({ detail }) => detail).filter((step) => /^(SEARCH|SCAN \w+$|USE TEMP)/.test(step));
   expect([...new Set(tableSteps.map((step) => step.replace('COVERING ', '')))].sort()).toMatchInlineSnapshot(`

@@ -18,6 +18,7 @@ describe('the record form', () => {
   ])('reads the cost "%s" as %s', (costCents, cents) => expect(parseRecord({ costCents }).data.costCents).toBe(cents));
 
   it.each([
+    [{ date: '' }, 'date: Choose the date.'],
     [{ date: '2026-03-02' }, 'date: Choose today or an earlier date.'],
     [{ costCents: 'free' }, 'costCents: Enter an amount, such as 64.99.'],
     [{ costCents: '-5' }, 'costCents: Enter an amount, such as 64.99.'],
@@ -29,8 +30,14 @@ describe('the record form', () => {
 
 describe('the interval form', () => {
   it('takes either half alone', () => {
-    expect(intervalFormSchema.parse({ distance: '7,500', months: '' })).toEqual({ distance: 7_500, months: null });
-    expect(intervalFormSchema.parse({ distance: '', months: '6' })).toEqual({ distance: null, months: 6 });
+    expect(intervalFormSchema.parse({ name: 'Wax', distance: '7,500', months: '' })).toMatchObject({
+      distance: 7_500,
+      months: null,
+    });
+    expect(intervalFormSchema.parse({ name: 'Wax', distance: '', months: '6' })).toMatchObject({
+      distance: null,
+      months: 6,
+    });
   });
 
   it.each([
@@ -38,7 +45,7 @@ describe('the interval form', () => {
     ['0', '6', 'distance: Enter a whole number from 1 to 999,999.'],
     ['', '1.5', 'months: Enter a whole number from 1 to 360.'],
   ])('refuses "%s" and "%s"', (distance, months, complaint) => {
-    expect(complaints(intervalFormSchema.safeParse({ distance, months }))).toEqual([complaint]);
+    expect(complaints(intervalFormSchema.safeParse({ name: 'Wax', distance, months }))).toEqual([complaint]);
   });
 });
 

@@ -4,6 +4,7 @@ import { formatCount } from '../basics/distance.ts';
 import { readCents, readWholeDistance } from '../basics/typed-number.ts';
 import { MAX_ODOMETER, typedOdometerSchema } from '../vehicles/odometer.ts';
 import { MAX_INTERVAL_MONTHS, recordEntity } from './entities.ts';
+import { serviceTypeSchema } from './service-types.ts';
 
 /** A field that may be left empty, which gives null. */
 function optionalNumber(read: (text: string) => number | null, unreadable: string): z.ZodType<number | null, string> {
@@ -17,7 +18,7 @@ function optionalNumber(read: (text: string) => number | null, unreadable: strin
 const record = recordEntity.schema.shape;
 
 const typedRecordSchema = z.object({
-  date: record.date,
+  date: z.string().min(1, 'Choose the date.').pipe(record.date),
   odometer: typedOdometerSchema,
   serviceTypes: record.serviceTypes,
   costCents: optionalNumber(readCents, 'Enter an amount, such as 64.99.').pipe(record.costCents.unwrap()),
@@ -30,7 +31,7 @@ export type RecordFormValues = z.output<typeof typedRecordSchema>;
 
 /** Only the phone knows which day it is for the owner, so only the form refuses a future date. */
 export function recordFormSchema(latestDay: CalendarDay): typeof typedRecordSchema {
-  const date = record.date.refine((day) => day <= latestDay, 'Choose today or an earlier date.');
+  const date = typedRecordSchema.shape.date.refine((day) => day <= latestDay, 'Choose today or an earlier date.');
   return typedRecordSchema.extend({ date });
 }
 
@@ -41,6 +42,7 @@ function intervalPart(most: number, read: (text: string) => number | null): z.Zo
 
 export const intervalFormSchema = z
   .object({
+    name: serviceTypeSchema,
     distance: intervalPart(MAX_ODOMETER, readWholeDistance),
     months: intervalPart(MAX_INTERVAL_MONTHS, (text) => (/^\d+$/.test(text.trim()) ? Number(text) : null)),
   })
@@ -48,5 +50,3 @@ export const intervalFormSchema = z
     path: ['distance'],
     message: 'Enter a distance, a number of months, or both.',
   });
-
-export type TypedInterval = z.input<typeof intervalFormSchema>;

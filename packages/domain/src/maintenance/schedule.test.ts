@@ -77,6 +77,12 @@ describe('the schedule formula', () => {
     const oil = item({ at: 4_700 });
     expect(groupSchedule([oil, wipers]).attention).toEqual([wipers, oil]);
   });
+
+  it('lists what is not yet due by how soon it comes, not by how much of it is used', () => {
+    const plugs = item({ type: 'spark_plugs', done: entry('2020-01-01', 0), at: 90_000 });
+    const oil = item({ done: entry('2026-03-01', 89_000), at: 90_000 });
+    expect(groupSchedule([plugs, oil]).later).toEqual([oil, plugs]);
+  });
 });
 
 describe("the owner's choices", () => {

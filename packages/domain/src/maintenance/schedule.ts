@@ -12,8 +12,10 @@ export function dueSoonDistance(unit: DistanceUnit): number {
 
 export type ScheduleState = 'ok' | 'due_soon' | 'overdue';
 
-/** Distances are in the vehicle's unit. The figures of a half that the interval lacks are null. */
+/** The figures of a half that the interval lacks are null. */
 export interface ScheduleItem extends ScheduleRule {
+  /** The vehicle's, in which all of the distances are. */
+  unit: DistanceUnit;
   lastDone: { recordId: string; date: CalendarDay; odometer: number } | null;
   dueOdometer: number | null;
   dueDate: CalendarDay | null;
@@ -44,7 +46,7 @@ function progressOf(left: number | null, whole: number | null, soonWithin: numbe
   return { state, usedShare: Math.max(0, 1 - left / whole) };
 }
 
-export function mostUrgentFirst(a: Progress, b: Progress): number {
+function mostUrgentFirst(a: Progress, b: Progress): number {
   return STATE_RANK[b.state] - STATE_RANK[a.state] || b.usedShare - a.usedShare;
 }
 
@@ -68,7 +70,17 @@ export function scheduleItem(rule: ScheduleRule, record: OdometerEntry | null, m
   const byTime = progressOf(daysLeft, dueDate === null ? null : daysBetween(since, dueDate), DUE_SOON_DAYS);
   const leadingLimit = mostUrgentFirst(byDistance, byTime) <= 0 ? 'distance' : 'time';
   const progress = leadingLimit === 'distance' ? byDistance : byTime;
-  return { ...rule, lastDone, dueOdometer, dueDate, distanceLeft, daysLeft, leadingLimit, ...progress };
+  return {
+    ...rule,
+    unit: odometer.unit,
+    lastDone,
+    dueOdometer,
+    dueDate,
+    distanceLeft,
+    daysLeft,
+    leadingLimit,
+    ...progress,
+  };
 }
 
 export type ScheduleGroup = 'attention' | 'later' | 'unrecorded' | 'off';
@@ -83,12 +95,20 @@ export function scheduleGroup({ enabled, lastDone, state }: ScheduleItem): Sched
   return state === 'ok' ? 'later' : 'attention';
 }
 
+const USUAL_MILES_PER_DAY = 35;
+
+/** Only for ordering: the last tenth of a coolant's life is still longer than a whole oil change's. */
+function roughDaysLeft({ distanceLeft, daysLeft, unit }: ScheduleItem): number {
+  const milesLeft = distanceLeft === null ? Infinity : convertDistance(distanceLeft, unit, 'mi');
+  return Math.min(milesLeft / USUAL_MILES_PER_DAY, daysLeft ?? Infinity);
+}
+
 /** Items with no record keep the template's order, in which the commonest services come first. */
 export function groupSchedule(items: readonly ScheduleItem[]): Record<ScheduleGroup, ScheduleItem[]> {
   const within = (group: ScheduleGroup): ScheduleItem[] => items.filter((item) => scheduleGroup(item) === group);
   return {
     attention: within('attention').sort(mostUrgentFirst),
-    later: within('later').sort(mostUrgentFirst),
+    later: within('later').sort((a, b) => roughDaysLeft(a) - roughDaysLeft(b)),
     unrecorded: within('unrecorded'),
     off: within('off'),
   };

@@ -23,7 +23,9 @@ export const SERVICE_TYPE_LABELS = {
 
 export type FixedServiceType = keyof typeof SERVICE_TYPE_LABELS;
 
-export const serviceTypeSchema = textOfAtMost(60).trim().min(1, 'Name the service.');
+export const MAX_SERVICE_NAME = 60;
+
+export const serviceTypeSchema = textOfAtMost(MAX_SERVICE_NAME).trim().min(1, 'Name the service.');
 
 const labels = new Map<string, string>(Object.entries(SERVICE_TYPE_LABELS));
 

@@ -1,0 +1,63 @@
+import type { HistoryRecord } from '@companion/client';
+import { formatDay, formatMileage, odometerIn, serviceTypeLabel } from '@companion/domain';
+import { Card, IconCircle, Pill, spoken, Text } from '@companion/ui';
+import { router } from 'expo-router';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { OwnedVehicle } from '@/shared/queries';
+import { routes } from '@/shared/routes';
+import { counted } from '@/shared/wording';
+import { describeCost } from '../copy';
+import { serviceIcon } from '../service-icons';
+
+const FROM_DEALER = 'From the dealer';
+
+function Row({ vehicle, record }: { vehicle: OwnedVehicle; record: HistoryRecord }): ReactNode {
+  const unit = vehicle.odometerUnit;
+  const services = record.serviceTypes.map(serviceTypeLabel).join(', ');
+  const cost = describeCost(record.costCents);
+  const when = `${formatDay(record.date)} · ${formatMileage(odometerIn(unit, record), unit)}`;
+  const details = [record.performedBy, record.notes].filter(Boolean).join(' · ');
+  const source = record.source === 'dealer' ? FROM_DEALER : undefined;
+  const receipts = record.receipts > 0 ? counted(record.receipts, 'receipt') : undefined;
+  return (
+    <View className="pb-2">
+      <Card
+        label={spoken(services, cost, when, record.performedBy, source, receipts)}
+        onPress={() => router.push(routes.record(vehicle.id, { recordId: record.id }))}
+        className="flex-row gap-3"
+      >
+        <IconCircle icon={serviceIcon(record.serviceTypes[0])} />
+        <View className="flex-1">
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            <Text weight="semibold" numberOfLines={3} className="shrink grow basis-32">
+              {services}
+            </Text>
+            {cost && (
+              <Text tabular weight="medium">
+                {cost}
+              </Text>
+            )}
+          </View>
+          <Text variant="small" tone="secondary">
+            {when}
+          </Text>
+          {details ? (
+            <Text variant="small" tone="faint" numberOfLines={1}>
+              {details}
+            </Text>
+          ) : null}
+          {(source ?? receipts) && (
+            <View className="flex-row flex-wrap gap-2 pt-2">
+              {source && <Pill tone="action" label={source} />}
+              {receipts && <Pill icon={Paperclip} label={receipts} />}
+            </View>
+          )}
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+export const RecordRow = memo(Row);

@@ -1,0 +1,67 @@
+import type { VehicleSchedule } from '@companion/client';
+import { groupSchedule, serviceTypeLabel, type ScheduleItem } from '@companion/domain';
+import { Button, ListRow, RowGroup, SectionHeading, Text } from '@companion/ui';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import type { OwnedVehicle } from '@/shared/queries';
+import { addresses } from '../addresses';
+import { describeInterval, SOURCE_NOTES, WHEN_LAST_DONE } from '../copy';
+import { serviceIcon } from '../service-icons';
+import { ItemCard } from './ItemCard';
+import { OdometerCard } from './OdometerCard';
+import { ReminderOffer } from './ReminderOffer';
+
+export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; schedule: VehicleSchedule }): ReactNode {
+  const { attention, later, unrecorded, off } = groupSchedule(schedule.items);
+
+  const cards = (items: ScheduleItem[]): ReactNode =>
+    items.map((item) => <ItemCard key={item.serviceType} vehicleId={vehicle.id} item={item} schedule={schedule} />);
+
+  const rows = (items: ScheduleItem[]): ReactNode => (
+    <RowGroup>
+      {items.map(({ serviceType, interval, unit }) => (
+        <ListRow
+          key={serviceType}
+          icon={serviceIcon(serviceType)}
+          tone="neutral"
+          title={serviceTypeLabel(serviceType)}
+          detail={describeInterval(interval, unit)}
+          onPress={() => router.push(addresses.service(vehicle.id, serviceType))}
+        />
+      ))}
+    </RowGroup>
+  );
+
+  return (
+    <>
+      <OdometerCard vehicle={vehicle} schedule={schedule} />
+      <Text variant="small" tone="secondary">
+        {SOURCE_NOTES[schedule.source]}
+      </Text>
+      {attention.length > 0 && <SectionHeading title="Needs attention" />}
+      {cards(attention)}
+      {later.length > 0 && <SectionHeading title="Coming up" />}
+      {cards(later)}
+      {attention.length + later.length > 0 && <ReminderOffer />}
+      {unrecorded.length > 0 && (
+        <>
+          <SectionHeading title="No record yet" detail={`${WHEN_LAST_DONE} Open one to add its last service.`} />
+          {rows(unrecorded)}
+        </>
+      )}
+      {off.length > 0 && (
+        <>
+          <SectionHeading title="Switched off" />
+          {rows(off)}
+        </>
+      )}
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label="Add a schedule item"
+        onPress={() => router.push(addresses.interval(vehicle.id))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { readOdometer } from '@companion/client';
+import {
+  changedFields,
+  odometerDoubt,
+  type CurrentOdometer,
+  type OwnerRow,
+  type RecordFormValues,
+} from '@companion/domain';
+import { askToConfirm, showToast } from '@companion/ui';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { haptics } from '@/device/haptics';
+import { useAccount } from '@/shared/app-state';
+import { confirmOdometer } from '@/shared/confirm-odometer';
+import type { OwnedVehicle } from '@/shared/queries';
+import { useLocalQuery } from '@/shared/use-local-query';
+import type { ReceiptChanges } from './use-receipt-drafts';
+
+export interface OpenedRecord {
+  /** Null for a new record, or one that is gone. */
+  record: OwnerRow<'record'> | null;
+  receipts: OwnerRow<'receiptPhoto'>[];
+  /** As it would be without this record. */
+  odometer: CurrentOdometer;
+}
+
+export function useOpenedRecord(vehicle: OwnedVehicle, recordId = ''): UseQueryResult<OpenedRecord> {
+  return useLocalQuery({
+    key: ['record', vehicle.id, vehicle.odometerUnit, recordId],
+    watch: ['record', 'reading', 'receiptPhoto'],
+    async read(store) {
+      const [record, receipts, odometer] = await Promise.all([
+        store.get('record', recordId),
+        store.list('receiptPhoto', recordId),
+        readOdometer(store, vehicle, recordId),
+      ]);
+      receipts.sort((a, b) => a.takenAt.localeCompare(b.takenAt));
+      return { record: record?.parentId === vehicle.id ? record : null, receipts, odometer };
+    },
+  });
+}
+
+interface RecordEdit {
+  id: string;
+  /** What the form opened with; null for a new record. */
+  before: RecordFormValues | null;
+  values: RecordFormValues;
+  receipts: ReceiptChanges;
+}
+
+/** Saves the record and its receipts as one edit. Gives false when the owner goes back to fix the odometer. */
+export function useSaveRecord(vehicle: OwnedVehicle): UseMutationResult<boolean, Error, RecordEdit> {
+  const { store } = useAccount();
+  return useMutation({
+    async mutationFn({ id, before, values, receipts }) {
+      const changed = changedFields(before ?? {}, values);
+      const hasNewFigure = 'odometer' in changed;
+      const others = await readOdometer(store, vehicle, id);
+      // A lower figure is usually an old receipt, for which the form's note is enough.
+      const isLeap = hasNewFigure && odometerDoubt(others, values.odometer, values.date) === 'leap';
+      if (isLeap && !(await confirmOdometer(others, values.odometer, values.date))) return false;
+
+      const { odometerUnit } = vehicle;
+      await store.withNewFiles(new Map(receipts.added.map((photo) => [photo.id, photo.bytes])), async (editor) => {
+        if (before) await editor.update('record', id, hasNewFigure ? { ...changed, odometerUnit } : changed);
+        else await editor.create('record', vehicle.id, { ...values, odometerUnit }, id);
+        for (const photoId of receipts.removedIds) await editor.remove(photoId);
+        for (const photo of receipts.added) await editor.create('receiptPhoto', id, photo.fields, photo.id);
+      });
+      haptics.success();
+      showToast('Record saved');
+      return true;
+    },
+  });
+}
+
+/** Gives false when the owner keeps it. */
+export function useDeleteRecord(): UseMutationResult<boolean, Error, string> {
+  const { store } = useAccount();
+  return useMutation({
+    async mutationFn(id) {
+      const confirmed = await askToConfirm({
+        title: 'Delete this record?',
+        text: 'Its receipts go with it. The schedule and the odometer will follow the other records.',
+        confirmLabel: 'Delete record',
+        destructive: true,
+      });
+      if (!confirmed) return false;
+      await store.edit((editor) => editor.remove(id));
+      showToast('Record deleted');
+      return true;
+    },
+  });
+}

@@ -1,0 +1,131 @@
+import type { VehicleSchedule } from '@companion/client';
+import {
+  intervalFormSchema,
+  serviceTypeLabel,
+  serviceTypeNamed,
+  type ScheduleItem,
+  type ServiceInterval,
+} from '@companion/domain';
+import { Button, Chip, FlowShell, FormTextField, showToast, Text } from '@companion/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { FailureNotice } from '@/shared/failures';
+import type { OwnedVehicle } from '@/shared/queries';
+import { goBack, routes } from '@/shared/routes';
+import { useLeaveGuard } from '@/shared/use-leave-guard';
+import { VehicleRoute } from '@/shared/VehicleRoute';
+import { ScheduleReady } from '../components/ScheduleReady';
+import { describeInterval } from '../copy';
+import { findItem, useAdjustItem, useKnownServices, useSchedule } from '../queries';
+
+const MOST_SUGGESTIONS = 5;
+
+interface Props {
+  vehicle: OwnedVehicle;
+  schedule: VehicleSchedule;
+  /** Without one, the form adds an item. */
+  item: ScheduleItem | undefined;
+  onClose: () => void;
+}
+
+function IntervalForm({ vehicle, schedule, item, onClose }: Props): ReactNode {
+  const known = useKnownServices(vehicle);
+  const { control, formState, handleSubmit, setError, setValue } = useForm({
+    resolver: zodResolver(intervalFormSchema),
+    defaultValues: {
+      name: item?.serviceType ?? '',
+      distance: String(item?.interval.distance ?? ''),
+      months: String(item?.interval.months ?? ''),
+    },
+  });
+  const adjust = useAdjustItem(vehicle);
+  const release = useLeaveGuard(formState.isDirty);
+
+  function save(serviceType: string, interval: ServiceInterval | null): void {
+    const onSuccess = (): void => {
+      release();
+      onClose();
+      showToast('Schedule saved');
+    };
+    adjust.mutate({ serviceType, interval, enabled: item ? undefined : true }, { onSuccess });
+  }
+
+  const submit = handleSubmit(({ name, ...interval }) => {
+    const serviceType = item?.serviceType ?? serviceTypeNamed(name, known);
+    if (item || !findItem(schedule, serviceType)) save(serviceType, interval);
+    else setError('name', { message: 'This is on the schedule already. Open it there to change it.' });
+  });
+
+  const unit = vehicle.odometerUnit;
+  const usual = item?.templateInterval && describeInterval(item.templateInterval, unit);
+  const suggestions = known.filter((type) => !findItem(schedule, type) && !type.endsWith('repair'));
+  const footer = (
+    <>
+      <FailureNotice title="Couldn't save" error={adjust.error} />
+      <Button size="large" label="Save" busy={adjust.isPending} onPress={submit} />
+    </>
+  );
+  return (
+    <FlowShell
+      title={item ? serviceTypeLabel(item.serviceType) : 'New schedule item'}
+      subtitle={vehicle.nickname}
+      onClose={onClose}
+      footer={footer}
+    >
+      {!item && (
+        <>
+          <FormTextField control={control} name="name" label="Service" placeholder="Differential fluid" />
+          <View className="flex-row flex-wrap gap-2">
+            {suggestions
+              .slice(0, MOST_SUGGESTIONS)
+              .map(serviceTypeLabel)
+              .map((name) => (
+                <Chip
+                  key={name}
+                  label={name}
+                  onPress={() => setValue('name', name, { shouldDirty: true, shouldValidate: true })}
+                />
+              ))}
+          </View>
+        </>
+      )}
+      <Text tone="secondary">How often is it due? Give one or both: whichever comes first counts.</Text>
+      <FormTextField tabular control={control} name="distance" label="Distance" inputMode="numeric" suffix={unit} />
+      <FormTextField tabular control={control} name="months" label="Time" inputMode="numeric" suffix="months" />
+      {usual && usual !== describeInterval(item.interval, unit) && (
+        <Button
+          variant="secondary"
+          label="Use the usual interval"
+          detail={usual}
+          onPress={() => save(item.serviceType, null)}
+        />
+      )}
+    </FlowShell>
+  );
+}
+
+function Interval({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
+  const { serviceType = '' } = useLocalSearchParams<{ serviceType?: string }>();
+  const latest = useSchedule(vehicle).data;
+  // The form outlives a new read of the schedule, as at midnight.
+  const [schedule, setSchedule] = useState(latest);
+  if (!schedule && latest) setSchedule(latest);
+  const close = (): void => goBack(routes.maintenance(vehicle.id));
+  if (schedule) {
+    return (
+      <IntervalForm vehicle={vehicle} schedule={schedule} item={findItem(schedule, serviceType)} onClose={close} />
+    );
+  }
+  return (
+    <FlowShell title="Interval" onClose={close}>
+      <ScheduleReady vehicle={vehicle}>{() => null}</ScheduleReady>
+    </FlowShell>
+  );
+}
+
+export function IntervalScreen(): ReactNode {
+  return <VehicleRoute>{(vehicle) => <Interval vehicle={vehicle} />}</VehicleRoute>;
+}

@@ -1,0 +1,106 @@
+import type { VehicleSchedule } from '@companion/client';
+import { formatDay, formatMileage, serviceTypeLabel, type ScheduleItem } from '@companion/domain';
+import { askToConfirm, Button, EmptyState, ListRow, RowGroup, Screen, SwitchRow, Text } from '@companion/ui';
+import { router, useLocalSearchParams } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { FailureNotice } from '@/shared/failures';
+import type { OwnedVehicle } from '@/shared/queries';
+import { goBack, routes } from '@/shared/routes';
+import { VehicleRoute } from '@/shared/VehicleRoute';
+import { addresses } from '../addresses';
+import { ScheduleReady } from '../components/ScheduleReady';
+import { ServiceSummary } from '../components/ServiceSummary';
+import { describeInterval, SOURCE_NOTES } from '../copy';
+import { findItem, useAdjustItem } from '../queries';
+import { serviceIcon } from '../service-icons';
+
+interface Props {
+  vehicle: OwnedVehicle;
+  item: ScheduleItem;
+  schedule: VehicleSchedule;
+  onRemoved: () => void;
+}
+
+function intervalNote({ interval, templateInterval, unit }: ScheduleItem, schedule: VehicleSchedule): string {
+  if (!templateInterval) return 'You added this item.';
+  const usual = describeInterval(templateInterval, unit);
+  if (usual === describeInterval(interval, unit)) return SOURCE_NOTES[schedule.source];
+  return `You changed this interval. The usual one is ${usual.toLowerCase()}.`;
+}
+
+function ServiceDetails({ vehicle, item, schedule, onRemoved }: Props): ReactNode {
+  const { serviceType, lastDone, unit } = item;
+  const adjust = useAdjustItem(vehicle);
+
+  async function remove(): Promise<void> {
+    const question = { title: 'Remove this item?', text: 'Its records stay in History.', confirmLabel: 'Remove' };
+    if (!(await askToConfirm({ ...question, destructive: true }))) return;
+    adjust.mutate({ serviceType, interval: null }, { onSuccess: onRemoved });
+  }
+
+  return (
+    <>
+      <ServiceSummary vehicleId={vehicle.id} item={item} schedule={schedule} />
+      <RowGroup>
+        {lastDone && (
+          <ListRow
+            icon={NotebookText}
+            title="Last done"
+            detail={`${formatDay(lastDone.date)} at ${formatMileage(lastDone.odometer, unit)}`}
+            onPress={() => router.push(routes.record(vehicle.id, { recordId: lastDone.recordId }))}
+          />
+        )}
+        <ListRow
+          icon={SlidersHorizontal}
+          title="Interval"
+          detail={describeInterval(item.interval, unit)}
+          onPress={() => router.push(addresses.interval(vehicle.id, serviceType))}
+        />
+        <SwitchRow
+          icon={Bell}
+          title="Track this service"
+          value={item.enabled}
+          onChange={(enabled) => adjust.mutate({ serviceType, enabled })}
+        />
+      </RowGroup>
+      <FailureNotice title="Couldn't save" error={adjust.error} />
+      <Text variant="small" tone="secondary">
+        {intervalNote(item, schedule)}
+      </Text>
+      {!item.templateInterval && (
+        <Button variant="quiet" tone="danger" icon={Trash} label="Remove from schedule" onPress={remove} />
+      )}
+    </>
+  );
+}
+
+function Service({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
+  const { serviceType = '' } = useLocalSearchParams<{ serviceType?: string }>();
+  const close = (): void => goBack(routes.maintenance(vehicle.id));
+  return (
+    <Screen label={vehicle.nickname} title={serviceTypeLabel(serviceType) || 'Service'} onBack={close}>
+      <ScheduleReady vehicle={vehicle}>
+        {(schedule) => {
+          const item = findItem(schedule, serviceType);
+          if (item) return <ServiceDetails vehicle={vehicle} item={item} schedule={schedule} onRemoved={close} />;
+          return (
+            <EmptyState
+              icon={serviceIcon(serviceType)}
+              tone="neutral"
+              title="This isn't on the schedule"
+              action={{ label: 'Open Maintenance', onPress: () => router.replace(routes.maintenance(vehicle.id)) }}
+            />
+          );
+        }}
+      </ScheduleReady>
+    </Screen>
+  );
+}
+
+export function ServiceScreen(): ReactNode {
+  return <VehicleRoute>{(vehicle) => <Service vehicle={vehicle} />}</VehicleRoute>;
+}
