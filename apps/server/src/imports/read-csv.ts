@@ -26,12 +26,25 @@ function headingKey(heading: string): string {
   return heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
+/** PostgreSQL refuses NUL in text, and the parser leaves the quotes on a cell that has a space after them. */
+function tidyCell(cell: string): string {
+  return cell
+    .replaceAll('\0', '')
+    .replace(/^"(.*)" +$/s, '$1')
+    .trim();
+}
+
 /** The rows that are not empty. */
-async function* records(file: ImportFile, separator: string): AsyncGenerator<{ line: number; cells: string[] }> {
+async function* records(
+  file: ImportFile,
+  separator: string,
+  fromLine = 1,
+): AsyncGenerator<{ line: number; cells: string[] }> {
   const parser = parse({
     bom: true,
     delimiter: separator,
     record_delimiter: ['\r\n', '\n', '\r'],
+    from_line: fromLine,
     info: true,
     ltrim: separator !== '\t',
     max_record_size: MAX_ROW_BYTES,
@@ -41,8 +54,7 @@ async function* records(file: ImportFile, separator: string): AsyncGenerator<{ l
   // An error on either side reaches the loop through the parser.
   pipeline(file.bytes(), parser, () => undefined);
   for await (const { record, info } of parser as AsyncIterable<{ record: string[]; info: Info }>) {
-    // PostgreSQL refuses NUL in text.
-    const cells = record.map((cell) => cell.replaceAll('\0', '').trim());
+    const cells = record.map(tidyCell);
     if (cells.some(Boolean)) yield { line: info.lines, cells };
   }
 }
@@ -96,7 +108,7 @@ export async function* readCsv<Schema extends z.ZodObject>(
   const width = header.cells.findLastIndex(Boolean) + 1;
   let shortLine: number | undefined;
   try {
-    for await (const { line, cells } of records(file, header.separator)) {
+    for await (const { line, cells } of records(file, header.separator, header.line)) {
       // Files that were joined together repeat their header.
       if (line <= header.line || header.cells.every((heading, index) => heading === cells[index])) continue;
       shortLine = cells.length < width ? line : undefined;

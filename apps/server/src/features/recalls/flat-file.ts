@@ -7,7 +7,7 @@ const FIELD_COUNTS = [27, 29];
 /** NHTSA's longest record has 17,108 characters. */
 const MAX_LINE_LENGTH = 100_000;
 const FIRST_RECORD_WITHIN_LINES = 30;
-const RECORD_START = /^\s*\d+\t\s*\d\d[A-Z]-?\d{3}[\w-]{0,6}\s*\t/i;
+const RECORD_START = /^[^\t]*\t\s*\d\d[A-Z]-?\d{3}[\w-]{0,6}\s*\t/i;
 
 /** The fields that we use of NHTSA's record, as text. */
 export interface FlatRecord {
@@ -82,7 +82,10 @@ export async function* readFlatFile(file: ImportFile): AsyncGenerator<FlatRecord
     if (!text.trim()) continue;
     if (!RECORD_START.test(text)) {
       // Above the first record it is a title or a header. Below a faulty one it is that record's other half.
-      if (last && !last.fault) file.reject(line, 'It does not start with a record number and a campaign number.');
+      const isExplained = last
+        ? last.fault
+        : /CAMP/i.test(text.slice(0, 30)) || !/\t.*\t\d{4}\t/.test(text.slice(0, 400));
+      if (!isExplained) file.reject(line, 'Its second field is not a campaign number.');
       endsInRecord = Boolean(last?.fault) && text.endsWith('\r');
       continue;
     }

@@ -49,9 +49,13 @@ export interface Vpic {
   modelsOf: (makeKey: string) => ModelYears[];
 }
 
+// SQLite plans a query again whenever a bare parameter of an index search is bound, which takes longer than the search.
 const PATTERNS_OF_YEAR = `
-  from prefix_schema link cross join pattern on pattern.schema = link.schema and pattern.element = :element
-  where link.wmi = :wmi and :year between link.year_from and link.year_to and :keys glob pattern.keys`;
+  from prefix_schema link cross join pattern on pattern.schema = link.schema and pattern.element = :element + 0
+  where link.wmi = :wmi || '' and :year + 0 between link.year_from and link.year_to and :keys glob pattern.keys`;
+
+// The later schema wins, then the lower rank. With `max`, SQLite gives the winning row, or nulls, and sorts nothing.
+const PRECEDENCE = '(year_from << 32) - rank';
 
 function open(): Vpic {
   let db: Sqlite.Database;
@@ -64,14 +68,14 @@ function open(): Vpic {
   db.pragma('locking_mode = exclusive');
   const prefix = db.prepare<[string], Prefix>('select wmi, position_seven as positionSeven from prefix where wmi = ?');
   const coverage = db.prepare('select 1 from prefix_schema where wmi = ? and ? between year_from and year_to + ?');
-  const model = db.prepare<object, { make: string; model: string; schema: number }>(
-    `select make, value as model, link.schema ${PATTERNS_OF_YEAR} order by year_from desc, rank limit 1`,
+  const model = db.prepare<object, { make: string; model: string | null; schema: number }>(
+    `select make, value as model, link.schema, max(${PRECEDENCE}) ${PATTERNS_OF_YEAR}`,
   );
   // A schema with other models' patterns says nothing about this model, however well its keys fit.
   const detail = db
     .prepare<object, string>(
-      `select value ${PATTERNS_OF_YEAR} and (link.schema = :schema or not link.names_models)
-       order by link.schema = :schema desc, year_from desc, rank limit 1`,
+      `select value, max(((link.schema = :schema + 0) << 48) + ${PRECEDENCE}) ${PATTERNS_OF_YEAR}
+       and (link.schema = :schema + 0 or not link.names_models)`,
     )
     .pluck();
   const makes = db.prepare<[string], string>('select make from prefix_make where wmi = ?').pluck();
@@ -91,7 +95,7 @@ function open(): Vpic {
     describe(vin, { wmi }, year) {
       const query = { wmi, year, keys: `${vin.slice(3, 8)}|${vin.slice(9)}` };
       const found = model.get({ ...query, element: ELEMENT.model });
-      if (!found) return undefined;
+      if (!found?.model) return undefined;
       const detailOf = (element: number): string | null =>
         detail.get({ ...query, element, schema: found.schema }) ?? null;
       return { make: found.make, model: found.model, series: detailOf(ELEMENT.series), trim: detailOf(ELEMENT.trim) };
