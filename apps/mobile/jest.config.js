@@ -7,7 +7,7 @@ const NEED_BABEL = [
   '@?react-native(?!-is-edge)',
   '@?expo',
   '@react-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   'kysely',
   'lucide-react-native',

@@ -4,6 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import { builtInProfile } from '@/device/built-in-profile';
 import { watchConnectivity } from '@/device/connectivity';
+import { setCrashReportUser, startCrashReports } from '@/device/crash-reports';
 import { deleteAccountDatabase, openAccountDatabase } from '@/device/database';
 import { accountFiles } from '@/device/files';
 import { onForeground } from '@/device/foreground';
@@ -42,6 +43,7 @@ const device: DevicePorts = {
 
 /** The one place that builds the app's parts and connects them. */
 export function wireApp(): WiredApp {
+  startCrashReports();
   const builtIn = builtInProfile();
   const state = createStore<AppState>(() => ({
     restored: false,
@@ -66,6 +68,7 @@ export function wireApp(): WiredApp {
     onChange(view) {
       if (view.account !== state.getState().account) {
         queries.clear();
+        setCrashReportUser(view.account?.id);
         view.account?.store.onChange(({ topics }) => refreshLocalQueries(queries, topics));
       }
       state.setState(view);

@@ -4,6 +4,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useAppState, useSessionKeeper } from './app-state';
 import { counted } from './wording';
 
+const GUEST_WARNING = "A guest can't sign in again, so everything in this account will be lost.";
+
 function whatIsAtStake(progress: SyncProgress | undefined): string {
   if (!progress) return "This phone's data can't be read. Anything that was not yet synced will be lost.";
   const onlyHere = progress.unsent + progress.notSynced;
@@ -15,8 +17,7 @@ function whatIsAtStake(progress: SyncProgress | undefined): string {
 export function useLeaveAccount(question: {
   title: string;
   confirmLabel: string;
-  /** Said after what is at stake. */
-  note?: string;
+  isGuest?: boolean;
 }): UseMutationResult<void, Error, void> {
   const account = useAppState((state) => state.account);
   const session = useSessionKeeper();
@@ -24,7 +25,7 @@ export function useLeaveAccount(question: {
     async mutationFn() {
       if (!account) return;
       const progress = await readSyncProgress(account.store).catch(() => undefined);
-      const text = [whatIsAtStake(progress), question.note].filter(Boolean).join(' ');
+      const text = question.isGuest ? GUEST_WARNING : whatIsAtStake(progress);
       if (await askToConfirm({ ...question, text, destructive: true })) await session.signOut();
     },
   });

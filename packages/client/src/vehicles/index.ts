@@ -1,2 +1,3 @@
+export * from './derived-row-id.ts';
 export * from './relabel-distances.ts';
 export * from './vehicle-contents.ts';

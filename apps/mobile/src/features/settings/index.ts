@@ -1,1 +1,2 @@
+export { DriverScreen } from './screens/DriverScreen';
 export { SettingsScreen } from './screens/SettingsScreen';

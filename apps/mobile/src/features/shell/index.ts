@@ -1,3 +1,4 @@
+export { CrashScreen } from './screens/CrashScreen';
 export { AccountGroupLayout, OpenGroupLayout } from './screens/group-layouts';
 export { RootLayout } from './screens/RootLayout';
 export { TabBarLayout } from './screens/TabBarLayout';

@@ -9,6 +9,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
+import { useInsuranceStatus } from '@/features/insurance';
 import { useRecallStatus } from '@/features/recalls';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
@@ -31,7 +32,7 @@ export function HubTiles({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
     { title: 'Accident', icon: TriangleAlert, to: routes.accidentReports(id), tone: 'danger' },
     { title: 'Service Booking', icon: CalendarPlus, to: routes.book(id) },
     { title: 'Dealer', icon: MapPin, to: routes.findDealer({ vehicleId: id }) },
-    { title: 'Insurance', icon: Umbrella, to: routes.insurance(id) },
+    { title: 'Insurance', icon: Umbrella, to: routes.insurance(id), status: useInsuranceStatus(vehicle) },
     { title: 'Manuals', icon: BookOpen, to: routes.manuals(id) },
   ];
   return (

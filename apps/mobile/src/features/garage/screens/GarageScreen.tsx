@@ -2,6 +2,7 @@ import { RoundButton, Screen } from '@companion/ui';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { NotSyncedNotice, SyncSign } from '@/features/sync-status';
 import { useMakerProfile } from '@/shared/app-state';
 import { Loaded } from '@/shared/failures';
 import { HelpButtons } from '@/shared/HelpButtons';
@@ -23,13 +24,14 @@ export function GarageScreen(): ReactNode {
         hasVehicles && <RoundButton icon={Plus} label="Add vehicle" onPress={() => router.push(routes.addVehicle)} />
       }
     >
+      <NotSyncedNotice />
       {hasVehicles && <FirstPullProgress />}
       <Loaded query={vehicles} what="your garage">
         {(owned) =>
           hasVehicles ? owned.map((vehicle) => <GarageCard key={vehicle.id} vehicle={vehicle} />) : <EmptyGarage />
         }
       </Loaded>
-      {!hasVehicles && <HelpButtons />}
+      {hasVehicles ? <SyncSign /> : <HelpButtons />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafetyWarning } from '@/features/recalls';
+import { SyncSign } from '@/features/sync-status';
 import { useDeleteVehicle } from '@/features/vehicles';
 import { CopyButton } from '@/shared/CopyButton';
 import { FailureNotice } from '@/shared/failures';
@@ -46,6 +47,7 @@ function Hub({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
         />
       </Card>
       <HubTiles vehicle={vehicle} />
+      <SyncSign />
       <FailureNotice title="Couldn't delete" error={deletion.error} />
       <Button variant="quiet" tone="danger" icon={Trash} label="Delete vehicle" onPress={() => deletion.mutate()} />
     </Screen>

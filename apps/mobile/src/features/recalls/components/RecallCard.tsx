@@ -54,14 +54,14 @@ export function RecallCard({
       <Passage label="The remedy" text={recall.remedy} />
       {needsRepair && (
         <>
-          <Card variant="inset" className="gap-2">
+          <View className="gap-1.5">
             <Pill icon={Package} {...partsOf(recall)} />
             {caution && (
               <Text variant="small" tone="secondary">
                 {caution}
               </Text>
             )}
-          </Card>
+          </View>
           <ButtonRow>
             {recall.doNotDrive && <TowButton vehicleId={vehicleId} />}
             <Button

@@ -12,7 +12,7 @@ export function CallStarted({ onNote }: { onNote?: () => void }): ReactNode {
       <View role="status" className="shrink">
         <Text weight="semibold">{CALL_STARTED}</Text>
         <Text variant="small" tone="secondary">
-          No answer? Call again.
+          Cut off? Call again.
         </Text>
       </View>
       {onNote && <Button variant="tinted" label="Add reference" onPress={onNote} />}

@@ -1,10 +1,10 @@
 import { formatInstant, roadsideRequestEntity } from '@companion/domain';
-import { Button, FormTextField, ListRow, RowGroup, SectionHeading, Sheet } from '@companion/ui';
+import { FormTextField, ListRow, RowGroup, SectionHeading, Sheet } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { FailureNotice } from '@/shared/failures';
+import { SaveFooter } from '@/shared/SaveFooter';
 import { HELP } from '../copy';
 import { useLoggedRequests, useNoteRequest, type LoggedRequest } from '../queries';
 
@@ -41,8 +41,7 @@ function NotesForm({ request, onSaved }: { request: LoggedRequest; onSaved: () =
         inputMode="numeric"
         hint={arrivalText(request)}
       />
-      <FailureNotice title="Couldn't save" error={note.error} />
-      <Button size="large" label="Save" busy={note.isPending} onPress={submit} />
+      <SaveFooter saving={note} onSave={submit} />
     </>
   );
 }

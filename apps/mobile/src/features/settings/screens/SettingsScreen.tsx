@@ -1,10 +1,76 @@
-import { Screen } from '@companion/ui';
+import { Button, Card, Icon, IconCircle, ListRow, Notice, RowGroup, Screen, showToast, Text } from '@companion/ui';
+import { router } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Globe from 'lucide-react-native/icons/globe';
+import IdCard from 'lucide-react-native/icons/id-card';
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { openWebAddress } from '@/device/links';
+import { useMakerProfile } from '@/shared/app-state';
+import { FailureNotice } from '@/shared/failures';
+import { useDriver } from '@/shared/queries';
+import { routes } from '@/shared/routes';
+import { useLeaveAccount } from '@/shared/use-leave-account';
+import { SyncRows } from '../components/SyncRows';
+import { useAccountDetails, useDeleteAccount } from '../queries';
+
+async function visit(address: string): Promise<void> {
+  if (!(await openWebAddress(address))) showToast(`Couldn't open ${address}`, { tone: 'caution' });
+}
 
 export function SettingsScreen(): ReactNode {
+  const { ownerWebsite, sample } = useMakerProfile();
+  const details = useAccountDetails().data;
+  const driver = useDriver().data;
+  const isGuest = details?.email === null;
+  const signOut = useLeaveAccount({ title: 'Sign out?', confirmLabel: 'Sign out', isGuest });
+  const deletion = useDeleteAccount();
   return (
-    <Screen underTabBar title="Settings">
-      {null}
+    <Screen underTabBar title="Settings" label="Your account">
+      <Card variant="lead" className="flex-row items-center gap-4">
+        <IconCircle icon={UserRound} size={56} />
+        <View className="flex-1">
+          <Text variant="heading">{details?.displayName ?? 'Signed in'}</Text>
+          <Text selectable variant="small" tone="secondary">
+            {isGuest ? 'On this device only' : (details?.email ?? 'Details show once you have a signal')}
+          </Text>
+        </View>
+      </Card>
+      <RowGroup>
+        <ListRow
+          icon={IdCard}
+          title="Driver information"
+          detail={[driver?.name, driver?.phone].filter(Boolean).join(' · ') || 'Add your name and phone'}
+          onPress={() => router.push(routes.driver)}
+        />
+        <ListRow
+          icon={Globe}
+          title="Owner website"
+          detail={sample ? 'A sample address' : undefined}
+          trailing={<Icon icon={ExternalLink} tone="faint" />}
+          onPress={() => void visit(ownerWebsite)}
+        />
+      </RowGroup>
+      <SyncRows />
+      {sample && (
+        <Notice
+          silent
+          title="Sample mode"
+          text="VIN decoding is real. The roadside number, dealers, manuals and the sample VINs' recalls are made up."
+        />
+      )}
+      <FailureNotice title="Couldn't sign out" error={signOut.error} />
+      <Button variant="secondary" icon={LogOut} label="Sign out" onPress={() => signOut.mutate()} />
+      <FailureNotice title="Your account wasn't deleted" error={deletion.error} />
+      <Button
+        variant="quiet"
+        tone="danger"
+        label="Delete account"
+        busy={deletion.isPending}
+        onPress={() => deletion.mutate()}
+      />
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
 import { formatDay, formatMileage, typedOdometerSchema } from '@companion/domain';
-import { Button, Sheet } from '@companion/ui';
+import { Sheet } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { FailureNotice } from '@/shared/failures';
 import { OdometerField } from '@/shared/OdometerField';
 import { useOdometer, type OwnedVehicle } from '@/shared/queries';
+import { SaveFooter } from '@/shared/SaveFooter';
 import { useSaveOdometer } from '../queries';
 
 const readingFormSchema = z.object({ odometer: typedOdometerSchema });
@@ -30,8 +30,7 @@ function ReadingForm({ vehicle, onSaved }: { vehicle: OwnedVehicle; onSaved: () 
         hint={hint}
         onSubmitEditing={() => submit()}
       />
-      <FailureNotice title="Couldn't save" error={save.error} />
-      <Button size="large" label="Save" busy={save.isPending} onPress={submit} />
+      <SaveFooter saving={save} onSave={submit} />
     </>
   );
 }

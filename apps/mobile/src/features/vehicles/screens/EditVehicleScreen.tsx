@@ -7,14 +7,15 @@ import {
   type CurrentOdometer,
   type DistanceUnit,
 } from '@companion/domain';
-import { askToChoose, Button, FlowShell, FormTextField, Segments } from '@companion/ui';
+import { askToChoose, FlowShell, FormTextField, Segments } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { FailureNotice, Loaded } from '@/shared/failures';
+import { FormOpener } from '@/shared/FormOpener';
 import { OdometerField, UNIT_CHOICES } from '@/shared/OdometerField';
 import { useOdometer, type OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
+import { SaveFooter } from '@/shared/SaveFooter';
 import { useLeaveGuard } from '@/shared/use-leave-guard';
 import { VehicleRoute } from '@/shared/VehicleRoute';
 import { unitQuestion } from '../copy';
@@ -26,9 +27,9 @@ const editFormSchema = vehicleEntity.schema
   .pick({ nickname: true, trim: true, plate: true, color: true })
   .extend({ odometer: typedOdometerSchema });
 
-function EditForm(props: { vehicle: OwnedVehicle; odometer: CurrentOdometer }): ReactNode {
-  // What sync brings while the form is open is not the owner's edit, so the form keeps what it opened with.
-  const [{ vehicle, odometer: opened }] = useState(props);
+function EditForm({ opened, ...props }: { vehicle: OwnedVehicle; opened: CurrentOdometer }): ReactNode {
+  // Like the odometer, the details stay as they were when the form opened.
+  const [vehicle] = useState(props.vehicle);
   const [shown, setShown] = useState({ before: opened, relabel: false });
   const { nickname, trim, plate, color } = vehicle;
   const { control, formState, handleSubmit, setValue } = useForm({
@@ -59,12 +60,7 @@ function EditForm(props: { vehicle: OwnedVehicle; odometer: CurrentOdometer }): 
     save.mutate({ ...shown, changed, odometer }, { onSuccess });
   });
 
-  const footer = (
-    <>
-      <FailureNotice title="Couldn't save" error={save.error} />
-      <Button size="large" label="Save" busy={save.isPending} onPress={submit} />
-    </>
-  );
+  const footer = <SaveFooter saving={save} onSave={submit} />;
   return (
     <FlowShell title={TITLE} subtitle={describeVehicle(vehicle)} onClose={close} footer={footer}>
       <FormTextField control={control} name="nickname" label="Nickname" autoCapitalize="words" />
@@ -92,16 +88,10 @@ function EditForm(props: { vehicle: OwnedVehicle; odometer: CurrentOdometer }): 
 }
 
 function EditVehicle({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
-  const odometer = useOdometer(vehicle);
-  const [opened, setOpened] = useState(odometer.data);
-  if (!opened && odometer.data) setOpened(odometer.data);
-  if (opened) return <EditForm vehicle={vehicle} odometer={opened} />;
   return (
-    <FlowShell title={TITLE} onClose={() => goBack()}>
-      <Loaded query={odometer} what="this vehicle">
-        {() => null}
-      </Loaded>
-    </FlowShell>
+    <FormOpener title={TITLE} query={useOdometer(vehicle)}>
+      {(opened) => <EditForm vehicle={vehicle} opened={opened} />}
+    </FormOpener>
   );
 }
 

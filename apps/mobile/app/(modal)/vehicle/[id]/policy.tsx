@@ -1,0 +1,1 @@
+export { PolicyFormScreen as default } from '@/features/insurance';

@@ -1,0 +1,1 @@
+export { NotSyncedScreen as default } from '@/features/sync-status';

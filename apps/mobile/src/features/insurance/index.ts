@@ -1,0 +1,3 @@
+export { useInsuranceStatus } from './queries';
+export { InsuranceScreen } from './screens/InsuranceScreen';
+export { PolicyFormScreen } from './screens/PolicyFormScreen';

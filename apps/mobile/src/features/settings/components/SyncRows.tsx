@@ -1,0 +1,36 @@
+import { formatInstant } from '@companion/domain';
+import { ListRow, RowGroup } from '@companion/ui';
+import { router } from 'expo-router';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { useSyncProgress } from '@/shared/queries';
+import { routes } from '@/shared/routes';
+import { counted } from '@/shared/wording';
+
+export function SyncRows(): ReactNode {
+  const progress = useSyncProgress().data;
+  if (!progress) return null;
+  const { unsent, notSynced, syncedAt } = progress;
+  return (
+    <RowGroup>
+      {unsent === 0 && syncedAt ? (
+        <ListRow icon={CloudCheck} tone="good" title="Synced" detail={formatInstant(syncedAt)} />
+      ) : (
+        <ListRow
+          icon={Smartphone}
+          title="Saved on this phone"
+          detail={unsent > 0 ? `${counted(unsent, 'change')} not sent yet` : 'Waiting for the first sync'}
+        />
+      )}
+      <ListRow
+        icon={CloudAlert}
+        tone={notSynced > 0 ? 'caution' : 'neutral'}
+        title="Not synced"
+        value={notSynced > 0 ? String(notSynced) : 'None'}
+        onPress={() => router.push(routes.notSynced)}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,85 @@
+import { expect, test } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillIn, launchApp, ownerWithVehicle, press, restartApp } from '@/testing/app';
+import { phone } from '@/testing/phone';
+
+async function openGarage() {
+  await ownerWithVehicle();
+  await launchApp();
+  await screen.findByText('Daily');
+}
+
+async function enterDriver(number) {
+  await press('Settings', 'tab');
+  await press(/^Driver information/);
+  await fillIn('Phone', number);
+  await press('Save');
+}
+
+test('driver information is checked, saved offline, shown on Roadside and synced on reconnection', async () => {
+  await openGarage();
+  phone.network.setAirplaneMode(true);
+  await enterDriver('call me');
+  await screen.findByText('Enter a phone number, such as 313-555-0142.');
+  await fillIn('Phone', '313-555-0142');
+  await press('Save');
+  await screen.findByText('1 change not sent yet');
+
+  await restartApp('/roadside');
+  await screen.findByText('313-555-0142');
+  phone.network.setAirplaneMode(false);
+  await waitFor(() =>
+    expect(phone.backend.world.owner.list('driver', null)).toMatchObject([{ phone: '313-555-0142' }]),
+  );
+});
+
+test('a full disk is named, and the form is kept', async () => {
+  await openGarage();
+  phone.disk.full = true;
+  await enterDriver('313-555-0142');
+  await screen.findByText(/storage|space/);
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('313-555-0142');
+  phone.disk.full = false;
+  await press('Save');
+  await screen.findByText('Driver information saved');
+});
+
+test('signing out warns with the count of unsent changes, and leaves nothing on the phone', async () => {
+  await openGarage();
+  phone.network.setAirplaneMode(true);
+  await enterDriver('313-555-0142');
+  await screen.findByText('1 change not sent yet');
+  await press('Sign out');
+  await screen.findByText('1 change on this phone is not synced, and will be lost.');
+  await press('Sign out');
+  await screen.findByText('Know about recalls');
+  await waitFor(() => expect(phone.database.fileNames()).toEqual([]));
+  expect(phone.keychain.size).toBe(0);
+});
+
+test('the account is not deleted without a signal', async () => {
+  await openGarage();
+  phone.network.setAirplaneMode(true);
+  await press('Settings', 'tab');
+  await press('Delete account');
+  await screen.findByText('Delete your account?');
+  await press('Delete account');
+  await screen.findByText("Your account wasn't deleted");
+  expect(phone.database.fileNames()).not.toEqual([]);
+});
+
+test('a 401 opens Sign-in with help for the saved vehicles, and keeps a form that is open', async () => {
+  await openGarage();
+  await press('Settings', 'tab');
+  await press(/^Driver information/);
+  await fillIn('Phone', '313-555-0142');
+  phone.backend.world.sessions.clear();
+  phone.app.bringToFront();
+  await waitFor(() => expect(phone.keychain.size).toBe(0));
+  await press('Save');
+
+  await screen.findByRole('button', { name: 'Accident for Daily' });
+  await press('Sign in');
+  await screen.findByText('Synced');
+  expect(phone.backend.world.owner.list('driver', null)).toMatchObject([{ phone: '313-555-0142' }]);
+});

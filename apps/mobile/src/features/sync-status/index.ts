@@ -1,0 +1,2 @@
+export { NotSyncedNotice, SyncSign } from './components/SyncSign';
+export { NotSyncedScreen } from './screens/NotSyncedScreen';
