@@ -100,6 +100,13 @@ describe("with the maker's statuses", () => {
     }
   });
 
+  test('a campaign number may end in a letter', async () => {
+    const { check, loadCampaigns, loadStatuses } = await recallServer();
+    await loadCampaigns(flatRow({ code: '21V00A000' }));
+    await loadStatuses([`${JEEP},21V00A,remedied,true`]);
+    expect((await check()).recalls).toMatchObject([{ campaignCode: '21V00A000', status: 'remedied' }]);
+  });
+
   test('a row shows even if the campaign list lacks it, or there is no list', async () => {
     const { check, loadCampaigns, loadStatuses } = await recallServer();
     await loadStatuses([`${JEEP},26V900000,remedy_not_available,`], { asOf: '2027-01-09' });

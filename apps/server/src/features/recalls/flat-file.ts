@@ -7,7 +7,7 @@ const FIELD_COUNTS = [27, 29];
 /** NHTSA's longest record has 17,108 characters. */
 const MAX_LINE_LENGTH = 100_000;
 const FIRST_RECORD_WITHIN_LINES = 30;
-const RECORD_START = /^[^\t]*\t\s*\d\d[A-Z]-?\d{3}[\w-]{0,6}\s*\t/i;
+const RECORD_START = /^[^\t]*\t\s*\d\d[A-Z][\w-]{3,9}\s*\t/i;
 
 /** The fields that we use of NHTSA's record, as text. */
 export interface FlatRecord {
