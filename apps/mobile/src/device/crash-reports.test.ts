@@ -12,8 +12,8 @@ jest.mock('@sentry/react-native', () => {
 });
 
 // The SDK starts timers that it never stops, which would keep Jest running.
-jest.useFakeTimers();
-afterAll(() => void jest.useRealTimers());
+const intervals = jest.spyOn(globalThis, 'setInterval');
+afterAll(() => intervals.mock.results.forEach(({ value }) => clearInterval(value)));
 
 test("a report carries the account's id and the place in the code, and nothing else about the owner", async () => {
   const secrets = ['1C4RJFBGXGC300123', '42.33143', '83.04575', 'owner@example.com'];

@@ -28,7 +28,7 @@ export function useSaveDriver(): UseMutationResult<unknown, Error, Partial<Field
   });
 }
 
-export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+export function useAccountDeletion(): UseMutationResult<void, Error, void> {
   const session = useSessionKeeper();
   return useMutation({
     async mutationFn() {

@@ -25,7 +25,17 @@ export function PhotoImage({ id, uri: givenUri, label, fit = 'cover' }: Props): 
     enabled: !givenUri,
   });
   const uri = givenUri ?? saved.data;
-  if (uri) return <Image alt={label} source={{ uri }} resizeMode={fit} resizeMethod="resize" style={{ flex: 1 }} />;
+  if (uri)
+    return (
+      <Image
+        accessible
+        aria-label={label}
+        source={{ uri }}
+        resizeMode={fit}
+        resizeMethod="resize"
+        style={{ flex: 1 }}
+      />
+    );
   return (
     <View className="flex-1 items-center justify-center gap-1 bg-inset p-2">
       {!saved.isPending && (

@@ -10,6 +10,7 @@ import Umbrella from 'lucide-react-native/icons/umbrella';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useInsuranceStatus } from '@/features/insurance';
+import { useMaintenanceStatus } from '@/features/maintenance';
 import { useRecallStatus } from '@/features/recalls';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
@@ -27,7 +28,7 @@ export function HubTiles({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const { id } = vehicle;
   const tiles: HubTile[] = [
     { title: 'Recalls', icon: ShieldAlert, to: routes.recalls(id), status: useRecallStatus(vehicle) },
-    { title: 'Maintenance', icon: Wrench, to: routes.maintenance(id) },
+    { title: 'Maintenance', icon: Wrench, to: routes.maintenance(id), status: useMaintenanceStatus(vehicle) },
     { title: 'Roadside', icon: LifeBuoy, to: routes.roadside({ vehicleId: id }), status: { text: 'Day and night' } },
     { title: 'Accident', icon: TriangleAlert, to: routes.accidentReports(id), tone: 'danger' },
     { title: 'Service Booking', icon: CalendarPlus, to: routes.book(id) },

@@ -2,7 +2,9 @@ import { Card, Icon, Text, type Glyph } from '@companion/ui';
 import { router, type Href } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
+import { useMaintenanceStatus } from '@/features/maintenance';
 import { SafetyWarning, useRecallStatus } from '@/features/recalls';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
@@ -17,7 +19,8 @@ function linked(line: StatusLine | undefined, icon: Glyph, to: Href): LinkedLine
 /** What matters most now. With nothing pressing it tells how recalls stand, which is never assumed to be fine. */
 export function StatusRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const recalls = linked(useRecallStatus(vehicle), ShieldAlert, routes.recalls(vehicle.id));
-  const line = mostPressing([recalls]) ?? recalls;
+  const service = linked(useMaintenanceStatus(vehicle), Wrench, routes.maintenance(vehicle.id));
+  const line = mostPressing([recalls, service]) ?? recalls;
   if (!line)
     return (
       <Card variant="inset" className="min-h-12">

@@ -14,7 +14,7 @@ import { useDriver } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import { useLeaveAccount } from '@/shared/use-leave-account';
 import { SyncRows } from '../components/SyncRows';
-import { useAccountDetails, useDeleteAccount } from '../queries';
+import { useAccountDetails, useAccountDeletion } from '../queries';
 
 async function visit(address: string): Promise<void> {
   if (!(await openWebAddress(address))) showToast(`Couldn't open ${address}`, { tone: 'caution' });
@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactNode {
   const driver = useDriver().data;
   const isGuest = details?.email === null;
   const signOut = useLeaveAccount({ title: 'Sign out?', confirmLabel: 'Sign out', isGuest });
-  const deletion = useDeleteAccount();
+  const deletion = useAccountDeletion();
   return (
     <Screen underTabBar title="Settings" label="Your account">
       <Card variant="lead" className="flex-row items-center gap-4">

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
+import { MaintenanceBackground } from '@/features/maintenance';
 import { RecallsBackground } from '@/features/recalls';
 
 /** The features' work that belongs to no screen, for as long as an account is open. */
 export function AccountBackground({ signedIn }: { signedIn: boolean }): ReactNode {
-  return signedIn && <RecallsBackground />;
+  return (
+    <>
+      <MaintenanceBackground />
+      {signedIn && <RecallsBackground />}
+    </>
+  );
 }
