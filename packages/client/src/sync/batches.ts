@@ -3,6 +3,8 @@ import { CallFailure } from '../api/call-failure.ts';
 
 // Small enough to get through a weak signal before the call times out.
 const BATCH_CHARACTERS = 64 * 1024;
+// A 413 for less than this is a broken proxy, and no reason to take an edit out of the queue.
+const NEVER_TOO_LARGE = 4 * 1024;
 
 export const TOO_LARGE: Refusal = { reason: 'limit', detail: 'This is too large for the server to take.' };
 
@@ -24,11 +26,12 @@ export class BatchSize {
     try {
       return { sent: batch, reply: await call(batch) };
     } catch (error) {
-      if (!(error instanceof CallFailure && error.status === 413 && batch.length > 0)) throw error;
+      if (!(error instanceof CallFailure && error.status === 413)) throw error;
       if (batch.length > 1) {
         this.most = Math.ceil(batch.length / 2);
         return this.send(batch.slice(0, this.most), call);
       }
+      if (JSON.stringify(batch).length < NEVER_TOO_LARGE) throw error;
       this.most = MAX_CHANGES_PER_SYNC;
       return { sent: batch, reply: undefined };
     }

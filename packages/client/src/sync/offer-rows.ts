@@ -82,10 +82,8 @@ export async function offerRows(api: Api, store: LocalStore): Promise<void> {
     const { epoch, offers } = await nextOffers(db, size);
     if (offers.length === 0) return;
     const { sent, reply } = await size.send(offers, (rows) => api.offerRows({ body: { epoch, rows } }));
-    // An empty call shows that the row is at fault, and not a proxy that refuses everything.
-    const answer = reply ?? (await api.offerRows({ body: { epoch, rows: [] } }));
-    if (answer.epoch !== epoch) {
-      await startOffering(db, answer.epoch);
+    if (reply && reply.epoch !== epoch) {
+      await startOffering(db, reply.epoch);
       continue;
     }
     const outcomes = reply?.outcomes ?? sent.map(({ id }) => ({ rowId: id, refusal: TOO_LARGE }));

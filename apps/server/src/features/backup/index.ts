@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
 import type { ServerFeature } from '../../feature.ts';
+import { moveToPostgres, restoreBackup, takeBackup } from './backups.ts';
 
-// Loaded on use, because it opens databases with the list of features that this file is in.
-const backups = (): Promise<typeof import('./backups.ts')> => import('./backups.ts');
+export { restoreBackup, takeBackup };
 
 export const backupFeature: ServerFeature = {
   commands({ program, withContext }): void {
@@ -12,7 +12,7 @@ export const backupFeature: ServerFeature = {
       .argument('<file>', 'where to save it')
       .action((file: string) =>
         withContext(async (context) => {
-          await (await backups()).takeBackup(context, resolve(file));
+          await takeBackup(context, resolve(file));
           console.log(`Saved ${file}. It holds owners' data and the signing key, so keep it private.`);
         }),
       );
@@ -22,7 +22,7 @@ export const backupFeature: ServerFeature = {
       .argument('<file>', 'a file made by "backup", on either kind of database')
       .action((file: string) =>
         withContext(async (context) => {
-          await (await backups()).restoreBackup(context, resolve(file));
+          await restoreBackup(context, resolve(file));
           console.log(`Restored ${file}. As owners sign in again, their phones give back what is newer.`);
         }),
       );
@@ -31,7 +31,7 @@ export const backupFeature: ServerFeature = {
       .description('copy the SQLite database in DATA_DIR into the empty one at DATABASE_URL; stop the server first')
       .action(() =>
         withContext(async (context) => {
-          const old = await (await backups()).moveToPostgres(context);
+          const old = await moveToPostgres(context);
           console.log(`Moved. Start the server with this DATABASE_URL, and delete ${old} once all is well.`);
         }),
       );

@@ -1,0 +1,58 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import * as fc from 'fast-check';
+import { expect, it, onTestFinished } from 'vitest';
+import { FAULTS, History, type Step } from './testing/history.ts';
+import { startSyncServer } from './testing/sync-server.ts';
+
+const HISTORIES = Number(process.env.SYNC_HISTORIES ?? 40);
+const SEED = Number(process.env.SYNC_SEED ?? 1);
+
+const weighted = (weights: Record<string, number>) =>
+  fc.constantFrom(...Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name)));
+
+const EDITS = { create: 6, update: 8, remove: 2, driver: 1, invalid: 1, retry: 2 };
+const EVENTS = { sync: 12, addVehicle: 2, deliverLate: 2, switchAccount: 1 };
+const steps = (weights: Record<string, number>) =>
+  fc.array(
+    fc.record({
+      act: weighted(weights),
+      phone: fc.nat(2),
+      picks: fc.tuple(fc.nat(29), fc.nat(29)),
+      faults: fc.array(fc.constantFrom('none', 'none', 'none', ...FAULTS), { maxLength: 3 }),
+    }),
+    { maxLength: 70, size: 'max' },
+  );
+
+const OPENING = [
+  ['addVehicle', 0],
+  ['create', 0],
+  ['sync', 0],
+  ['sync', 1],
+  ['addVehicle', 2],
+].map(([act, phone]) => ({ act, phone, picks: [0, 1], faults: [] }) as Step);
+
+it.each([
+  ['through lost, repeated and late messages', { ...EDITS, ...EVENTS }],
+  ['through restored backups too', { ...EDITS, ...EVENTS, backUp: 2, restore: 2 }],
+])(
+  'three phones and two accounts agree and lose nothing, %s',
+  async (_name, weights) => {
+    const server = await startSyncServer();
+    onTestFinished(() => server.close());
+    const property = fc.asyncProperty(steps(weights), async (taken) => {
+      const history = new History(server, [await server.newAccount(), await server.newAccount()]);
+      try {
+        for (const step of [...OPENING, ...taken]) await history.take(step);
+        await history.settle();
+      } finally {
+        history.close();
+        await server.context.db.deleteFrom('users').execute();
+        await rm(join(server.context.settings.DATA_DIR, 'backups'), { recursive: true, force: true });
+      }
+    });
+    const options = { numRuns: HISTORIES / 2, seed: SEED, unbiased: true, includeErrorInReport: true };
+    await expect(fc.assert(property, options)).resolves.toBeUndefined();
+  },
+  HISTORIES * 10_000,
+);

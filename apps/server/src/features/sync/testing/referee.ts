@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import type { NotSyncedItem } from '@companion/client';
+import type { OfferOutcome, RowChange, SyncedRow, SyncReply } from '@companion/domain';
+
+type Row = Omit<SyncedRow, 'version'>;
+
+/** Every edit writes a text of its own, so a value names the edit that it came from. */
+export const isMark = (value: unknown): value is string => typeof value === 'string' && value.startsWith('#');
+
+interface Edit {
+  phone: number;
+  rowId: string;
+  field: string;
+  mark: string;
+}
+
+/** Knows what one account's owners did and what the server answered, and from that alone what must be true. */
+export class Referee {
+  /** The changes that the database has met. A restore takes it back to the backup's. */
+  receipts = new Set<string>();
+  readonly #edits: Edit[] = [];
+  readonly #appliedMarks = new Set<string>();
+  readonly #lastApplied = new Map<string, Omit<Edit, 'phone'>>();
+  readonly #appliedThisEpoch = new Set<string>();
+  readonly #erasedThisEpoch = new Set<string>();
+  readonly #acknowledged = new Set<string>();
+  /** Each id, alone and after the phone that deleted it. */
+  readonly #removed = new Set<string>();
+  /** From a row to its parents, and both ways between two vehicles that were merged. */
+  readonly #goesWith = new Map<string, Set<string>>();
+  readonly #merged = new Set<string>();
+
+  edited(edit: Edit): void {
+    this.#edits.push(edit);
+  }
+
+  acknowledged(rowId: string): void {
+    this.#acknowledged.add(rowId);
+  }
+
+  removed(phone: number, rowId: string): void {
+    this.#removed.add(rowId).add(`${phone} ${rowId}`);
+  }
+
+  link(rowId: string, otherId: string | null): void {
+    if (otherId) this.#goesWith.set(rowId, new Set([...(this.#goesWith.get(rowId) ?? []), otherId]));
+  }
+
+  restored(receipts: Set<string>): void {
+    this.receipts = new Set(receipts);
+    this.#appliedThisEpoch.clear();
+    this.#erasedThisEpoch.clear();
+  }
+
+  sawOffers(outcomes: OfferOutcome[]): void {
+    for (const { rowId, sameAs } of outcomes) {
+      if (!sameAs) continue;
+      this.link(rowId, sameAs);
+      this.link(sameAs, rowId);
+      this.#merged.add(rowId).add(sameAs);
+    }
+  }
+
+  sawSync(changes: RowChange[], { outcomes }: SyncReply): void {
+    outcomes.forEach(({ changeId, refusal }, at) => {
+      const { action, rowId, fields } = changes[at] as RowChange;
+      if (this.receipts.has(changeId)) return;
+      this.receipts.add(changeId);
+      if (refusal) return;
+      if (action === 'delete') this.#erasedThisEpoch.add(rowId);
+      else this.acknowledged(rowId);
+      for (const [field, mark] of Object.entries(fields)) {
+        if (!isMark(mark)) continue;
+        this.#appliedMarks.add(mark);
+        this.#lastApplied.set(`${rowId} ${field}`, { rowId, field, mark });
+        this.#appliedThisEpoch.add(`${rowId} ${field}`);
+      }
+    });
+  }
+
+  /** Holds after every call. */
+  checkServer(rows: Row[], fieldKeys: Iterable<string> = this.#appliedThisEpoch): void {
+    const byId = new Map(rows.map((row) => [row.id, row]));
+    for (const { id, parentId, fields } of rows) {
+      if (!fields) this.#erasedThisEpoch.add(id);
+      else assert(!this.#erasedThisEpoch.has(id), 'a deleted row returned');
+      if (fields && parentId) assert(byId.get(parentId)?.fields, 'a row outlived its parent');
+    }
+    const vins = rows.flatMap(({ fields }) => fields?.vin ?? []);
+    assert.equal(new Set(vins).size, vins.length, 'a VIN is in the account twice');
+    for (const key of fieldKeys) {
+      const { rowId, field, mark } = this.#lastApplied.get(key) as Edit;
+      const fields = byId.get(rowId)?.fields;
+      if (fields && !this.#merged.has(rowId)) assert.equal(fields[field], mark, 'the last edit to arrive did not win');
+    }
+  }
+
+  /** Holds once every phone has synced. `held` has all that was ever in a "Not synced" list. */
+  checkEnd(rows: Row[], held: NotSyncedItem[]): void {
+    const heldIds = new Set(held.flatMap((item) => (item.action === 'create' ? item.rows.map(({ id }) => id) : [])));
+    // A row that the owner put back from the list carries the values that it was held with.
+    this.checkServer(
+      rows,
+      [...this.#lastApplied].flatMap(([key, { rowId }]) => (heldIds.has(rowId) ? [] : key)),
+    );
+    const live = new Set(rows.filter(({ fields }) => fields).map(({ id }) => id));
+    for (const id of this.#removed) assert(!live.has(id), 'a delete was lost');
+    for (const id of this.#acknowledged) {
+      const isKept = [...this.#relatives(id)].some((other) => this.#removed.has(other)) || heldIds.has(id);
+      const twins = this.#merged.has(id) ? this.#relatives(id) : [id];
+      assert(isKept || [...twins].some((twin) => live.has(twin)), 'an acknowledged row was lost');
+    }
+    const shown = JSON.stringify(held);
+    this.#edits.forEach(({ phone, rowId, field, mark }, at) => {
+      if (this.#appliedMarks.has(mark) || shown.includes(`"${mark}"`)) return;
+      const later = this.#edits.slice(at + 1).filter((edit) => edit.phone === phone);
+      const isOverwritten = later.some((edit) => this.#relatives(rowId).has(edit.rowId) && edit.field === field);
+      const isWithdrawn = [...this.#relatives(rowId)].some((id) => this.#removed.has(`${phone} ${id}`));
+      assert(isOverwritten || isWithdrawn, `edit ${mark} was neither applied nor visibly refused`);
+    });
+  }
+
+  #relatives(id: string): Set<string> {
+    const found = new Set([id]);
+    for (const next of found) for (const other of this.#goesWith.get(next) ?? []) found.add(other);
+    return found;
+  }
+}
