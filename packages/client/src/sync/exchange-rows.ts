@@ -15,26 +15,41 @@ async function refuseTooLarge(send: Send, changes: RowChange[]): Promise<SyncRep
   return { ...reply, outcomes: reply.outcomes.map(({ changeId }) => ({ changeId, refusal: TOO_LARGE })) };
 }
 
+async function storeReply(store: LocalStore, sent: RowChange[], reply: SyncReply): Promise<void> {
+  if (reply.outcomes.length !== sent.length) throw unreadableFailure(200);
+  const db = await store.db();
+  const touched = await db.transaction().execute((trx) => takeReply(trx, sent, reply, store.device));
+  store.announce([...touched, 'sync']);
+}
+
+/** Stores pages while more follow, each as the next one travels, and returns the last. */
+async function pullAhead(api: Api, store: LocalStore, first: SyncReply): Promise<SyncReply> {
+  let page = first;
+  while (page.cursor < page.latest) {
+    const next = api.sync({ body: { epoch: page.epoch, cursor: page.cursor, changes: [] } });
+    // Its failure is thrown below, once this page is safe.
+    next.catch(() => undefined);
+    await storeReply(store, [], page);
+    page = await next;
+  }
+  return page;
+}
+
 /** Sends the outbox and pulls newer rows, until neither side has more. A failure leaves the outbox as it is. */
 export async function exchangeRows(api: Api, store: LocalStore): Promise<void> {
   const db = await store.db();
   const size = new BatchSize();
   await offerRows(api, store);
-  for (let hasAsked = false; ;) {
+  for (let hasAsked = false; ; ) {
     const { epoch, cursor, latest } = await db.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
     const oldest = await db.selectFrom('outbox').selectAll().orderBy('position').limit(size.most).execute();
     if (hasAsked && oldest.length === 0 && cursor >= latest) return;
 
     const send: Send = (changes) => api.sync({ body: { epoch, cursor, changes } });
     const { sent, reply = await refuseTooLarge(send, sent) } = await size.send(size.fit(oldest).map(toChange), send);
-    hasAsked = !reply.restored;
-    if (reply.restored) {
-      await startOffering(db, reply.epoch);
-      await offerRows(api, store);
-      continue;
-    }
-    if (reply.outcomes.length !== sent.length) throw unreadableFailure(200);
-    const touched = await db.transaction().execute((trx) => takeReply(trx, sent, reply, store.device));
-    store.announce([...touched, 'sync']);
+    const last = sent.length === 0 ? await pullAhead(api, store, reply) : reply;
+    hasAsked = !last.restored;
+    if (last.restored) await startOffering(db, last.epoch).then(() => offerRows(api, store));
+    else await storeReply(store, sent, last);
   }
 }
