@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { addTestVehicle, createStandIn, memoryDevice } from '../testing/index.ts';
 import { SessionKeeper } from './session-keeper.ts';
 
@@ -96,4 +96,60 @@ it('signs out at once while the connection hangs', async () => {
   backend.behave('hang');
   await keeper.signOut();
   expect([device.databases.size, await device.tokenSlot.read(), view.account]).toEqual([0, null, null]);
+});
+
+async function leaveForGuest() {
+  const { id } = view.account;
+  backend.behave('offline', 'sync');
+  await rename('Unsent');
+  await keeper.signIn({ guest: true });
+  await launch();
+  return id;
+}
+
+it('lists an account that stayed behind, with its unsent work, and removes it', async () => {
+  const id = await leaveForGuest();
+  await keeper.catchUp();
+  expect(await keeper.otherAccounts()).toMatchObject([{ id, unsent: 1 }]);
+  await keeper.removeOtherAccount(id);
+  expect([await keeper.otherAccounts(), device.databases.has(id), view.signedIn]).toEqual([[], false, true]);
+});
+
+it('wipes an account that stayed behind once the server says that it is gone', async () => {
+  const id = await leaveForGuest();
+  backend.world.owner.deleted = true;
+  await keeper.catchUp();
+  expect([device.databases.has(id), view.signedIn]).toEqual([false, true]);
+});
+
+it('wipes an account that was deleted after a 401 had cleared its token', async () => {
+  const token = await device.tokenSlot.read();
+  backend.world.sessions.clear();
+  await rename('Renamed');
+  await expect.poll(() => device.tokenSlot.read()).toBeNull();
+  await keeper.catchUp();
+  expect(device.databases.size).toBe(1);
+
+  backend.world.sessions.set(token, backend.world.owner);
+  backend.world.owner.deleted = true;
+  await keeper.catchUp();
+  expect([device.databases.size, view.account]).toEqual([0, null]);
+});
+
+it('finishes an interrupted wipe at the next launch, with no signal', async () => {
+  await view.account.store.files.write(`${vehicleId}.manual.pdf`, Uint8Array.of(1));
+  vi.spyOn(device, 'deleteDatabase').mockRejectedValueOnce(new Error('Killed'));
+  await expect(keeper.signOut()).rejects.toThrow('Killed');
+  backend.behave('offline');
+  await launch();
+  await keeper.catchUp();
+  expect([device.databases.size, view.account, await device.accountIdSlot.read()]).toEqual([0, null, null]);
+  expect([...device.shelves.values()].flatMap((files) => [...files.keys()])).toEqual([]);
+});
+
+it('saves no file that arrives after sign-out', async () => {
+  const { id, store } = view.account;
+  await keeper.signOut();
+  await expect(store.files.write(vehicleId, Uint8Array.of(1))).rejects.toThrow('no longer open');
+  expect(device.shelves.get(id).size).toBe(0);
 });

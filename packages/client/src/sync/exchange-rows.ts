@@ -40,7 +40,7 @@ export async function exchangeRows(api: Api, store: LocalStore): Promise<void> {
   const db = await store.db();
   const size = new BatchSize();
   await offerRows(api, store);
-  for (let hasAsked = false; ; ) {
+  for (let hasAsked = false; ;) {
     const { epoch, cursor, latest } = await db.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
     const oldest = await db.selectFrom('outbox').selectAll().orderBy('position').limit(size.most).execute();
     if (hasAsked && oldest.length === 0 && cursor >= latest) return;

@@ -14,7 +14,14 @@ import {
   type Transport,
 } from '@companion/client';
 import { CANNED_VINS, memoryDevice, steppedPhone, testVehicle, type SteppedPhone } from '@companion/client/testing';
-import { DRIVER_ROW_ID, rulesOf, type EntityName, type OfferOutcome, type RowChange, type SyncReply } from '@companion/domain';
+import {
+  DRIVER_ROW_ID,
+  rulesOf,
+  type EntityName,
+  type OfferOutcome,
+  type RowChange,
+  type SyncReply,
+} from '@companion/domain';
 import { sql } from 'kysely';
 import { Referee } from './referee.ts';
 import { newChange, OIL_CHANGE, PHOTO, type SyncServer } from './sync-server.ts';
@@ -180,7 +187,8 @@ export class History {
       const queued = { ...change, fields: JSON.stringify({ unheardOf: true }) };
       return (await store.db()).insertInto('outbox').values(queued).execute();
     }
-    if (entity === 'record') return referee.link(await store.addPhoto('receiptPhoto', id, Buffer.from(mark), PHOTO), id);
+    if (entity === 'record')
+      return referee.link(await store.addPhoto('receiptPhoto', id, Buffer.from(mark), PHOTO), id);
     const vehicleId = entity === 'vehicle' ? id : rows.find((other) => other.entity === 'vehicle')?.id;
     if (vehicleId && second % 3 === 0) return write('insurancePolicy', randomUUID(), vehicleId);
     if (vehicleId) return write('record', randomUUID(), vehicleId, OIL_CHANGE);
@@ -190,7 +198,10 @@ export class History {
     store,
   }: SteppedPhone): Promise<{ id: string; entity: string; parentId: string | null; fields: string | null }[]> {
     const live = (await store.db()).selectFrom('rows').where('fields', 'is not', null);
-    return live.select(['id', 'entity', 'parentId', 'fields']).orderBy(sql`rowid`).execute();
+    return live
+      .select(['id', 'entity', 'parentId', 'fields'])
+      .orderBy(sql`rowid`)
+      .execute();
   }
 
   /** Shows the referee every call that reaches the server, and the server's rows after it. */

@@ -6,7 +6,12 @@ import { startTestServer, type TestServer } from '../../../testing/index.ts';
 import { realProfile } from '../../../testing/server-for-test.ts';
 import { restoreBackup, takeBackup } from '../../backup/index.ts';
 
-export const OIL_CHANGE = { date: '2026-03-01', odometer: 30_100, odometerUnit: 'mi' as const, serviceTypes: ['oil_change'] };
+export const OIL_CHANGE = {
+  date: '2026-03-01',
+  odometer: 30_100,
+  odometerUnit: 'mi' as const,
+  serviceTypes: ['oil_change'],
+};
 export const PHOTO = { width: 4, height: 3, takenAt: '2026-03-01T10:00:00Z' };
 
 export function newChange(
@@ -40,17 +45,19 @@ export async function startSyncServer(): Promise<SyncServer> {
       await context.db.insertInto('users').values(user).execute();
       return id;
     },
-    transportFor: (accountId) => async (name, { params, body }) => {
-      const endpoint: Endpoint = endpoints[name];
-      const session = sessions.get(accountId) ?? server.addSession(accountId);
-      sessions.set(accountId, session);
-      const path = endpoint.path.replace(':id', params?.id ?? '');
-      const sent = body instanceof Uint8Array ? Buffer.from(body) : (body as object);
-      const reply = await (await session).call(endpoint.method, path, sent);
-      if (reply.statusCode >= 400) throw problemFailure(reply.json());
-      if (endpoint.reply === bytesSchema) return new Uint8Array(reply.rawPayload);
-      return reply.statusCode === 204 ? undefined : reply.json();
-    },
+    transportFor:
+      (accountId) =>
+      async (name, { params, body }) => {
+        const endpoint: Endpoint = endpoints[name];
+        const session = sessions.get(accountId) ?? server.addSession(accountId);
+        sessions.set(accountId, session);
+        const path = endpoint.path.replace(':id', params?.id ?? '');
+        const sent = body instanceof Uint8Array ? Buffer.from(body) : (body as object);
+        const reply = await (await session).call(endpoint.method, path, sent);
+        if (reply.statusCode >= 400) throw problemFailure(reply.json());
+        if (endpoint.reply === bytesSchema) return new Uint8Array(reply.rawPayload);
+        return reply.statusCode === 204 ? undefined : reply.json();
+      },
     async rowsOf(accountId) {
       const own = context.db.selectFrom('ownerRows').where('accountId', '=', accountId);
       const stored = await own.select(['id', 'entity', 'parentId', 'fields']).execute();
