@@ -18,7 +18,7 @@ export function newVehicleFields(
   const make = decoded.make ?? decoded.possibleMakes.find((name) => name.toLowerCase() === wanted.make?.toLowerCase());
   if (!make) return { refusal: `Choose the make: ${decoded.possibleMakes.join(', ')}.` };
   const model = decoded.model ?? wanted.model;
-  if (!model) return { refusal: "Enter the model. This VIN is newer than the app's vehicle data." };
+  if (!model) return { refusal: "Enter the model. The vehicle data doesn't list this VIN yet." };
 
   const createdAt = now.toISOString();
   const { odometer, odometerUnit, odometerDate = createdAt.slice(0, 10) } = wanted;

@@ -12,6 +12,7 @@ export const CANNED_VINS = {
   jeep2016: '1C4RJFBGXGC300123',
   ram2011: '1D7RB1GP5BS500100',
   dodge2009: '1B3LC56B99N561809',
+  newerThanData: '1C4ZZZZZ1VC300123',
 };
 
 const UNKNOWN: DecodedVin = { year: null, make: null, model: null, trim: null, supported: false, possibleMakes: [] };
@@ -20,6 +21,7 @@ const DECODED: Record<string, Partial<DecodedVin>> = {
   [CANNED_VINS.jeep2016]: { year: 2016, make: 'Jeep', model: 'Grand Cherokee', trim: 'Limited', supported: true },
   [CANNED_VINS.ram2011]: { year: 2011, make: 'Ram', model: '1500', supported: true },
   [CANNED_VINS.dodge2009]: { year: 2009, make: 'Dodge', model: 'Avenger' },
+  [CANNED_VINS.newerThanData]: { year: 2027, supported: true, possibleMakes: ['Chrysler', 'Dodge', 'Jeep'] },
 };
 
 const decode = (vin: string): DecodedVin => ({ ...UNKNOWN, ...DECODED[vin] });
