@@ -1,5 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 import { Migrator } from 'kysely/migration';
+import { OperatorError } from '../operator-error.ts';
 import type { Engine } from './connect.ts';
 import type { Db } from './tables.ts';
 
@@ -32,6 +33,9 @@ export async function migrate(db: Db, engine: Engine, changes: SchemaChanges): P
   // With foreign keys on, rebuilding a SQLite table would delete its child rows.
   if (engine === 'sqlite') await sql`pragma foreign_keys = off`.execute(db);
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new OperatorError('This database was made by a newer release. Update the server to use it.');
+  }
   if (error) throw error;
   if (engine === 'sqlite') await sql`pragma foreign_keys = on`.execute(db);
 }

@@ -109,14 +109,16 @@ export class LocalStore {
     work: (editor: RowEditor) => Promise<Result>,
   ): Promise<Result> {
     for (const id of files.keys()) this.#awaitingRow.add(id);
+    let isSaved = false;
     try {
       for (const [id, bytes] of files) await this.files.write(id, bytes);
-      return await this.edit(work);
-    } catch (error) {
-      for (const id of files.keys()) await this.files.remove(id).catch(() => undefined);
-      throw error;
+      const result = await this.edit(work);
+      isSaved = true;
+      return result;
     } finally {
       for (const id of files.keys()) this.#awaitingRow.delete(id);
+      // On a full disk the room is wanted back at once.
+      if (!isSaved) await this.sweepFiles().catch(() => undefined);
     }
   }
 

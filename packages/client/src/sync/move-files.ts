@@ -44,7 +44,7 @@ export async function moveFiles(api: Api, store: LocalStore): Promise<void> {
       const isDeleted = !(await findRow(db, file.id))?.fields;
       store.announce(['files', 'sync', ...(isDeleted ? ['erased'] : [])]);
     } catch (error) {
-      if (!isFailure(error, 'notFound', 'refused', 'server')) throw error;
+      if (!isFailure(error, 'notFound', 'refused', 'server') || error.status === 429) throw error;
       trouble = error;
     }
   }

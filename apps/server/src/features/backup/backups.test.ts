@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { createApi } from '@companion/client';
 import { testVehicle } from '@companion/client/testing';
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { scratchInstallation, startTestServer } from '../../testing/index.ts';
@@ -71,11 +72,13 @@ it.each(['the list', 'the database'])('deletes again an account that only %s kno
   expect(await statusOf(owner)).toBe(410);
 });
 
-it('changes nothing for a file that is missing, foreign, cut short or from the other mode', async () => {
+it('changes nothing for a file that is missing, foreign, cut short, too new or from the other mode', async () => {
   const [server, real] = [await serverForTest(), await serverForTest({ profile: realProfile })];
   const { owner } = await ownerWithPhoto(server);
   await takeBackup(server.context, fileIn(server, 'whole'));
   await takeBackup(real.context, fileIn(server, 'real'));
+  await takeBackup(server.context, fileIn(server, 'later'));
+  new Sqlite(fileIn(server, 'later')).exec("insert into kysely_migration values ('9999-later', '9999-01-01')").close();
   const whole = await readFile(fileIn(server, 'whole'));
   const files = { empty: '', text: 'vin,make\n'.repeat(200), cut: whole.subarray(0, whole.length / 2) };
   const restore = (name) => restoreBackup(server.context, fileIn(server, name));
@@ -84,6 +87,7 @@ it('changes nothing for a file that is missing, foreign, cut short or from the o
     await expect(restore(name)).rejects.toThrow('is damaged, or is not a backup');
   }
   await expect(restore('missing')).rejects.toThrow('Cannot read');
+  await expect(restore('later')).rejects.toThrow('made by a newer release');
   await expect(restore('real')).rejects.toThrow('made in real mode');
   await expect(takeBackup(server.context, fileIn(server, 'whole'))).rejects.toThrow('exists already');
   expect(await statusOf(owner)).toBe(200);
