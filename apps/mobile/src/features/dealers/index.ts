@@ -1,1 +1,3 @@
-export { DealersTabScreen } from './screens/DealersTabScreen';
+export { DealerFinder } from './components/DealerFinder';
+export { DealersBackground, useDealerStatus, usePreferredDealer, type PreferredDealer } from './preferred';
+export { DealersTabScreen, FindDealerScreen } from './screens/LocatorScreen';

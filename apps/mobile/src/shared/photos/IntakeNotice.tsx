@@ -1,7 +1,7 @@
 import { Notice } from '@companion/ui';
 import type { ReactNode } from 'react';
-import { openAppSettings } from '@/device/links';
 import { FailureNotice } from '../failures';
+import { openSettingsOrTell } from '../open-settings';
 import { counted } from '../wording';
 import type { PhotoIntake } from './use-photo-intake';
 
@@ -15,7 +15,7 @@ export function IntakeNotice({ intake, limit }: { intake: PhotoIntake; limit: nu
         tone="caution"
         title="Camera access is off"
         text="The app needs the camera to take this photo. Allow it in Settings, or choose a photo that you already have."
-        action={{ label: 'Open Settings', onPress: () => void openAppSettings() }}
+        action={{ label: 'Open Settings', onPress: () => void openSettingsOrTell() }}
       />
     );
   }

@@ -9,6 +9,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
+import { useDealerStatus } from '@/features/dealers';
 import { useInsuranceStatus } from '@/features/insurance';
 import { useMaintenanceStatus } from '@/features/maintenance';
 import { useRecallStatus } from '@/features/recalls';
@@ -32,7 +33,7 @@ export function HubTiles({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
     { title: 'Roadside', icon: LifeBuoy, to: routes.roadside({ vehicleId: id }), status: { text: 'Day and night' } },
     { title: 'Accident', icon: TriangleAlert, to: routes.accidentReports(id), tone: 'danger' },
     { title: 'Service Booking', icon: CalendarPlus, to: routes.book(id) },
-    { title: 'Dealer', icon: MapPin, to: routes.findDealer({ vehicleId: id }) },
+    { title: 'Dealer', icon: MapPin, to: routes.findDealer({ vehicleId: id }), status: useDealerStatus(vehicle) },
     { title: 'Insurance', icon: Umbrella, to: routes.insurance(id), status: useInsuranceStatus(vehicle) },
     { title: 'Manuals', icon: BookOpen, to: routes.manuals(id) },
   ];

@@ -13,6 +13,7 @@ import { FailureNotice } from '@/shared/failures';
 import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { VehicleRoute } from '@/shared/VehicleRoute';
+import { DealerSuggestion } from '../components/DealerSuggestion';
 import { HubTiles } from '../components/HubTiles';
 import { OdometerLine } from '../components/OdometerLine';
 
@@ -46,6 +47,7 @@ function Hub({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
           trailing={<CopyButton what="VIN" text={vehicle.vin} />}
         />
       </Card>
+      <DealerSuggestion vehicle={vehicle} />
       <HubTiles vehicle={vehicle} />
       <SyncSign />
       <FailureNotice title="Couldn't delete" error={deletion.error} />

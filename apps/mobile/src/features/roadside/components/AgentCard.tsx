@@ -4,10 +4,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { openAppSettings } from '@/device/links';
 import type { LocationState } from '@/device/location';
 import { shareText } from '@/device/share';
 import { copyAndTell, CopyButton } from '@/shared/CopyButton';
+import { openSettingsOrTell } from '@/shared/open-settings';
 import { useDriver, useOdometer, type OwnedVehicle } from '@/shared/queries';
 import { useNow } from '@/shared/use-today';
 import { factsAsText, locationFact, otherFacts, vinFact, type AgentFact } from '../agent-facts';
@@ -63,7 +63,7 @@ export function AgentCard({ vehicle, location, landmark, onLandmark }: Props): R
         <FactRow {...place} />
         <View className="gap-3 pb-4">
           {location.status === 'denied' && (
-            <Button variant="secondary" label="Allow location in Settings" onPress={() => void openAppSettings()} />
+            <Button variant="secondary" label="Allow location in Settings" onPress={() => void openSettingsOrTell()} />
           )}
           <TextField
             optional

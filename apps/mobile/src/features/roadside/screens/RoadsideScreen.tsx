@@ -15,6 +15,7 @@ import { AgentCard } from '../components/AgentCard';
 import { CallStarted } from '../components/CallStarted';
 import { HelpChoice, SafetyAdvice } from '../components/HelpChoice';
 import { RequestLog } from '../components/RequestLog';
+import { TowDestination } from '../components/TowDestination';
 import { phoneLines, type PhoneLine } from '../phone-lines';
 import { useLogRequest } from '../queries';
 
@@ -85,6 +86,7 @@ export function RoadsideScreen(): ReactNode {
         />
       )}
       <AgentCard vehicle={vehicle} location={location} landmark={landmark} onLandmark={setLandmark} />
+      {type === 'tow' && hasAccount && <TowDestination vehicle={vehicle} />}
       <SafetyAdvice type={type} />
       <RowGroup>
         <ListRow

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { DealersBackground } from '@/features/dealers';
 import { MaintenanceBackground } from '@/features/maintenance';
 import { RecallsBackground } from '@/features/recalls';
 
@@ -7,6 +8,7 @@ export function AccountBackground({ signedIn }: { signedIn: boolean }): ReactNod
   return (
     <>
       <MaintenanceBackground />
+      <DealersBackground />
       {signedIn && <RecallsBackground />}
     </>
   );

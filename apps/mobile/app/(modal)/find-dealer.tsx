@@ -1,0 +1,1 @@
+export { FindDealerScreen as default } from '@/features/dealers';

@@ -1,0 +1,1 @@
+export { PinPlot as PinMap } from './PinPlot';

@@ -1,0 +1,3 @@
+export { MAP_OVERLAP } from './frame';
+export { PinBadge } from './PinBadge';
+export { PinMap } from './PinMap';

@@ -1,0 +1,106 @@
+import { isFailure, type LocalStore, type OpenAccount } from '@companion/client';
+import { dealerSchema, openingStatus, type Dealer } from '@companion/domain';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { z } from 'zod';
+import { onForeground } from '@/device/foreground';
+import { useAppState, useOnline } from '@/shared/app-state';
+import { useOwnedVehicles, type OwnedVehicle } from '@/shared/queries';
+import type { StatusLine } from '@/shared/status-line';
+import { useLocalQuery } from '@/shared/use-local-query';
+import { useNow } from '@/shared/use-today';
+
+const RETRY_MS = 30_000;
+
+/** `dealer` is only ever one that is still in the network. */
+export type PreferredDealer =
+  | { status: 'ready'; dealer: Dealer }
+  | { status: 'left'; dealer: null; name: string | null }
+  /** `unsaved` was chosen on another phone, and its details have not reached this one. */
+  | { status: 'none' | 'loading' | 'unsaved'; dealer: null };
+
+// A copy that cannot be read counts as missing, and is fetched again.
+const savedCopySchema = z
+  .object({ dealer: dealerSchema.nullable(), left: z.boolean() })
+  .catch({ dealer: null, left: false });
+type SavedCopy = z.infer<typeof savedCopySchema>;
+
+/** Named by the dealer, so that a late reply about an earlier choice cannot replace the present one. */
+function copyKey(dealerId: string): string {
+  return `dealer:${dealerId}`;
+}
+
+async function readCopy(store: LocalStore, vehicleId: string, dealerId: string): Promise<SavedCopy | undefined> {
+  return (await store.kept(vehicleId, copyKey(dealerId), savedCopySchema))?.value;
+}
+
+/** The details are saved first, so the choice never lacks them. Null clears the choice. */
+export async function savePreferred(store: LocalStore, vehicles: OwnedVehicle[], dealer: Dealer | null): Promise<void> {
+  if (dealer) for (const { id } of vehicles) await store.keep(id, copyKey(dealer.id), { dealer, left: false });
+  await store.edit(async (editor) => {
+    for (const { id } of vehicles) await editor.update('vehicle', id, { preferredDealerId: dealer?.id ?? null });
+  });
+}
+
+/** The vehicles that have a preferred dealer, by that dealer's id. */
+export function byPreferredDealer(vehicles: OwnedVehicle[]): [dealerId: string, vehicles: OwnedVehicle[]][] {
+  const ids = new Set(vehicles.flatMap(({ preferredDealerId }) => preferredDealerId ?? []));
+  return [...ids].map((id) => [id, vehicles.filter(({ preferredDealerId }) => preferredDealerId === id)]);
+}
+
+async function refreshCopies({ api, store }: OpenAccount, dealerId: string, vehicleIds: string[]): Promise<void> {
+  const dealer = await api.getDealer({ params: { id: dealerId } }).catch((error: unknown) => {
+    if (isFailure(error, 'notFound')) return null;
+    throw error;
+  });
+  for (const id of vehicleIds) {
+    const lastKnown = dealer ?? (await readCopy(store, id, dealerId))?.dealer ?? null;
+    await store.keep(id, copyKey(dealerId), { dealer: lastKnown, left: !dealer });
+  }
+}
+
+/** Fetches each preferred dealer on mounting, on a new choice, on coming to the front and when the signal returns. */
+export function useFreshPreferredDealers(): void {
+  const account = useAppState((state) => (state.signedIn ? state.account : null));
+  const online = useOnline();
+  const wanted = byPreferredDealer(useOwnedVehicles().data ?? []).map(
+    ([dealerId, vehicles]) => [dealerId, vehicles.map(({ id }) => id)] as const,
+  );
+  const canFetch = account !== null && wanted.length > 0;
+  const { refetch } = useQuery({
+    queryKey: [account?.id, 'refresh dealers', wanted, online],
+    queryFn: canFetch ? () => Promise.all(wanted.map((each) => refreshCopies(account, ...each))) : skipToken,
+    refetchInterval: ({ state }) => online && state.status === 'error' && RETRY_MS,
+    gcTime: 0,
+  });
+  useEffect(() => (canFetch ? onForeground(() => void refetch()) : undefined), [canFetch, refetch]);
+}
+
+/** Renders nothing. Mount it while an account is open. */
+export function DealersBackground(): null {
+  useFreshPreferredDealers();
+  return null;
+}
+
+/** From the copy on this phone, so it needs no signal, no token and not even an open account. */
+export function usePreferredDealer(vehicle: OwnedVehicle | null | undefined): PreferredDealer {
+  const [vehicleId, dealerId] = [vehicle?.id ?? '', vehicle?.preferredDealerId ?? ''];
+  const { data, isPending } = useLocalQuery({
+    key: ['preferred dealer', vehicleId, dealerId],
+    watch: ['deviceValues'],
+    enabled: dealerId !== '',
+    read: async (store) => (await readCopy(store, vehicleId, dealerId)) ?? null,
+  });
+  if (!dealerId) return { status: 'none', dealer: null };
+  if (data?.left) return { status: 'left', dealer: null, name: data.dealer?.name ?? null };
+  if (data?.dealer) return { status: 'ready', dealer: data.dealer };
+  return { status: isPending ? 'loading' : 'unsaved', dealer: null };
+}
+
+export function useDealerStatus(vehicle: OwnedVehicle): StatusLine | undefined {
+  const { status, dealer } = usePreferredDealer(vehicle);
+  const now = useNow();
+  if (dealer) return { text: `${dealer.name}${dealer.sample ? ' (sample)' : ''} · ${openingStatus(dealer, now).text}` };
+  if (status === 'left') return { text: 'Left the network', tone: 'caution' };
+  return status === 'loading' ? undefined : { text: status === 'none' ? 'None chosen' : 'Details need a signal' };
+}
