@@ -24,7 +24,9 @@ function valueFor(schema, text) {
   if (schema.shape) {
     return Object.fromEntries(Object.entries(schema.shape).map(([name, field]) => [name, valueFor(field, text)]));
   }
-  const candidates = [text, randomUUID(), ...LIKELY, ...(schema.options ?? []), ['oil_change']];
+  if (schema.element) return [valueFor(schema.element, text)];
+  if (schema.def.items) return schema.def.items.map((item) => valueFor(item, text));
+  const candidates = [text, randomUUID(), ...LIKELY, ...(schema.options ?? []), 'oil_change', undefined, null];
   return candidates.find((value) => schema.safeParse(value).success);
 }
 
@@ -77,7 +79,7 @@ it('finds the routes that name a row', () => {
   );
 });
 
-it.each(idPlaces)("$name treats another account's id in $part as one that does not exist", async (place) => {
+it.each(idPlaces)("$name treats another account's id in its $field as one that does not exist", async (place) => {
   const before = await everythingOf(owner);
   const unknown = await askAsStranger(place, randomUUID());
   if (place.part === 'params') expect(unknown.status).toBe(404);
