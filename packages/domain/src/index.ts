@@ -7,6 +7,7 @@ export * from './dealers/index.ts';
 export * from './insurance/index.ts';
 export * from './maintenance/index.ts';
 export * from './manuals/index.ts';
+export * from './printing/index.ts';
 export * from './recalls/index.ts';
 export * from './roadside/index.ts';
 export * from './sync/index.ts';

@@ -32,8 +32,8 @@ export const routes = {
   manuals: (id: string): Href => ofVehicle('/manuals', id),
   insurance: (id: string): Href => ofVehicle('/insurance', id),
   accidentReports: (id: string): Href => ofVehicle('/accidents', id),
-  /** Resumes the named report or the vehicle's unfinished one, or starts one. It works with no vehicle too. */
-  accident: (params?: { vehicleId?: string; reportId?: string }): Href => at('/accident', params),
+  /** Resumes the named report or the vehicle's unfinished one, or starts a `fresh` one. It works with no vehicle too. */
+  accident: (params?: { vehicleId?: string; reportId?: string; fresh?: 'yes' }): Href => at('/accident', params),
   roadside: (params?: { vehicleId?: string; type?: HelpType }): Href => at('/roadside', params),
   findDealer: (params?: { vehicleId?: string; mode?: 'trouble' }): Href => at('/find-dealer', params),
 } as const;

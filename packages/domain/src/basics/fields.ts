@@ -15,6 +15,11 @@ export const coordinatesSchema = z.object({
 });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
+/** To about a meter. */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
 /** For a row whose position may be unknown. */
 export const optionalCoordinateFields = {
   lat: coordinatesSchema.shape.lat.nullable().default(null),

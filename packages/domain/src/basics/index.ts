@@ -1,4 +1,5 @@
 export * from './calendar-day.ts';
 export * from './distance.ts';
 export * from './fields.ts';
+export * from './html.ts';
 export * from './typed-number.ts';

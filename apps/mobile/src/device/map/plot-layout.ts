@@ -23,7 +23,9 @@ export interface PlotLayout {
 /** Enough for each pin to be pressed by itself. */
 export const PIN_SPACING = 38;
 const MARGIN = 28;
-const VISIBLE_HEIGHT = MAP_HEIGHT - MAP_OVERLAP;
+/** The strip at the top in which the plot's legend stands. */
+const LEGEND = 16;
+const VISIBLE_HEIGHT = MAP_HEIGHT - MAP_OVERLAP - LEGEND;
 const MOST_PINS = 9;
 const LEAST_SPAN_KM = 2;
 const LEAST_RING_PIXELS = 44;
@@ -64,9 +66,10 @@ export function layOutPlot(map: Omit<PinMapProps, 'onSelect'>, width: number): P
   const pixelsPerKm = Math.min((width - 2 * MARGIN) / across.span, (VISIBLE_HEIGHT - 2 * MARGIN) / down.span);
   const toScreen = ({ x, y }: Point): Point => ({
     x: width / 2 + (x - across.middle) * pixelsPerKm,
-    y: VISIBLE_HEIGHT / 2 + (y - down.middle) * pixelsPerKm,
+    y: LEGEND + VISIBLE_HEIGHT / 2 + (y - down.middle) * pixelsPerKm,
   });
-  const isInside = ({ x, y }: Point): boolean => Math.min(x, y, width - x, VISIBLE_HEIGHT - y) >= MARGIN - 4;
+  const isInside = ({ x, y }: Point): boolean =>
+    Math.min(x, y - LEGEND, width - x, LEGEND + VISIBLE_HEIGHT - y) >= MARGIN - 4;
 
   const origin = toScreen({ x: 0, y: 0 });
   const pins: PlacedPin[] = [];

@@ -1,4 +1,11 @@
-import { describeVehicle, formatMileage, vinGroups, type CurrentOdometer, type Fields } from '@companion/domain';
+import {
+  describeVehicle,
+  formatCoordinates,
+  formatMileage,
+  vinGroups,
+  type CurrentOdometer,
+  type Fields,
+} from '@companion/domain';
 import type { LocationFix, LocationState } from '@/device/location';
 import type { OwnedVehicle } from '@/shared/queries';
 
@@ -13,10 +20,6 @@ export interface AgentFact {
 }
 
 const FEET_PER_METER = 3.28084;
-
-export function coordinatesText({ lat, lng }: LocationFix): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-}
 
 function fixQuality({ accuracyMeters, takenAt }: LocationFix, now: Date, metric: boolean): string {
   const minutes = Math.round((now.getTime() - Date.parse(takenAt)) / 60_000);
@@ -36,7 +39,7 @@ const WITHOUT_FIX = {
 export function locationFact(location: LocationState, now: Date, metric: boolean): AgentFact {
   const named = { label: 'Location', name: 'location' };
   if (!location.fix) return { ...named, ...WITHOUT_FIX[location.status], text: null };
-  const value = coordinatesText(location.fix);
+  const value = formatCoordinates(location.fix);
   return { ...named, value, detail: fixQuality(location.fix, now, metric), text: value };
 }
 

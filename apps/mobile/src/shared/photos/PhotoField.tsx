@@ -1,4 +1,4 @@
-import { askToConfirm, Button, ButtonRow, Labelled, Sheet, Touchable } from '@companion/ui';
+import { askToConfirm, Button, ButtonRow, Labelled, Sheet } from '@companion/ui';
 import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
@@ -8,16 +8,8 @@ import { View } from 'react-native';
 import { FailureNotice } from '../failures';
 import { counted } from '../wording';
 import { IntakeNotice } from './IntakeNotice';
-import { PhotoImage } from './PhotoImage';
+import { FullPhoto, Thumbnails, type ShownPhoto } from './PhotoImage';
 import { usePhotoIntake, type KeepPhoto } from './use-photo-intake';
-
-interface ShownPhoto {
-  id: string;
-  width: number;
-  height: number;
-  /** For a photo that is not saved yet. */
-  uri?: string;
-}
 
 interface Props {
   label: string;
@@ -43,20 +35,7 @@ export function PhotoField({ label, photos, limit, onAdd, onDelete }: Props): Re
   return (
     <Labelled optional label={label} hint={room > 0 ? undefined : `The limit is ${counted(limit, 'photo')}.`}>
       <View className="gap-2">
-        {photos.length > 0 && (
-          <View className="flex-row flex-wrap gap-2">
-            {photos.map(({ id, uri }, index) => (
-              <Touchable
-                key={id}
-                label={`${label}: open photo ${index + 1}`}
-                onPress={() => setViewedId(id)}
-                className="h-24 w-24 overflow-hidden rounded-control border border-outline"
-              >
-                <PhotoImage id={id} uri={uri} label={`Photo ${index + 1}`} />
-              </Touchable>
-            ))}
-          </View>
-        )}
+        <Thumbnails label={label} photos={photos} onOpen={setViewedId} />
         <ButtonRow>
           <Button {...addButton} icon={Camera} label="Take photo" onPress={() => intake.add('camera', room, onAdd)} />
           <Button {...addButton} icon={Images} label="Choose" onPress={() => intake.add('gallery', room, onAdd)} />
@@ -66,9 +45,7 @@ export function PhotoField({ label, photos, limit, onAdd, onDelete }: Props): Re
       <Sheet title={label} open={viewed !== undefined} onClose={() => setViewedId(undefined)}>
         {viewed && (
           <>
-            <View className="overflow-hidden rounded-control" style={{ aspectRatio: viewed.width / viewed.height }}>
-              <PhotoImage id={viewed.id} uri={viewed.uri} label={label} fit="contain" />
-            </View>
+            <FullPhoto photo={viewed} label={label} />
             <FailureNotice title="Couldn't delete" error={deletion.error} />
             <Button
               variant="quiet"

@@ -1,4 +1,4 @@
-import { Icon, Text } from '@companion/ui';
+import { Icon, Text, Touchable } from '@companion/ui';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
@@ -46,6 +46,46 @@ export function PhotoImage({ id, uri: givenUri, label, fit = 'cover' }: Props): 
           </Text>
         </>
       )}
+    </View>
+  );
+}
+
+export interface ShownPhoto {
+  id: string;
+  width: number;
+  height: number;
+  /** For a photo that is not saved yet. */
+  uri?: string;
+}
+
+export function FullPhoto({ photo, label }: { photo: ShownPhoto; label: string }): ReactNode {
+  return (
+    <View className="overflow-hidden rounded-control" style={{ aspectRatio: photo.width / photo.height }}>
+      <PhotoImage id={photo.id} uri={photo.uri} label={label} fit="contain" />
+    </View>
+  );
+}
+
+interface ThumbnailsOptions {
+  label: string;
+  photos: ShownPhoto[];
+  onOpen: (id: string) => void;
+}
+
+export function Thumbnails({ label, photos, onOpen }: ThumbnailsOptions): ReactNode {
+  if (photos.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {photos.map(({ id, uri }, index) => (
+        <Touchable
+          key={id}
+          label={`${label}: open photo ${index + 1}`}
+          onPress={() => onOpen(id)}
+          className="h-24 w-24 overflow-hidden rounded-control border border-outline"
+        >
+          <PhotoImage id={id} uri={uri} label={`Photo ${index + 1}`} />
+        </Touchable>
+      ))}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
+import { useAccidentStatus } from '@/features/accident';
 import { useDealerStatus } from '@/features/dealers';
 import { useInsuranceStatus } from '@/features/insurance';
 import { useMaintenanceStatus } from '@/features/maintenance';
@@ -31,7 +32,13 @@ export function HubTiles({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
     { title: 'Recalls', icon: ShieldAlert, to: routes.recalls(id), status: useRecallStatus(vehicle) },
     { title: 'Maintenance', icon: Wrench, to: routes.maintenance(id), status: useMaintenanceStatus(vehicle) },
     { title: 'Roadside', icon: LifeBuoy, to: routes.roadside({ vehicleId: id }), status: { text: 'Day and night' } },
-    { title: 'Accident', icon: TriangleAlert, to: routes.accidentReports(id), tone: 'danger' },
+    {
+      title: 'Accident',
+      icon: TriangleAlert,
+      to: routes.accidentReports(id),
+      status: useAccidentStatus(vehicle),
+      tone: 'danger',
+    },
     { title: 'Service Booking', icon: CalendarPlus, to: routes.book(id) },
     { title: 'Dealer', icon: MapPin, to: routes.findDealer({ vehicleId: id }), status: useDealerStatus(vehicle) },
     { title: 'Insurance', icon: Umbrella, to: routes.insurance(id), status: useInsuranceStatus(vehicle) },

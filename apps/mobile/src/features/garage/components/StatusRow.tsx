@@ -1,9 +1,11 @@
 import { Card, Icon, Text, type Glyph } from '@companion/ui';
 import { router, type Href } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
+import { useAccidentStatus } from '@/features/accident';
 import { useMaintenanceStatus } from '@/features/maintenance';
 import { SafetyWarning, useRecallStatus } from '@/features/recalls';
 import type { OwnedVehicle } from '@/shared/queries';
@@ -20,7 +22,8 @@ function linked(line: StatusLine | undefined, icon: Glyph, to: Href): LinkedLine
 export function StatusRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const recalls = linked(useRecallStatus(vehicle), ShieldAlert, routes.recalls(vehicle.id));
   const service = linked(useMaintenanceStatus(vehicle), Wrench, routes.maintenance(vehicle.id));
-  const line = mostPressing([recalls, service]) ?? recalls;
+  const accident = linked(useAccidentStatus(vehicle), FilePen, routes.accident({ vehicleId: vehicle.id }));
+  const line = mostPressing([recalls, service, accident]) ?? recalls;
   if (!line)
     return (
       <Card variant="inset" className="min-h-12">

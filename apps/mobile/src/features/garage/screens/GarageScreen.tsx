@@ -2,6 +2,7 @@ import { RoundButton, Screen } from '@companion/ui';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { UnattachedReports } from '@/features/accident';
 import { NotSyncedNotice, SyncSign } from '@/features/sync-status';
 import { useMakerProfile } from '@/shared/app-state';
 import { Loaded } from '@/shared/failures';
@@ -31,6 +32,7 @@ export function GarageScreen(): ReactNode {
           hasVehicles ? owned.map((vehicle) => <GarageCard key={vehicle.id} vehicle={vehicle} />) : <EmptyGarage />
         }
       </Loaded>
+      <UnattachedReports />
       {hasVehicles ? <SyncSign /> : <HelpButtons />}
     </Screen>
   );

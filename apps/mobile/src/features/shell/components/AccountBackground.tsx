@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AccidentBackground } from '@/features/accident';
 import { DealersBackground } from '@/features/dealers';
 import { MaintenanceBackground } from '@/features/maintenance';
 import { RecallsBackground } from '@/features/recalls';
@@ -9,6 +10,7 @@ export function AccountBackground({ signedIn }: { signedIn: boolean }): ReactNod
     <>
       <MaintenanceBackground />
       <DealersBackground />
+      <AccidentBackground />
       {signedIn && <RecallsBackground />}
     </>
   );

@@ -3,7 +3,7 @@ import { eraseAccount } from '../deletion.ts';
 import { countTryFrom } from '../rate-limits.ts';
 import { emailField, passwordField, type Field } from './fields.ts';
 import { serveForm, type PageTools } from './form.ts';
-import { html } from './html.ts';
+import { html } from '@companion/domain';
 import { forgotPasswordLink } from './reset-password.ts';
 
 const understoodField: Field = {

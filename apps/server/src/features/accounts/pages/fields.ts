@@ -1,6 +1,6 @@
 import { textOfAtMost } from '@companion/domain';
 import { z } from 'zod';
-import { html, type Html } from './html.ts';
+import { html, type Html } from '@companion/domain';
 
 export interface Field {
   label: string;

@@ -1,8 +1,7 @@
 import { hash } from 'node:crypto';
-import { PHONE_SIGN_IN_REDIRECT, type MakerProfile } from '@companion/domain';
+import { PHONE_SIGN_IN_REDIRECT, type MakerProfile , html, type Html } from '@companion/domain';
 import type { FastifyReply } from 'fastify';
 import { HttpProblem } from '../../../http/problem.ts';
-import { html, type Html } from './html.ts';
 import { STYLE } from './style.ts';
 
 export interface Page {

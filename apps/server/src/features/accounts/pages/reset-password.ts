@@ -6,7 +6,7 @@ import { canSendResetLinks, RESET_LINK_MINUTES, RESET_PAGE_PATH } from '../reset
 import { addressWith, findAppReturn, type AppReturn } from './app-return.ts';
 import { emailField, newPasswordField } from './fields.ts';
 import { serveForm, type PageTools } from './form.ts';
-import { html, type Html } from './html.ts';
+import { html, type Html } from '@companion/domain';
 import { DeadEnd, WEB_APP_LINK } from './layout.ts';
 
 const FORGOT_PAGE_PATH = '/auth/forgot-password';

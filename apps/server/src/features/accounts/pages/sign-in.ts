@@ -4,7 +4,7 @@ import { countTryFrom } from '../rate-limits.ts';
 import { addressWith, addressWithCode, requireAppReturn, type AppReturn } from './app-return.ts';
 import { emailField, nameField, newPasswordField, passwordField } from './fields.ts';
 import { serveForm, type PageTools } from './form.ts';
-import { html, type Html } from './html.ts';
+import { html, type Html } from '@companion/domain';
 import { forgotPasswordLink } from './reset-password.ts';
 
 const CREATE_ACCOUNT_PATH = '/auth/create-account';

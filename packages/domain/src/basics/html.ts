@@ -1,15 +1,15 @@
-import escapeHtml from 'escape-html';
-
-/** Markup that is safe to send. */
+/** Markup in which no one's text can act as markup. */
 export interface Html {
   markup: string;
 }
 
 type Part = Html | Html[] | string | false | undefined;
 
+const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+
 function markupOf(part: Part): string {
   if (!part) return '';
-  if (typeof part === 'string') return escapeHtml(part);
+  if (typeof part === 'string') return part.replace(/[&<>"']/g, (sign) => ENTITIES[sign] ?? sign);
   return Array.isArray(part) ? part.map(markupOf).join('') : part.markup;
 }
 

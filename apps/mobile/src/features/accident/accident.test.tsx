@@ -1,0 +1,119 @@
+import { expect, test } from '@jest/globals';
+import { addTestVehicle } from '@companion/client/testing';
+import { screen, waitFor } from '@testing-library/react-native';
+import { unzipSync } from 'fflate';
+import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press, restartApp, signedIn } from '@/testing/app';
+import { phone } from '@/testing/phone';
+
+const reportsOf = (id) => phone.backend.world.owner.list('accidentReport', id);
+
+async function openFlow() {
+  const id = await ownerWithVehicle();
+  await launchApp();
+  await press('Accident for Daily');
+  await screen.findByLabelText('What happened');
+  return id;
+}
+
+test('opening the flow dials nothing and leaves no draft', async () => {
+  phone.location.position = { lat: 42.33143, lng: -83.04575 };
+  await openFlow();
+  await screen.findByText('42.33143, -83.04575');
+  await press('Close');
+  await press(/^Daily/);
+  await screen.findByText('Record what happened');
+  expect(phone.dialer.dialled).toEqual([]);
+});
+
+test('what was typed just before the app was killed is kept, resumed from the Garage and synced', async () => {
+  phone.location.position = { lat: 42.33143, lng: -83.04575 };
+  phone.backend.behave('timeOut', 'checkRecalls');
+  const id = await openFlow();
+  await screen.findByText('42.33143, -83.04575');
+  await fillIn('Where', 'Main and 5th');
+  await screen.findByText('Daily · Draft saved');
+  await fillIn('What happened', 'Hit from behind');
+  phone.killApp();
+  await restartApp();
+
+  await press('Unfinished accident report');
+  expect(await screen.findByLabelText('What happened')).toHaveDisplayValue('Hit from behind');
+  const saved = { locationText: 'Main and 5th', description: 'Hit from behind', lat: 42.33143, injuries: null };
+  await waitFor(() => expect(reportsOf(id)).toMatchObject([saved]));
+
+  await press('This is a new accident');
+  await waitFor(() => expect(screen.getByLabelText('What happened')).toHaveDisplayValue(''));
+});
+
+test('offline, a report is completed after a list of what is missing, and shared', async () => {
+  await openFlow();
+  phone.network.setAirplaneMode(true);
+  await press('Photos', 'tab');
+  phone.photos.shot = { width: 3000, height: 4000 };
+  await press('Take a photo: License plates');
+  await press('Turn the light on');
+  await waitFor(() => expect(phone.camera.torch).toBe(true));
+  await press('Take photo');
+  await screen.findByText('1 of 20 photos');
+
+  await press('Next');
+  await screen.findByText("You're offline");
+  await press('Complete');
+  await screen.findByText(/• Whether anyone was hurt/);
+  await press('Complete anyway');
+  await screen.findByText('Daily · Complete');
+
+  await press('Share');
+  await press(/^The report as a PDF/);
+  await waitFor(() => expect(phone.shareSheet.files).toHaveLength(1));
+  expect(phone.printer.jobs[0].html).toMatch(/Not answered[^]*1C4RJFBGXGC300123[^]*data:image\/jpeg[^]*License plates/);
+  await press('Share');
+  await press(/^Only the photos/);
+  await waitFor(() => expect(phone.shareSheet.files).toHaveLength(2));
+  const photo = unzipSync(phone.shareSheet.files[1].bytes)['01 License plates.jpg'];
+  expect(phone.photos.inspect(photo)).toMatchObject({ width: 1536, height: 2048, compress: 0.8 });
+});
+
+test('a denied camera links to Settings, and an unreadable image harms no other', async () => {
+  await openFlow();
+  await press('Photos', 'tab');
+  phone.photos.cameraAllowed = false;
+  await press('Take a photo: The whole scene');
+  await press('Open Settings');
+  expect(phone.links.settingsOpened).toBe(1);
+
+  phone.photos.picked = ['damaged', { width: 800, height: 600 }];
+  await press('Choose photos: The whole scene');
+  await screen.findByText("1 image couldn't be read.");
+  await screen.findByText('1 of 20 photos');
+});
+
+test('with no vehicle the draft stays on the phone, and syncs once it is given one', async () => {
+  await signedIn();
+  await launchApp();
+  await screen.findByText('Add your first vehicle');
+  await press('Accident');
+  await fillIn('Where', 'Main and 5th');
+  await screen.findByText('Draft saved');
+  expect(phone.backend.world.owner.rows.size).toBe(0);
+
+  const id = await onOtherPhone((other) => addTestVehicle(other));
+  await restartApp();
+  await press(/Draft · Main and 5th/);
+  await press('Choose the vehicle');
+  await screen.findByText('Which vehicle was it?');
+  await press(/^Daily/);
+  await waitFor(() => expect(reportsOf(id)).toMatchObject([{ locationText: 'Main and 5th' }]));
+});
+
+test('a full disk is said at once, and Retry saves everything typed meanwhile', async () => {
+  const id = await openFlow();
+  phone.disk.full = true;
+  await fillIn('Where', 'Main and 5th');
+  await fillIn('Their name', 'Other Driver');
+  await screen.findByText('Not saved yet');
+  phone.disk.full = false;
+  await press('Retry');
+  const saved = { locationText: 'Main and 5th', otherParty: { name: 'Other Driver' } };
+  await waitFor(() => expect(reportsOf(id)).toMatchObject([saved]));
+});

@@ -1,0 +1,79 @@
+import type { LocalStore } from '@companion/client';
+import { inTurn, keepTyping, settleTyping, type Report, type ReportFields } from './draft-store';
+
+const PAUSE_MS = 1_500;
+
+interface Listener {
+  onCreated(): void;
+  /** Null once a later write has succeeded. */
+  onFailure(error: unknown): void;
+}
+
+/** Saves each change of one report at once. The row is made by the first, so merely looking leaves no draft. */
+export class DraftWriter {
+  readonly #store: LocalStore;
+  readonly #opened: Report;
+  readonly #listener: Listener;
+  #exists: boolean;
+  /** Stays until a write succeeds, so a full disk loses nothing while the screen is open. */
+  #unsaved: Partial<ReportFields> = {};
+  #pause: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(store: LocalStore, opened: Report, exists: boolean, listener: Listener) {
+    this.#store = store;
+    this.#opened = opened;
+    this.#exists = exists;
+    this.#listener = listener;
+  }
+
+  /** For what the app fills in, which is no reason to start a report. */
+  prefill(changed: Partial<ReportFields>): void {
+    if (this.#exists) this.change(changed);
+    else this.#unsaved = { ...this.#unsaved, ...changed };
+  }
+
+  change(changed: Partial<ReportFields>): void {
+    this.#unsaved = { ...this.#unsaved, ...changed };
+    this.#run(() => this.#write()).catch(() => undefined);
+    clearTimeout(this.#pause);
+    this.#pause = setTimeout(() => this.close(), PAUSE_MS);
+  }
+
+  /** Resolves once the report's row exists and holds every change. */
+  save(): Promise<void> {
+    clearTimeout(this.#pause);
+    return this.#run(async () => {
+      await this.#write();
+      await settleTyping(this.#store, this.#opened.id);
+    });
+  }
+
+  /** Moves what was typed into the report, without starting one. */
+  close(): void {
+    clearTimeout(this.#pause);
+    this.#run(() => settleTyping(this.#store, this.#opened.id)).catch(() => undefined);
+  }
+
+  async #run(work: () => Promise<void>): Promise<void> {
+    try {
+      await inTurn(this.#store, work);
+    } catch (error) {
+      this.#listener.onFailure(error);
+      throw error;
+    }
+  }
+
+  async #write(): Promise<void> {
+    const { id, parentId, ...fields } = this.#opened;
+    const writing = this.#unsaved;
+    if (!this.#exists) {
+      await this.#store.edit((editor) => editor.create('accidentReport', parentId, { ...fields, ...writing }, id));
+      this.#exists = true;
+      this.#listener.onCreated();
+    } else if (Object.keys(writing).length > 0) {
+      await keepTyping(this.#store, id, writing);
+    }
+    if (this.#unsaved === writing) this.#unsaved = {};
+    this.#listener.onFailure(null);
+  }
+}

@@ -1,0 +1,68 @@
+import { describeVehicle, stillMissing } from '@companion/domain';
+import { askToChoose, askToConfirm, showToast } from '@companion/ui';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useAccount } from '@/shared/app-state';
+import { goBack } from '@/shared/routes';
+import { shareReportPdf, shareReportPhotos } from './export-report';
+import { readPhotos } from './queries';
+import type { Draft } from './use-draft';
+
+export type ReportAction = 'share' | 'complete' | 'attach' | 'delete';
+
+/** What the owner can do with a report as a whole. Each asks first, and their failures show in one place. */
+export function useReportActions(draft: Draft): UseMutationResult<void, Error, ReportAction> {
+  const account = useAccount();
+  const { store } = account;
+  const { id } = draft.report;
+
+  async function share(): Promise<void> {
+    const options = [
+      { value: shareReportPdf, label: 'The report as a PDF', detail: 'For your insurer, photos included' },
+      { value: shareReportPhotos, label: 'Only the photos', detail: 'Full size, in a zip file' },
+    ];
+    const hasPhotos = (await readPhotos(store, id)).length > 0;
+    const send = hasPhotos ? await askToChoose({ title: 'What do you want to share?', options }) : shareReportPdf;
+    await send?.(account, draft);
+  }
+
+  async function complete(): Promise<void> {
+    const missing = stillMissing(draft.report, (await readPhotos(store, id)).length, draft.vehicle !== undefined);
+    const question = {
+      title: 'Some things are missing',
+      text: `An insurer may ask for:\n${missing.map((name) => `• ${name}`).join('\n')}`,
+      confirmLabel: 'Complete anyway',
+      cancelLabel: 'Keep editing',
+    };
+    if (missing.length > 0 && !(await askToConfirm(question))) return;
+    draft.change({ status: 'complete' });
+    await draft.save();
+    showToast('Report complete. Share it with your insurer when you are ready.');
+  }
+
+  async function attach(): Promise<void> {
+    const vehicleId = await askToChoose({
+      title: 'Which vehicle was it?',
+      options: (await store.list('vehicle')).map((row) => ({
+        value: row.id,
+        label: row.nickname,
+        detail: describeVehicle(row),
+      })),
+    });
+    if (!vehicleId) return;
+    await draft.save();
+    await store.edit((editor) => editor.attach(id, vehicleId));
+  }
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: 'Delete this report?',
+      text: "It goes from all your devices, with its photos. It can't be undone.",
+    };
+    if (!(await askToConfirm({ ...question, confirmLabel: 'Delete report', destructive: true }))) return;
+    await store.edit((editor) => editor.remove(id));
+    goBack();
+    showToast('Report deleted');
+  }
+
+  return useMutation({ mutationFn: (action) => ({ share, complete, attach, delete: remove })[action]() });
+}

@@ -1,0 +1,2 @@
+export * from './blocks.ts';
+export { printedDocument } from './pages.ts';
