@@ -78,6 +78,12 @@ describe('the schedule formula', () => {
     expect(groupSchedule([oil, wipers]).attention).toEqual([wipers, oil]);
   });
 
+  it('puts a recorded item before one that is only assumed to be near', () => {
+    const filter = item({ type: 'engine_air_filter', at: 29_700 });
+    const oil = item({ done: entry('2026-03-01', 25_000), at: 29_700 });
+    expect(groupSchedule([filter, oil]).attention).toEqual([oil, filter]);
+  });
+
   it('lists what is not yet due by how soon it comes, not by how much of it is used', () => {
     const plugs = item({ type: 'spark_plugs', done: entry('2020-01-01', 0), at: 90_000 });
     const oil = item({ done: entry('2026-03-01', 89_000), at: 90_000 });

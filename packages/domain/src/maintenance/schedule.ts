@@ -103,11 +103,11 @@ function roughDaysLeft({ distanceLeft, daysLeft, unit }: ScheduleItem): number {
   return Math.min(milesLeft / USUAL_MILES_PER_DAY, daysLeft ?? Infinity);
 }
 
-/** Items with no record keep the template's order, in which the commonest services come first. */
+/** What a record proves comes before what is assumed. Items with no record keep the template's order. */
 export function groupSchedule(items: readonly ScheduleItem[]): Record<ScheduleGroup, ScheduleItem[]> {
   const within = (group: ScheduleGroup): ScheduleItem[] => items.filter((item) => scheduleGroup(item) === group);
   return {
-    attention: within('attention').sort(mostUrgentFirst),
+    attention: within('attention').sort((a, b) => Number(!a.lastDone) - Number(!b.lastDone) || mostUrgentFirst(a, b)),
     later: within('later').sort((a, b) => roughDaysLeft(a) - roughDaysLeft(b)),
     unrecorded: within('unrecorded'),
     off: within('off'),

@@ -13,7 +13,7 @@ import {
   type VehicleSchedule,
   type YearTotal,
 } from '@companion/client';
-import { SERVICE_TYPE_LABELS, serviceKey, type ScheduleItem } from '@companion/domain';
+import { localDay, SERVICE_TYPE_LABELS, serviceKey, type ScheduleItem } from '@companion/domain';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -22,6 +22,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useAccount } from '@/shared/app-state';
 import type { OwnedVehicle } from '@/shared/queries';
 import { useLocalQuery } from '@/shared/use-local-query';
@@ -33,11 +34,18 @@ export const SCHEDULE_TOPICS: StoreTopic[] = ['reading', 'record', 'scheduleChoi
 /** Null until the phone has all of the account's records. */
 export function useSchedule(vehicle: OwnedVehicle): UseQueryResult<VehicleSchedule | null> {
   const today = useToday();
-  return useLocalQuery({
-    key: ['schedule', vehicle.id, vehicle.odometerUnit, today],
+  const query = useLocalQuery({
+    key: ['schedule', vehicle.id, vehicle.odometerUnit],
     watch: SCHEDULE_TOPICS,
-    read: (store) => readSchedule(store, vehicle, today),
+    read: (store) => readSchedule(store, vehicle, localDay(new Date())),
   });
+  // With the day in the key, midnight would blank the screen and close whatever sheet is open on it.
+  const { data, refetch } = query;
+  const isOfAnotherDay = Boolean(data) && data?.today !== today;
+  useEffect(() => {
+    if (isOfAnotherDay) void refetch();
+  }, [isOfAnotherDay, refetch]);
+  return query;
 }
 
 export function findItem({ items }: VehicleSchedule, serviceType: string): ScheduleItem | undefined {

@@ -9,7 +9,9 @@ export function useMaintenanceStatus(vehicle: OwnedVehicle): StatusLine | undefi
   const schedule = useSchedule(vehicle).data;
   if (!schedule) return undefined;
   const { attention, later, unrecorded } = groupSchedule(schedule.items);
-  const [next] = [...attention, ...later];
+  // Until it passes its first interval a vehicle is new, and counting from zero is right.
+  const isNew = unrecorded.every(({ state }) => state === 'ok');
+  const [next] = [...attention, ...later, ...(isNew ? unrecorded : [])];
   if (!next) return { text: unrecorded.length > 0 ? 'Add your last service' : 'Nothing scheduled' };
   const text = `${serviceTypeLabel(next.serviceType)} ${describeGap(next)}`;
   if (next.state === 'ok') return { text };

@@ -36,7 +36,10 @@ export const scheduleFile = {
   row: z
     .object({
       make: z.string(),
-      model: z.string().max(100, 'Use 100 characters or fewer.'),
+      model: z
+        .string()
+        .max(100, 'Use 100 characters or fewer.')
+        .regex(/^$|[a-z\d]/i, 'Write a model, or nothing for every model.'),
       years: yearsCell,
       serviceType: serviceTypeSchema.transform((name) => serviceTypeNamed(name.replace(/\s+/g, ' '), [])),
       intervalMiles: intervalCell(/\s*(mi|miles)$/i, SHORTEST_INTERVAL_MILES, MAX_ODOMETER),

@@ -82,14 +82,16 @@ it('names each bad row, and keeps the schedules loaded before', async () => {
     'Jeep,,2020-2011,coolant,5000,',
     'Jeep,,,battery,,',
     'Jeep,,,tires,7.5,1.5',
+    'Jeep,?,,alignment,5000,',
   );
-  await expect(bad).rejects.toThrow('It has 5 bad rows.');
+  await expect(bad).rejects.toThrow('It has 6 bad rows.');
   expect(log).toEqual([
     'Line 3: Line 2 already gives this service for one of these model years.',
     expect.stringMatching(/^Line 4: make "Ford": Write one of: .*Jeep/),
     'Line 5: years "2020-2011": Write model years as 2016, 2011-2020 or 2021+.',
     'Line 6: It needs miles, months or both.',
     expect.stringMatching(/^Line 7: intervalMiles "7.5": Write a whole number .* intervalMonths "1.5": Write a whole/),
+    'Line 8: model "?": Write a model, or nothing for every model.',
   ]);
   expect((await template('Jeep', 'Compass', 2016)).items).toMatchObject([{ intervalMiles: 9_000 }]);
 });

@@ -8,6 +8,7 @@ import {
 } from '@companion/domain';
 import { Button, FlowShell, FormTextField, Text } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -97,7 +98,7 @@ export function RecordForm({ vehicle, opened, start, onClose }: Props): ReactNod
           Not saved yet. Check the marked fields.
         </Text>
       )}
-      <Button size="large" label="Save" busy={save.isPending} onPress={submit} />
+      <Button size="large" label="Save" busy={save.isPending || save.data} onPress={submit} />
     </>
   );
   return (
@@ -135,7 +136,15 @@ export function RecordForm({ vehicle, opened, start, onClose }: Props): ReactNod
           />
         )}
       />
-      <FormTextField optional tabular control={control} name="costCents" label="Cost" inputMode="decimal" suffix="$" />
+      <FormTextField
+        optional
+        tabular
+        control={control}
+        name="costCents"
+        label="Cost"
+        inputMode="decimal"
+        icon={DollarSign}
+      />
       <ShopField control={control} />
       <FormTextField optional multiline control={control} name="notes" label="Notes" />
       <PhotoField

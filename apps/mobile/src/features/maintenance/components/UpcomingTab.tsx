@@ -6,11 +6,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import type { OwnedVehicle } from '@/shared/queries';
 import { addresses } from '../addresses';
-import { describeInterval, SOURCE_NOTES, WHEN_LAST_DONE } from '../copy';
+import { COUNTS_FROM_START, describeDue, describeInterval, SOURCE_NOTES, WHEN_LAST_DONE } from '../copy';
 import { serviceIcon } from '../service-icons';
 import { ItemCard } from './ItemCard';
 import { OdometerCard } from './OdometerCard';
 import { ReminderOffer } from './ReminderOffer';
+
+function rowDetail(item: ScheduleItem): string {
+  if (!item.enabled) return describeInterval(item.interval, item.unit);
+  return item.state === 'overdue' ? WHEN_LAST_DONE : describeDue(item);
+}
 
 export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; schedule: VehicleSchedule }): ReactNode {
   const { attention, later, unrecorded, off } = groupSchedule(schedule.items);
@@ -20,14 +25,14 @@ export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; sche
 
   const rows = (items: ScheduleItem[]): ReactNode => (
     <RowGroup>
-      {items.map(({ serviceType, interval, unit }) => (
+      {items.map((item) => (
         <ListRow
-          key={serviceType}
-          icon={serviceIcon(serviceType)}
+          key={item.serviceType}
+          icon={serviceIcon(item.serviceType)}
           tone="neutral"
-          title={serviceTypeLabel(serviceType)}
-          detail={describeInterval(interval, unit)}
-          onPress={() => router.push(addresses.service(vehicle.id, serviceType))}
+          title={serviceTypeLabel(item.serviceType)}
+          detail={rowDetail(item)}
+          onPress={() => router.push(addresses.service(vehicle.id, item.serviceType))}
         />
       ))}
     </RowGroup>
@@ -46,7 +51,7 @@ export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; sche
       {attention.length + later.length > 0 && <ReminderOffer />}
       {unrecorded.length > 0 && (
         <>
-          <SectionHeading title="No record yet" detail={`${WHEN_LAST_DONE} Open one to add its last service.`} />
+          <SectionHeading title="No record yet" detail={COUNTS_FROM_START} />
           {rows(unrecorded)}
         </>
       )}

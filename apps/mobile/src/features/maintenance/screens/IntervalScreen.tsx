@@ -9,7 +9,7 @@ import {
 import { Button, Chip, FlowShell, FormTextField, showToast, Text } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { FailureNotice } from '@/shared/failures';
@@ -65,7 +65,7 @@ function IntervalForm({ vehicle, schedule, item, onClose }: Props): ReactNode {
   const footer = (
     <>
       <FailureNotice title="Couldn't save" error={adjust.error} />
-      <Button size="large" label="Save" busy={adjust.isPending} onPress={submit} />
+      <Button size="large" label="Save" busy={adjust.isPending || adjust.isSuccess} onPress={submit} />
     </>
   );
   return (
@@ -109,10 +109,7 @@ function IntervalForm({ vehicle, schedule, item, onClose }: Props): ReactNode {
 
 function Interval({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const { serviceType = '' } = useLocalSearchParams<{ serviceType?: string }>();
-  const latest = useSchedule(vehicle).data;
-  // The form outlives a new read of the schedule, as at midnight.
-  const [schedule, setSchedule] = useState(latest);
-  if (!schedule && latest) setSchedule(latest);
+  const schedule = useSchedule(vehicle).data;
   const close = (): void => goBack(routes.maintenance(vehicle.id));
   if (schedule) {
     return (
