@@ -1,6 +1,6 @@
 import { phone } from '@/testing/phone';
 import { accountFiles, accountFileUri } from './files';
-import { pickPhotos, preparePhoto, scaledPhoto, takeInterruptedPhotos, takePhoto } from './photos';
+import { pickPhotos, preparePhoto, scaledPhoto, takePhoto } from './photos';
 
 const SMALL = { width: 800, height: 600 };
 
@@ -56,10 +56,4 @@ test('a stored photo gives a smaller data URI, and is never deleted', async () =
   expect(phone.photos.inspect(Buffer.from(base64, 'base64'))).toMatchObject({ width: 400, height: 300 });
   await preparePhoto(uri);
   expect(phone.disk.fileUris()).toEqual([uri]);
-});
-
-test('a photo taken while the app was dead is given once', async () => {
-  phone.photos.interrupted = [SMALL];
-  expect(await takeInterruptedPhotos()).toHaveLength(1);
-  expect(await takeInterruptedPhotos()).toEqual([]);
 });

@@ -44,12 +44,6 @@ export async function pickPhotos(limit: number): Promise<PhotoChoice> {
   return choiceOf(await openGallery(limit), limit);
 }
 
-/** What was chosen while Android had ended the app behind the camera or picker. Each is given once. */
-export async function takeInterruptedPhotos(): Promise<string[]> {
-  const pending = await ImagePicker.getPendingResultAsync();
-  return pending && 'assets' in pending ? urisOf(pending) : [];
-}
-
 /** Makes a newly chosen picture an upright JPEG to keep, and deletes the camera's or picker's copy at `uri`. */
 export async function preparePhoto(uri: string): Promise<PreparedPhoto> {
   try {

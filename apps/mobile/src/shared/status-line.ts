@@ -1,4 +1,5 @@
 import type { Tone } from '@companion/ui';
+import type { Href } from 'expo-router';
 
 /** What can lead a Garage card, most pressing first. */
 export const CONCERNS = ['unsafe', 'recall', 'overdue', 'accidentDraft', 'dueSoon'] as const;
@@ -12,6 +13,8 @@ export interface StatusLine {
   concern?: (typeof CONCERNS)[number];
   /** For the Garage card, where no title stands above it: "1 open recall". Without it, `text` is used. */
   headline?: string;
+  /** Where the Garage card's line leads, if not to the feature's own screen. */
+  to?: Href;
 }
 
 export function mostPressing<Line extends StatusLine>(lines: (Line | undefined)[]): Line | undefined {

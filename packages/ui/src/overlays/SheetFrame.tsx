@@ -1,12 +1,12 @@
-import { durations } from '@companion/config/tokens.ts';
 import X from 'lucide-react-native/icons/x';
-import { memo, useEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing, Modal, Platform, StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../content/Text.tsx';
 import { RoundButton } from '../controls/Button.tsx';
 import { AboveKeyboard, ScrollBody, StickyFooter } from '../layout/ScrollBody.tsx';
 import { useReducedMotion } from '../theme/appearance.tsx';
+import { Reveal } from './Reveal';
 import { createTopmostHook } from './topmost.ts';
 import { usePresence } from './use-presence.ts';
 
@@ -60,24 +60,10 @@ const useFrontWindow = createTopmostHook();
 
 function SheetWindow(props: Props): ReactNode {
   const { open, onClose, title, above } = props;
-  const [progress] = useState(() => new Animated.Value(0));
   const travel = useReducedMotion() ? 0 : 160;
   const inFront = useFrontWindow();
   const { top } = useSafeAreaInsets();
 
-  useEffect(() => {
-    const slide = Animated.timing(progress, {
-      toValue: open ? 1 : 0,
-      duration: open ? durations.normal : durations.quick,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    slide.start();
-    return () => slide.stop();
-  }, [open, progress]);
-
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [travel, 0] });
-  const opacity = progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [0, 1, 1] });
   return (
     <Modal
       transparent
@@ -87,9 +73,9 @@ function SheetWindow(props: Props): ReactNode {
       aria-hidden={Platform.OS === 'web' && !inFront}
       onRequestClose={onClose}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
+      <Reveal open={open} style={StyleSheet.absoluteFill}>
         <View className="bg-scrim/60 flex-1" />
-      </Animated.View>
+      </Reveal>
       <AboveKeyboard>
         {/* Not a button: keyboards and screen readers have their own ways to close. */}
         <View
@@ -99,11 +85,9 @@ function SheetWindow(props: Props): ReactNode {
           onStartShouldSetResponder={() => open}
           onResponderRelease={() => onClose()}
         />
-        <Animated.View
-          style={{ flexShrink: 1, opacity, transform: [{ translateY }], pointerEvents: open ? 'auto' : 'none' }}
-        >
+        <Reveal open={open} travel={travel} style={{ flexShrink: 1, pointerEvents: open ? 'auto' : 'none' }}>
           <LastOpenPanel {...props} />
-        </Animated.View>
+        </Reveal>
       </AboveKeyboard>
       {above}
     </Modal>

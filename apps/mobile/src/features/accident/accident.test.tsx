@@ -41,6 +41,8 @@ test('what was typed just before the app was killed is kept, resumed from the Ga
   const saved = { locationText: 'Main and 5th', description: 'Hit from behind', lat: 42.33143, injuries: null };
   await waitFor(() => expect(reportsOf(id)).toMatchObject([saved]));
 
+  await press('Close');
+  await press('Accident for Daily');
   await press('This is a new accident');
   await waitFor(() => expect(screen.getByLabelText('What happened')).toHaveDisplayValue(''));
 });
@@ -85,7 +87,8 @@ test('a denied camera links to Settings, and an unreadable image harms no other'
   phone.photos.picked = ['damaged', { width: 800, height: 600 }];
   await press('Choose photos: The whole scene');
   await screen.findByText("1 image couldn't be read.");
-  await screen.findByText('1 of 20 photos');
+  const photos = () => [...phone.backend.world.owner.rows.values()].filter(({ entity }) => entity === 'accidentPhoto');
+  await waitFor(() => expect(photos()).toMatchObject([{ fields: { width: 800, height: 600 } }]));
 });
 
 test('with no vehicle the draft stays on the phone, and syncs once it is given one', async () => {
@@ -116,4 +119,23 @@ test('a full disk is said at once, and Retry saves everything typed meanwhile', 
   await press('Retry');
   const saved = { locationText: 'Main and 5th', otherParty: { name: 'Other Driver' } };
   await waitFor(() => expect(reportsOf(id)).toMatchObject([saved]));
+});
+
+test("with an expired token a report can be made, and last month's draft is not typed over", async () => {
+  const id = await ownerWithVehicle();
+  const old = { occurredAt: new Date(Date.now() - 30 * 86_400_000).toISOString(), locationText: 'Last month' };
+  await onOtherPhone(({ store }) => store.edit((editor) => editor.create('accidentReport', id, old)));
+  await launchApp();
+  await screen.findByText('Daily');
+  await signedIn(-60);
+  await restartApp();
+  await screen.findByText(/^Sign in again/);
+
+  phone.location.position = { lat: 42.33143, lng: -83.04575 };
+  await press('Accident for Daily');
+  expect(await screen.findByLabelText('Where')).toHaveDisplayValue('');
+  await press('Not here');
+  await screen.findByText('Daily · Draft saved');
+  await press('Use my position');
+  await screen.findByText('42.33143, -83.04575');
 });

@@ -4,6 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
 import { useAccount } from '@/shared/app-state';
 import type { OwnedVehicle } from '@/shared/queries';
+import { routes } from '@/shared/routes';
 import type { StatusLine } from '@/shared/status-line';
 import { useLocalQuery } from '@/shared/use-local-query';
 import { counted } from '@/shared/wording';
@@ -25,14 +26,19 @@ export interface OpenedReport {
   isResumed: boolean;
 }
 
+// An older draft is about another accident, and a shaken driver would type over it.
+const RESUMED_WITHIN_MS = 24 * 60 * 60_000;
+
 function newestFirst(reports: Report[]): Report[] {
   return reports.sort((a, b) => Date.parse(b.occurredAt) - Date.parse(a.occurredAt));
 }
 
 async function openReport(store: LocalStore, { vehicleId, reportId, fresh }: WantedReport): Promise<OpenedReport> {
   const named = reportId ? await store.get('accidentReport', reportId) : null;
-  const drafts = fresh || reportId ? [] : newestFirst(await store.list('accidentReport', vehicleId));
-  const found = named ?? drafts.find(({ status }) => status === 'draft');
+  const earlier = fresh || reportId ? [] : newestFirst(await store.list('accidentReport', vehicleId));
+  const isRecentDraft = ({ status, occurredAt }: Report): boolean =>
+    status === 'draft' && Date.now() - Date.parse(occurredAt) < RESUMED_WITHIN_MS;
+  const found = named ?? earlier.find(isRecentDraft);
   if (found) return { report: await withTyping(store, found), isNew: false, isResumed: !named };
 
   const vehicles = await store.list('vehicle');
@@ -96,7 +102,8 @@ export function usePolicyOf(vehicle: OwnedVehicle | undefined): UseQueryResult<O
 export function useAccidentStatus(vehicle: OwnedVehicle): StatusLine | undefined {
   const reports = useReports(vehicle.id).data;
   if (!reports) return undefined;
-  if (!reports.some(({ status }) => status === 'draft')) {
+  const draft = reports.find(({ status }) => status === 'draft');
+  if (!draft) {
     return { text: reports.length > 0 ? counted(reports.length, 'report') : 'Record what happened' };
   }
   return {
@@ -104,6 +111,7 @@ export function useAccidentStatus(vehicle: OwnedVehicle): StatusLine | undefined
     headline: 'Unfinished accident report',
     tone: 'caution',
     concern: 'accidentDraft',
+    to: routes.accident({ reportId: draft.id }),
   };
 }
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useLocation } from '@/device/location';
+import { watchLocation } from '@/device/location';
 import { useAccount } from '@/shared/app-state';
 import { useOwnedVehicles, type OwnedVehicle } from '@/shared/queries';
 import type { Report, ReportFields } from './draft-store';
@@ -13,7 +13,8 @@ export interface Draft {
   isSaved: boolean;
   /** Deleted on another phone while it was open here. */
   isGone: boolean;
-  isLocating: boolean;
+  locating: 'idle' | 'searching' | 'unavailable';
+  locate(): void;
   failure: unknown;
   change(changed: Partial<ReportFields>): void;
   save(): Promise<void>;
@@ -33,14 +34,19 @@ export function useDraft({ report: opened, isNew }: OpenedReport): Draft {
   useEffect(() => () => writer.close(), [writer]);
 
   // Only a report begun just now was made where the phone is, and an old fix may be from miles back.
-  const [scene, setScene] = useState<Pick<ReportFields, 'lat' | 'lng'>>();
-  const location = useLocation({ enabled: isNew && !scene });
-  if (!scene && location.status === 'found') {
-    const { lat, lng } = location.fix;
-    setScene({ lat, lng });
-    setReport({ ...report, lat, lng });
-  }
-  useEffect(() => scene && writer.prefill(scene), [scene, writer]);
+  const [wantsPosition, setWantsPosition] = useState(isNew);
+  const [canLocate, setCanLocate] = useState(true);
+  useEffect(() => {
+    if (!wantsPosition) return undefined;
+    return watchLocation(({ status, fix }) => {
+      if (status === 'slow' || status === 'last-known') return;
+      setWantsPosition(false);
+      setCanLocate(status === 'found');
+      if (!fix) return;
+      setReport((before) => ({ ...before, lat: fix.lat, lng: fix.lng }));
+      writer.prefill({ lat: fix.lat, lng: fix.lng });
+    });
+  }, [wantsPosition, writer]);
 
   const stored = useStoredReport(opened.id).data;
   const [wasSaved, setWasSaved] = useState(false);
@@ -51,7 +57,8 @@ export function useDraft({ report: opened, isNew }: OpenedReport): Draft {
     vehicle: useOwnedVehicles().data?.find(({ id }) => id === parentId),
     isSaved: Boolean(stored),
     isGone: wasSaved && stored === null,
-    isLocating: isNew && !scene && location.status !== 'denied' && location.status !== 'unavailable',
+    locating: wantsPosition ? 'searching' : canLocate ? 'idle' : 'unavailable',
+    locate: () => setWantsPosition(true),
     failure,
     change(changed) {
       setReport((before) => ({ ...before, ...changed }));

@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals';
+import { StandInAccount } from '@companion/client/testing';
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillIn, launchApp, ownerWithVehicle, press, restartApp } from '@/testing/app';
 import { phone } from '@/testing/phone';
@@ -82,4 +83,18 @@ test('a 401 opens Sign-in with help for the saved vehicles, and keeps a form tha
   await press('Sign in');
   await screen.findByText('Synced');
   expect(phone.backend.world.owner.list('driver', null)).toMatchObject([{ phone: '313-555-0142' }]);
+});
+
+test('the next account sees nothing of one whose session ended, and can remove its data', async () => {
+  await openGarage();
+  const { world } = phone.backend;
+  world.sessions.clear();
+  world.owner = new StandInAccount();
+  phone.app.bringToFront();
+  await press('Sign in');
+  await screen.findByText('Add your first vehicle');
+  await press('Settings', 'tab');
+  await press('Remove it');
+  await press('Remove');
+  await waitFor(() => expect(screen.queryByText("Another account's data is on this phone")).toBeNull());
 });

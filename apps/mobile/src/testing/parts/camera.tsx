@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { eventSource, fakeModule, fitPart, phone } from '../phone';
 
@@ -40,7 +40,8 @@ function CameraView({ ref, enableTorch = false, onCameraReady, onBarcodeScanned 
     takePictureAsync: async () => ({ uri: phone.disk.addToCache('shot.jpg', JSON.stringify(phone.photos.shot)) }),
   }));
   useEffect(() => barcodes.subscribe((data) => onBarcodeScanned?.({ data })).remove, [onBarcodeScanned]);
-  useEffect(() => onCameraReady?.(), [onCameraReady]);
+  const tellReady = useEffectEvent(() => onCameraReady?.());
+  useEffect(() => tellReady(), []);
   useEffect(() => {
     light(true, enableTorch);
     return () => light(false, false);

@@ -11,8 +11,6 @@ declare module '../phone' {
       shot: Picture | null;
       /** What the owner picks, past any limit as some Android pickers allow; none cancels. */
       picked: Picture[];
-      /** Taken while Android had ended the app. */
-      interrupted: Picture[];
       /** What a file made from a picture holds. */
       inspect(bytes: Uint8Array): { width: number; height: number; label?: string; format?: string; compress?: number };
     };
@@ -30,7 +28,6 @@ fitPart('photos', () => ({
   cameraAllowed: true,
   shot: { width: 4032, height: 3024 },
   picked: [],
-  interrupted: [],
   inspect: (bytes) => JSON.parse(Buffer.from(bytes).toString()),
 }));
 
@@ -38,8 +35,6 @@ fakeModule('expo-image-picker', {
   requestCameraPermissionsAsync: async () => ({ granted: phone.photos.cameraAllowed }),
   launchCameraAsync: async () => pickerResult(phone.photos.shot ? [phone.photos.shot] : []),
   launchImageLibraryAsync: async () => pickerResult(phone.photos.picked),
-  getPendingResultAsync: async () =>
-    phone.photos.interrupted.length > 0 ? pickerResult(phone.photos.interrupted.splice(0)) : null,
 });
 
 function manipulate(uri: string, { maxWidth = Infinity, maxHeight = Infinity } = {}): object {

@@ -1,5 +1,6 @@
 import { ACCIDENT_LIMITS, formatCoordinates, formatZonedSceneTime, instantSchema, sceneTime } from '@companion/domain';
-import { Button, Card, Text, TextField, ValueRow } from '@companion/ui';
+import { Button, Card, TextField, ValueRow } from '@companion/ui';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { InstantPicker } from '@/device/date-picker';
 import { useNow } from '@/shared/use-today';
@@ -8,7 +9,7 @@ import type { Draft } from '../use-draft';
 // The present is known to the half minute, and two phones' clocks differ.
 const CLOCK_SLACK_MS = 5 * 60_000;
 
-export function WhenAndWhere({ draft: { report, change, isLocating } }: { draft: Draft }): ReactNode {
+export function WhenAndWhere({ draft: { report, change, locating, locate } }: { draft: Draft }): ReactNode {
   const { occurredAt, lat, lng } = report;
   const isElsewhere = sceneTime(new Date(occurredAt)).minutesEastOfUtc !== report.minutesEastOfUtc;
   const isFuture = Date.parse(occurredAt) > useNow().getTime() + CLOCK_SLACK_MS;
@@ -41,9 +42,14 @@ export function WhenAndWhere({ draft: { report, change, isLocating } }: { draft:
           />
         </Card>
       ) : (
-        <Text variant="small" tone="secondary">
-          {isLocating ? 'Finding your position…' : 'No position is saved, so describe the place.'}
-        </Text>
+        <Button
+          variant="secondary"
+          icon={LocateFixed}
+          label="Use my position"
+          detail={locating === 'unavailable' ? 'Location unavailable' : undefined}
+          busy={locating === 'searching'}
+          onPress={locate}
+        />
       )}
     </>
   );

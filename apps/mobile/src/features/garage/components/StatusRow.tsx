@@ -15,14 +15,14 @@ import { mostPressing, type StatusLine } from '@/shared/status-line';
 type LinkedLine = StatusLine & { icon: Glyph; to: Href };
 
 function linked(line: StatusLine | undefined, icon: Glyph, to: Href): LinkedLine | undefined {
-  return line && { ...line, icon, to };
+  return line && { to, ...line, icon };
 }
 
 /** What matters most now. With nothing pressing it tells how recalls stand, which is never assumed to be fine. */
 export function StatusRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const recalls = linked(useRecallStatus(vehicle), ShieldAlert, routes.recalls(vehicle.id));
   const service = linked(useMaintenanceStatus(vehicle), Wrench, routes.maintenance(vehicle.id));
-  const accident = linked(useAccidentStatus(vehicle), FilePen, routes.accident({ vehicleId: vehicle.id }));
+  const accident = linked(useAccidentStatus(vehicle), FilePen, routes.accidentReports(vehicle.id));
   const line = mostPressing([recalls, service, accident]) ?? recalls;
   if (!line)
     return (

@@ -13,6 +13,7 @@ import { FailureNotice } from '@/shared/failures';
 import { useDriver } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import { useLeaveAccount } from '@/shared/use-leave-account';
+import { OtherAccounts } from '../components/OtherAccounts';
 import { SyncRows } from '../components/SyncRows';
 import { useAccountDetails, useAccountDeletion } from '../queries';
 
@@ -54,6 +55,7 @@ export function SettingsScreen(): ReactNode {
         />
       </RowGroup>
       <SyncRows />
+      <OtherAccounts />
       {sample && (
         <Notice
           silent

@@ -2,10 +2,10 @@ import { KitProvider } from '@companion/ui';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { holdSplash } from '@/device/splash';
 import { WiredAppContext } from '@/shared/app-state';
 import { wireApp } from '@/wiring';
+import { GestureRoot } from '../components/GestureRoot';
 import { RootStack } from '../components/RootStack';
 
 holdSplash();
@@ -16,12 +16,12 @@ export function RootLayout(): ReactNode {
   return (
     <WiredAppContext value={app}>
       <QueryClientProvider client={app.queries}>
-        <GestureHandlerRootView style={{ flex: 1 }}>
+        <GestureRoot style={{ flex: 1 }}>
           <KitProvider>
             <StatusBar style="auto" />
             <RootStack />
           </KitProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
       </QueryClientProvider>
     </WiredAppContext>
   );
