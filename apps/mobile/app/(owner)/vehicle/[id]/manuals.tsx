@@ -1,0 +1,1 @@
+export { ManualsScreen as default } from '@/features/manuals';

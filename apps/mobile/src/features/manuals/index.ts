@@ -1,0 +1,3 @@
+export { ManualScreen } from './screens/ManualScreen';
+export { ManualsScreen } from './screens/ManualsScreen';
+export { useManualStatus } from './use-manual-status';
