@@ -23,7 +23,13 @@ export interface FrameProps {
   onMessage: (message: FromPage) => void;
 }
 
-export function pageAround(script: string): string {
-  const viewport = '<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">';
-  return `<!doctype html><html lang="en"><meta charset="utf-8">${viewport}<title>PDF</title><body>${script}</body></html>`;
+const HEAD = [
+  '<meta charset="utf-8">',
+  '<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">',
+  '<meta http-equiv="content-security-policy" content="connect-src data: blob:; img-src data: blob:">',
+  '<title>PDF</title>',
+].join('');
+
+export function pageAround(body: string): string {
+  return `<!doctype html><html lang="en"><head>${HEAD}</head><body>${body}</body></html>`;
 }

@@ -20,5 +20,5 @@ main > div {
 
 /* Its picture is a file of pdf.js that the page cannot fetch. */
 .pdfViewer .page.loadingIcon::after {
-  content: none;
+  background: none;
 }
