@@ -1,21 +1,33 @@
 import { z } from 'zod';
 import { instantSchema } from '../basics/calendar-day.ts';
 import { textOfAtMost } from '../basics/fields.ts';
+import { dealerIdSchema, dealerSchema } from '../dealers/dealer.ts';
 import { serviceTypeSchema } from '../maintenance/service-types.ts';
+import { recallSchema } from '../recalls/endpoints.ts';
 import { defineEntity } from '../sync/define-entity.ts';
+
+export const bookingStatusSchema = z.enum(['requested', 'confirmed', 'declined', 'cancelled', 'completed']);
+export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 
 export const bookingEntity = defineEntity({
   label: 'Service booking',
   parent: 'vehicle',
   schema: z.object({
-    dealerId: z.string(),
+    dealerId: dealerIdSchema,
+    /** A copy, like `recall`, so that the booking reads right offline and after the dealer list changes. */
+    dealer: dealerSchema.pick({ name: true, address: true, phone: true, timeZone: true, clock: true }),
     slotStart: instantSchema,
-    serviceTypes: z.array(serviceTypeSchema),
-    recallId: z.string().nullable().default(null),
+    serviceTypes: z.array(serviceTypeSchema).min(1, 'Choose at least one service.').max(30, 'Choose 30 or fewer.'),
+    recallId: z.string().max(200).nullable().default(null),
+    recall: recallSchema.pick({ campaignCode: true, title: true }).nullable().default(null),
     comment: textOfAtMost(1_000).default(''),
-    status: z.enum(['requested', 'confirmed', 'declined', 'cancelled', 'completed']),
+    status: bookingStatusSchema,
+    /** Sample mode's own desk answers it, and no dealer sees it. */
+    sampleDesk: z.boolean().default(false),
+    createdAt: instantSchema,
   }),
   createdOnline: true,
   isReadOnly: () => true,
   maxPerParent: 1_000,
 });
+export type BookingFields = z.infer<typeof bookingEntity.schema>;
