@@ -1,1 +1,4 @@
+export { BookingsBackground } from './calendar-events';
 export { BookingsScreen } from './screens/BookingsScreen';
+export { BookServiceScreen } from './screens/BookServiceScreen';
+export { useBookingNoteOnDelete, useBookingStatus } from './status';

@@ -1,0 +1,1 @@
+export { BookServiceScreen as default } from '@/features/bookings';

@@ -1,0 +1,118 @@
+import { timeoutFailure } from '@companion/client';
+import { CANNED_DEALERS } from '@companion/client/testing';
+import { expect, jest, test } from '@jest/globals';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press } from '@/testing/app';
+import { putBooking } from '@/testing/bookings';
+import { phone } from '@/testing/phone';
+
+jest.mock('@/features/shell/components/AccountBackground', () => {
+  const { AccountBackground } = jest.requireActual('@/features/shell/components/AccountBackground');
+  const { BookingsBackground } = jest.requireActual('./index');
+  return { AccountBackground: (props) => [<AccountBackground key="a" {...props} />, <BookingsBackground key="b" />] };
+});
+
+const DAY = 24 * 60;
+const onServer = (vehicleId) => phone.backend.world.owner.list('booking', vehicleId);
+
+async function fillInBooking() {
+  const id = await ownerWithVehicle();
+  const preferredDealerId = CANNED_DEALERS[0].id;
+  await onOtherPhone(({ store }) => store.edit((editor) => editor.update('vehicle', id, { preferredDealerId })));
+  await launchApp(`/vehicle/${id}/book?serviceType=coolant`);
+  await screen.findByText('Phoenix Motors (sample)');
+  await press(/^\w{3}, \w{3} \d+$/, 'radio');
+  await press(/^\d+ [AP]M/, 'radio');
+  await fillIn('Comment', 'It runs hot.');
+  return id;
+}
+
+async function returnToApp() {
+  await act(async () => phone.app.moveToBackground());
+  await act(async () => phone.app.bringToFront());
+}
+
+test('a retry after a lost reply gives one booking, at the preferred dealer, shown as Requested', async () => {
+  const id = await fillInBooking();
+  const { transport } = phone.backend;
+  const lossy = jest.spyOn(phone.backend, 'transport').mockImplementation(async (name, ...rest) => {
+    const reply = await transport(name, ...rest);
+    return name === 'requestBooking' ? Promise.reject(timeoutFailure()) : reply;
+  });
+  await press(/^Request booking/);
+  await screen.findByText('The server took too long to answer.');
+
+  lossy.mockRestore();
+  await press(/^Retry/);
+  expect(await screen.findByText('Requested')).toBeOnTheScreen();
+  expect(onServer(id)).toMatchObject([
+    { dealerId: 'sample-phoenix', serviceTypes: ['coolant'], comment: 'It runs hot.' },
+  ]);
+});
+
+test('offline, the form says so and keeps what was entered', async () => {
+  const id = await fillInBooking();
+  await act(async () => phone.network.setAirplaneMode(true));
+  await screen.findByText("You're offline");
+  await press(/^Request booking/);
+  await screen.findByText("Couldn't send the request");
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('It runs hot.');
+
+  await act(async () => phone.network.setAirplaneMode(false));
+  await press(/^Retry/);
+  await screen.findByText('Requested');
+  expect(onServer(id)).toHaveLength(1);
+});
+
+test('an empty form names what is missing', async () => {
+  await launchApp(`/vehicle/${await ownerWithVehicle()}/book`);
+  await press('Request booking');
+  expect(await screen.findByText('Choose a dealer.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose at least one service.')).toBeOnTheScreen();
+});
+
+test("the list asks for the dealer's answer each time it opens", async () => {
+  const id = await ownerWithVehicle();
+  const bookingId = putBooking(id, 'confirmed', DAY);
+  await launchApp('/bookings');
+  await screen.findByText('Confirmed');
+  await userEvent.press(screen.getByRole('tab', { name: 'Garage' }));
+  putBooking(id, 'declined', DAY, bookingId);
+  await userEvent.press(screen.getByRole('tab', { name: 'Bookings' }));
+  await screen.findByText('Declined');
+  await press('Choose another time');
+  expect(await screen.findByRole('checkbox', { name: 'Oil change' })).toBeChecked();
+});
+
+test.each([
+  ['it is cancelled', () => press(/^Cancel /).then(() => press('Cancel booking'))],
+  ['it is declined', (id, bookingId) => putBooking(id, 'declined', DAY, bookingId) && returnToApp()],
+  [
+    'its vehicle is deleted',
+    (id) => onOtherPhone(({ store }) => store.edit((editor) => editor.remove(id))).then(returnToApp),
+  ],
+])('a booking enters the calendar once, and leaves it when %s', async (_when, end) => {
+  const id = await ownerWithVehicle();
+  const bookingId = putBooking(id, 'confirmed', DAY);
+  await launchApp('/bookings');
+  await press(/^Add to calendar/);
+  await screen.findByText("It's in your calendar");
+  await press(/^Add to calendar/);
+  await screen.findByRole('button', { name: /^Add to calendar/, disabled: false });
+  const startDate = new Date(onServer(id)[0].slotStart);
+  expect(phone.calendar.events).toMatchObject([
+    { calendar: 'Personal', title: 'Service for Daily at Phoenix Motors', startDate },
+  ]);
+
+  await end(id, bookingId);
+  await waitFor(() => expect(phone.calendar.events).toEqual([]));
+});
+
+test('without calendar access, it says why and links to settings', async () => {
+  putBooking(await ownerWithVehicle(), 'confirmed', DAY);
+  phone.calendar.allowed = false;
+  await launchApp('/bookings');
+  await press(/^Add to calendar/);
+  await press('Open settings');
+  expect([phone.links.settingsOpened, phone.calendar.events]).toEqual([1, []]);
+});

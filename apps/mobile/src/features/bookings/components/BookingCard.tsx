@@ -1,0 +1,69 @@
+import { isUpcoming, wallClock } from '@companion/domain';
+import { Button, Card, Pill, RoundButton, Text } from '@companion/ui';
+import { router } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { callOrShow } from '@/shared/call-or-show';
+import type { OwnedVehicle } from '@/shared/queries';
+import { routes } from '@/shared/routes';
+import { describeStatus, servicesOf, whenOf } from '../copy';
+import type { SavedBooking } from '../queries';
+import { BookingActions } from './BookingActions';
+
+interface Props {
+  booking: SavedBooking;
+  vehicle: OwnedVehicle;
+  now: Date;
+}
+
+export function BookingCard({ booking, vehicle, now }: Props): ReactNode {
+  const { dealer, recall, comment, sampleDesk } = booking;
+  const { note, ...status } = describeStatus(booking, now);
+  const start = new Date(booking.slotStart);
+  const year = wallClock(dealer.clock, start).year();
+  const details = [
+    recall && `Recall ${recall.campaignCode}: ${recall.title}`,
+    comment && `“${comment}”`,
+    sampleDesk ? 'A sample desk answers this booking. No dealer expects you.' : note,
+  ];
+  const bookAgain = (): void =>
+    router.push(
+      routes.book(vehicle.id, { recallId: booking.recallId ?? undefined, serviceType: booking.serviceTypes[0] }),
+    );
+  return (
+    <Card className="gap-3">
+      <View className="flex-row flex-wrap gap-1.5">
+        <Pill {...status} />
+        {sampleDesk && <Pill label="Sample" />}
+        {year < now.getFullYear() && <Pill label={String(year)} />}
+      </View>
+      <View className="gap-1">
+        <Text variant="heading" level={3}>
+          {whenOf(booking)}
+        </Text>
+        <Text weight="medium">
+          {vehicle.nickname} · {servicesOf(booking)}
+        </Text>
+        {details.filter(Boolean).map((line) => (
+          <Text key={line} variant="small" tone="secondary">
+            {line}
+          </Text>
+        ))}
+      </View>
+      <Card variant="inset" className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text weight="medium">{dealer.name}</Text>
+          <Text selectable variant="small" tone="secondary">
+            {dealer.address}
+          </Text>
+        </View>
+        <RoundButton icon={Phone} label={`Call ${dealer.name}`} onPress={() => void callOrShow(dealer.phone)} />
+      </Card>
+      {isUpcoming(booking, now) && <BookingActions booking={booking} vehicle={vehicle} />}
+      {booking.status === 'declined' && start > now && (
+        <Button variant="tinted" label="Choose another time" onPress={bookAgain} />
+      )}
+    </Card>
+  );
+}

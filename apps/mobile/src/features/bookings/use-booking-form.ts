@@ -1,0 +1,79 @@
+import { isFailure } from '@companion/client';
+import { bookingFormSchema, type Dealer, type FreeSlots } from '@companion/domain';
+import { showToast } from '@companion/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { newId } from '@/device/ids';
+import { usePreferredDealer } from '@/features/dealers';
+import type { OwnedVehicle } from '@/shared/queries';
+import { routes } from '@/shared/routes';
+import { useLeaveGuard } from '@/shared/use-leave-guard';
+import { useFreeSlots, useRequestBooking } from './queries';
+
+/** What another screen asks to have booked. */
+export type BookingWish = { recallId?: string; serviceType?: string };
+
+interface BookingForm {
+  form: UseFormReturn<z.input<typeof bookingFormSchema>, unknown, z.output<typeof bookingFormSchema>>;
+  dealer: Dealer | null;
+  chooseDealer: (dealer: Dealer) => void;
+  free: UseQueryResult<FreeSlots>;
+  submit: () => void;
+  isSending: boolean;
+  failure: Error | null;
+}
+
+export function useBookingForm(vehicle: OwnedVehicle, { recallId, serviceType }: BookingWish): BookingForm {
+  // One id for every try, so that a retry after a timeout cannot book twice.
+  const [id] = useState(newId);
+  const [chosenDealer, chooseDealer] = useState<Dealer | null>(null);
+  const preferred = usePreferredDealer(vehicle).dealer;
+  const dealer = chosenDealer ?? preferred;
+  const dealerId = dealer?.id ?? '';
+  const free = useFreeSlots(dealerId);
+  const request = useRequestBooking();
+  const firstService = serviceType ?? (recallId && 'recall_repair');
+  const form = useForm({
+    resolver: zodResolver(bookingFormSchema),
+    defaultValues: {
+      dealerId,
+      slotStart: '',
+      serviceTypes: firstService ? [firstService] : [],
+      recallId: recallId ?? null,
+      comment: '',
+    },
+  });
+  const releaseGuard = useLeaveGuard(Object.keys(form.formState.dirtyFields).some((name) => name !== 'dealerId'));
+
+  useEffect(() => {
+    form.setValue('dealerId', dealerId);
+    form.setValue('slotStart', '');
+    form.clearErrors(['dealerId', 'slotStart']);
+  }, [form, dealerId]);
+
+  function leave(): void {
+    releaseGuard();
+    router.dismissTo(routes.bookings);
+    showToast('Booking requested');
+  }
+
+  /** Only after a refusal. After a timeout the place may be gone because this very request took it. */
+  async function dropTakenSlot(error: Error): Promise<void> {
+    if (!isFailure(error, 'refused')) return;
+    const { data } = await free.refetch();
+    if (!data?.slots.includes(form.getValues('slotStart'))) form.setValue('slotStart', '');
+  }
+
+  const send = form.handleSubmit((choices) =>
+    request.mutate(
+      { ...choices, id, vehicleId: vehicle.id },
+      { onSuccess: leave, onError: (error) => void dropTakenSlot(error) },
+    ),
+  );
+  const submit = (): void => void send();
+  return { form, dealer, chooseDealer, free, submit, isSending: request.isPending, failure: request.error };
+}

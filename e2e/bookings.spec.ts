@@ -1,0 +1,89 @@
+import { readFile } from 'node:fs/promises';
+import { seedBooking, travelTo } from './support/bookings.ts';
+import { blockApi, expect, restoreApi, screenshot, test } from './support/index.ts';
+import { button, callApi, field, seedSampleVehicle, seedVehicle, shown, signInAsGuest } from './support/owner.ts';
+
+test.use({ ownServer: true, timezoneId: 'Pacific/Honolulu' });
+test.beforeEach(({ page }) => signInAsGuest(page));
+
+test('a repair is booked, confirmed by the sample desk, saved as a calendar file and cancelled', async ({ page }) => {
+  await seedSampleVehicle(page, 'Parts not yet available');
+  await button(page, /^Recalls/).click();
+  await button(page, /^Book repair/).click();
+  await button(page, 'Choose a dealer').click();
+  await page.getByRole('textbox', { name: /ZIP/ }).fill('85004');
+  await page.keyboard.press('Enter');
+  const { dealers } = await callApi<{ dealers: [{ name: string }] }>(page, 'GET', '/dealers?zip=85004&limit=1');
+  await expect(shown(page, dealers[0].name)).toBeVisible();
+  await screenshot(page, 'book-dealer');
+  await shown(page, dealers[0].name).click();
+  await button(page, 'Book here').click();
+  await button(page, 'Request booking').click();
+  await expect(shown(page, 'Not sent. Choose a time.')).toBeInViewport();
+  await screenshot(page, 'book-top');
+
+  await page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').nth(1).click();
+  await page.getByRole('radio', { name: '11 AM MST' }).click();
+  await field(page, 'Comment').fill('Please call; I work nights.');
+  await screenshot(page, 'book-time');
+  await blockApi(page);
+  await button(page, /^Request booking/).click();
+  await expect(shown(page, "You're offline")).toBeVisible();
+  await screenshot(page, 'book-offline');
+  await restoreApi(page);
+  await button(page, /^Retry.*11 AM MST/).click();
+  await expect(shown(page, 'A sample desk answers this booking')).toBeVisible();
+  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await screenshot(page, 'bookings-confirmed');
+
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, /^Add to calendar/).click()]);
+  const event = await readFile(await download.path(), 'utf8');
+  expect(event).toMatch(/DTSTART:\d{8}T180000Z\r\nDTEND:\d{8}T190000Z/);
+  expect(event).toContain('Sample Street\\, Phoenix');
+
+  await button(page, /^Cancel /).click();
+  await button(page, 'Cancel booking').click();
+  await expect(shown(page, 'Past and cancelled')).toBeVisible();
+  await blockApi(page);
+  await page.reload();
+  await expect(shown(page, "Couldn't check for updates")).toBeVisible();
+  await expect(shown(page, /^Cancelled$/)).toBeVisible();
+  await screenshot(page, 'bookings-offline');
+});
+
+test("the desk's answers reach the list, and completing adds a record but leaves the recall open", async ({
+  page,
+  server,
+}) => {
+  const id = await seedSampleVehicle(page, 'Parts not yet available');
+  await page.goto('/bookings');
+  await expect(shown(page, 'No bookings yet')).toBeVisible();
+  await screenshot(page, 'bookings-empty');
+  const { recalls } = await callApi<{ recalls: [{ id: string }] }>(page, 'GET', `/vehicles/${id}/recalls`);
+  const booking = await seedBooking(page, server, id, { recallId: recalls[0].id, serviceTypes: ['recall_repair'] });
+  await page.reload();
+  await expect(shown(page, 'Requested')).toBeVisible();
+  await booking.answer('confirm');
+  await page.reload();
+  await expect(shown(page, 'Confirmed')).toBeVisible();
+
+  await travelTo(page, server, Date.parse(booking.slotStart));
+  await booking.answer('complete', { record: { odometer: 30_100, odometerUnit: 'mi', costCents: 0 } });
+  await page.reload();
+  await expect(shown(page, 'Completed')).toBeVisible();
+  await page.goto(`/vehicle/${id}/maintenance?tab=history`);
+  await expect(button(page, /Recall repair.*30,100/)).toBeVisible();
+  expect(await callApi(page, 'GET', `/vehicles/${id}/recalls`)).toMatchObject({ recalls });
+});
+
+test('a declined booking stays on top, and leads to a new one', async ({ page, server }) => {
+  const nickname = 'The long-suffering family car that goes everywhere';
+  const booking = await seedBooking(page, server, await seedVehicle(page, { nickname }));
+  await booking.answer('decline');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.goto('/bookings');
+  await expect(shown(page, 'Upcoming')).toBeVisible();
+  await screenshot(page, 'bookings-declined-narrow');
+  await button(page, 'Choose another time').click();
+  await expect(page.getByRole('checkbox', { name: 'Oil change' })).toBeChecked();
+});
