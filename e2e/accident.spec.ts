@@ -66,8 +66,10 @@ test('a report with 20 large photos is made offline, printed, synced and deleted
     'License plates',
     'Anything else',
   ].entries()) {
-    const picture = await (index === 1 ? grainyJpeg(page, 3000, 4000) : grainyJpeg(page, 4000, 3000));
-    await choosePictures(button(page, `Choose photos: ${shot}`), Array(5).fill(picture));
+    // All differ, or the PDF would store one picture for five.
+    const pictures = [];
+    while (pictures.length < 5) pictures.push(await (index === 1 ? grainyJpeg(page, 3000, 4000) : grainyJpeg(page, 4000, 3000)));
+    await choosePictures(button(page, `Choose photos: ${shot}`), pictures);
     await expect(shown(page, `${5 * (index + 1)} of 20 photos`)).toBeVisible(SLOW);
   }
   await page.reload();
@@ -146,7 +148,7 @@ test('the camera, a caption, the card for the other driver and a repair shop', a
   await screenshot(page, 'accident-photo');
   await button(page, 'Close').click();
 
-  await step(page, 'Repair shops');
+  await step(page, 'Shops');
   await button(page, /^1, .*Certified repair/).click();
   await button(page, 'Put in report').click();
   await expect(button(page, 'Remove')).toBeVisible();

@@ -22,7 +22,7 @@ const TITLE = 'Accident';
 const STEPS = [
   { value: 'details', label: 'Details' },
   { value: 'photos', label: 'Photos' },
-  { value: 'shops', label: 'Repair shops' },
+  { value: 'shops', label: 'Shops' },
 ] as const;
 
 type Params = Pick<WantedReport, keyof WantedReport> & { step?: string };
