@@ -1,10 +1,12 @@
-import { jest } from '@jest/globals';
+import { beforeEach, jest } from '@jest/globals';
 import { offlineFailure, type OpenAccount, type Transport } from '@companion/client';
 import { addTestVehicle, createStandIn, testPhone, type StandIn } from '@companion/client/testing';
 import type { NewVehicle } from '@companion/domain';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure, render, screen, userEvent } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { ExpoRoot } from 'expo-router';
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { tokenVault } from '@/device/token-vault';
 import { fitPart, phone } from './phone';
@@ -17,6 +19,15 @@ declare module './phone' {
 }
 
 fitPart('backend', () => createStandIn());
+// A server never gives the same code twice, and the app would ignore a repeat.
+beforeEach(() => void (phone.signInPage.outcome = () => randomUUID()));
+// The query cache's clean-up timers outlive the app, and would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (run, delay) => setTimeout(run, delay).unref(),
+  setInterval: (run, delay) => setInterval(run, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer as NodeJS.Timeout),
+  clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
+});
 configure({ asyncUtilTimeout: 30_000 });
 
 const transport: Transport = (...call) =>

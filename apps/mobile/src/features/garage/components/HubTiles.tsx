@@ -13,6 +13,7 @@ import { useAccidentStatus } from '@/features/accident';
 import { useDealerStatus } from '@/features/dealers';
 import { useInsuranceStatus } from '@/features/insurance';
 import { useMaintenanceStatus } from '@/features/maintenance';
+import { useManualStatus } from '@/features/manuals';
 import { useRecallStatus } from '@/features/recalls';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
@@ -42,7 +43,7 @@ export function HubTiles({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
     { title: 'Service Booking', icon: CalendarPlus, to: routes.book(id) },
     { title: 'Dealer', icon: MapPin, to: routes.findDealer({ vehicleId: id }), status: useDealerStatus(vehicle) },
     { title: 'Insurance', icon: Umbrella, to: routes.insurance(id), status: useInsuranceStatus(vehicle) },
-    { title: 'Manuals', icon: BookOpen, to: routes.manuals(id) },
+    { title: 'Manuals', icon: BookOpen, to: routes.manuals(id), status: useManualStatus(vehicle) },
   ];
   return (
     <TileGrid>
