@@ -5,6 +5,7 @@ import { button, callApi, field, seedRow, seedVehicle, shown, signInAsGuest } fr
 /** At 29,700 mi, with the oil last changed at 25,000. */
 async function openUpcoming(page: Page): Promise<void> {
   await signInAsGuest(page);
+  await shown(page, 'Add your first vehicle').waitFor();
   const id = await seedVehicle(page);
   const date = new Date(Date.now() - 60 * 86_400_000).toISOString().slice(0, 10);
   await seedRow(page, 'record', id, { date, odometer: 25_000, odometerUnit: 'mi', serviceTypes: ['oil_change'] });

@@ -4,7 +4,6 @@ import { addDays, addMonths, localDay } from '@companion/domain';
 import { Text } from '@companion/ui';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { launchApp, onOtherPhone, ownerWithVehicle, press } from '@/testing/app';
 import { phone } from '@/testing/phone';
@@ -88,11 +87,14 @@ test('reminders outlive the app, and go with a sign-out', async () => {
   await waitFor(() => expect(phone.notifications.waiting).toEqual([]));
 });
 
-test('a tap on a reminder opens its item', async () => {
-  const { id } = await ownerWithReminders();
-  const push = jest.spyOn(router, 'push').mockImplementation(() => {});
+test('a tap on a reminder starts the app on its item', async () => {
+  await ownerWithReminders();
+  await screen.unmount();
+  phone.killApp();
   phone.notifications.tap(oilReminders()[0]);
-  expect(push.mock.calls).toEqual([[{ pathname: '/vehicle/[id]/service', params: { id, serviceType: 'oil_change' } }]]);
+  await launchApp();
+  expect(await screen.findByText('Track this service')).toBeOnTheScreen();
+  expect(screen.getByText(/^Due at 34,000 mi/)).toBeOnTheScreen();
 });
 
 test("the maker's schedule is fetched, and kept for when there is no signal", async () => {

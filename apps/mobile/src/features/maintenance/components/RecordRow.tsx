@@ -24,7 +24,7 @@ function Row({ vehicle, record }: { vehicle: OwnedVehicle; record: HistoryRecord
   return (
     <View className="pb-2">
       <Card
-        label={spoken(services, cost, when, record.performedBy, source, receipts)}
+        label={spoken(services, cost, when, details, source, receipts)}
         onPress={() => router.push(routes.record(vehicle.id, { recordId: record.id }))}
         className="flex-row gap-3"
       >
