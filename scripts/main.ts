@@ -6,7 +6,7 @@ import { becomeProgram, serve } from './commands/serve.ts';
 import { testOnPostgres } from './commands/test-postgres.ts';
 import { testEverything } from './commands/test.ts';
 import { Failure, run } from './launcher/run.js';
-import { buildWebApp, extractReferenceData, installPackages } from './setup.ts';
+import { buildWebApp, bundleServer, extractReferenceData, installPackages } from './setup.ts';
 import { binOf, CACHE, ROOT, SERVER_COMMAND } from './workspace.ts';
 
 interface Command {
@@ -26,6 +26,7 @@ async function runNode(args: string[], cwd = ROOT): Promise<void> {
 const commands: Record<string, Command> = {
   start: { needs: EVERYTHING, action: serve },
   setup: { needs: EVERYTHING },
+  package: { needs: [...EVERYTHING, bundleServer] },
   serve: { needs: SERVER, action: serve },
   phone: { needs: SERVER, action: servePhone },
   companion: { needs: SERVER, action: (args) => becomeProgram(SERVER_COMMAND, args) },

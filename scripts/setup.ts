@@ -7,6 +7,9 @@ import { ensure } from './launcher/step.js';
 import { binOf, CACHE, EXPO_SETTINGS, MOBILE, readJson, ROOT, WEB_BUILD } from './workspace.ts';
 
 const LOCKFILE = path.join(ROOT, 'pnpm-lock.yaml');
+// No dependency needs its scripts, and our own `prepare` would start this set-up again.
+const PNPM_OPTIONS =
+  '--frozen-lockfile --ignore-scripts --prod=false --loglevel=info --config.confirmModulesPurge=false';
 const BUILT_INTO_THE_APP = /^(EXPO_PUBLIC_.*|APP_VARIANT|GOOGLE_MAPS_API_KEY)$/;
 
 function inWorkspace(...patterns: string[]): string[] {
@@ -44,8 +47,8 @@ export async function installPackages(): Promise<void> {
         'Could not install the packages. Check the connection and try again. After a change to a package.json, ' +
           'run `npx pnpm install` to update the lockfile.',
         process.execPath,
-        [pnpm, 'install', '--frozen-lockfile', '--prod=false', '--loglevel=info', '--config.confirmModulesPurge=false'],
-        { cwd: ROOT, output: 'stderr', env: { npm_config_update_notifier: 'false' } },
+        [pnpm, 'install', ...PNPM_OPTIONS.split(' ')],
+        { cwd: ROOT, output: 'stderr', env: { npm_config_update_notifier: 'false', npm_config_global: 'false' } },
       ),
   });
 }
@@ -87,4 +90,9 @@ export async function buildWebApp(): Promise<void> {
     fingerprint: fingerprint([LOCKFILE, MOBILE, path.join(ROOT, 'packages'), ...profile], settings.sort()),
     build: () => exportApp(WEB_BUILD, ['--platform', 'web']),
   });
+}
+
+export async function bundleServer(): Promise<void> {
+  const script = path.join(ROOT, 'apps/server/bundle.ts');
+  await runOrFail('Could not bundle the server. The cause is above.', process.execPath, [script], { output: 'stderr' });
 }

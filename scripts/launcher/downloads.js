@@ -1,4 +1,5 @@
 import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import { homedir } from 'node:os';
 import path from 'node:path';
 import { findProgram } from './find-program.js';
 import { run, runOrFail } from './run.js';
@@ -22,10 +23,14 @@ const NODE_PACKAGE =
 export async function installFromNpm(spec, folder, advice) {
   rmSync(folder, { recursive: true, force: true });
   mkdirSync(folder, { recursive: true });
-  const args = `install ${spec} --prefix . --no-save --ignore-scripts --no-audit --no-fund --loglevel error`.split(' ');
+  // An npm that started us hands its own options down, and a download belongs in no cache but ours.
+  const here = '--prefix . --cache .npm --no-global --no-dry-run --no-save';
+  const args =
+    `install ${spec} ${here} --ignore-scripts --no-audit --no-fund --no-update-notifier --loglevel error`.split(' ');
   // On Windows npm is a batch file, which only a shell can run.
   const [program, rest] = onWindows ? ['cmd.exe', ['/d', '/c', 'npm', ...args]] : ['npm', args];
   await runOrFail(advice, program, rest, { cwd: folder, output: 'stderr' });
+  rmSync(path.join(folder, '.npm'), { recursive: true, force: true });
 }
 
 /** @type {(folder: string) => Promise<boolean>} */
@@ -35,8 +40,13 @@ async function installFromCondaForge(folder) {
   const downloads = `${folder}-downloads`;
   rmSync(folder, { recursive: true, force: true });
   const args = ['create', '--yes', '--quiet', '--always-copy', '--override-channels', '--channel', 'conda-forge'];
+  // Whatever it is told, it keeps lists in the home folder. So it gets a home of its own, and the user's settings.
+  const home = { HOME: downloads, USERPROFILE: downloads, XDG_CACHE_HOME: downloads };
+  const [CONDARC, MAMBARC] = ['.condarc', '.mambarc'].map((name) => path.join(homedir(), name));
+  const settings = { ...(existsSync(CONDARC) && { CONDARC }), ...(existsSync(MAMBARC) && { MAMBARC }) };
+  mkdirSync(downloads, { recursive: true });
   const { code } = await run(micromamba, [...args, '--prefix', folder, `nodejs=${NODE_MAJOR}`], {
-    env: { MAMBA_ROOT_PREFIX: downloads, MAMBA_REGISTER_ENVS: 'false' },
+    env: { ...settings, ...process.env, ...home, MAMBA_ROOT_PREFIX: downloads },
     output: 'stderr',
   });
   rmSync(downloads, { recursive: true, force: true });

@@ -9,7 +9,7 @@ import { constants } from 'node:os';
 /** @satisfies {Record<string, import('node:child_process').StdioOptions>} */
 const STDIO = { shown: 'inherit', stderr: ['ignore', 2, 2], captured: ['ignore', 'pipe', 'pipe'] };
 
-export const STOP_SIGNALS = /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP']);
+const STOP_SIGNALS = /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP']);
 
 /** A fault that the user can act on, shown without a stack. */
 export class Failure extends Error {

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { makerProfileSchema, sampleProfile, type MakerProfile } from '@companion/domain';
 import { z } from 'zod';
+import { WEB_BUILD_DIR } from './folders.ts';
 import { OperatorError } from './operator-error.ts';
 
 const pathSchema = (fallback: string): z.ZodType<string> =>
@@ -31,7 +32,7 @@ const settingsSchema = z
     PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: pathSchema('data'),
-    WEB_DIR: pathSchema(resolve(import.meta.dirname, '../../mobile/dist')),
+    WEB_DIR: pathSchema(WEB_BUILD_DIR),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
     MAKER_PROFILE: z.string().optional(),
     PUBLIC_URL: originSchema.optional(),

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { buildServer } from '../app.ts';
@@ -6,6 +5,18 @@ import type { ServerContext } from '../feature.ts';
 import { OperatorError } from '../operator-error.ts';
 
 const LONGEST_DRAIN_MS = 25_000;
+const ECHO_MS = 2_000;
+
+/** One Ctrl-C arrives from the terminal, from npm and from the launcher. Only a later one cuts the shutdown short. */
+function stopSignal(): Promise<void> {
+  return new Promise((resolve) => {
+    const stop = (): void => {
+      resolve();
+      setTimeout(() => process.off('SIGINT', stop).off('SIGTERM', stop), ECHO_MS).unref();
+    };
+    process.on('SIGINT', stop).on('SIGTERM', stop);
+  });
+}
 
 async function drain(app: FastifyInstance): Promise<void> {
   // A connection whose request was in flight is kept alive after its reply, and would hold up the end for a minute.
@@ -25,13 +36,14 @@ export async function serve(context: ServerContext): Promise<void> {
     await app.listen({ host: HOST, port: PORT }).catch((error: Error) => {
       throw new OperatorError(`Cannot listen on HOST ${HOST}, PORT ${PORT}: ${error.message}`);
     });
+    const stopped = stopSignal();
     const { port } = app.server.address() as AddressInfo;
     const mode = context.profile.sample ? ' in sample mode' : '';
     console.log(`${context.profile.brandName} is running${mode} at http://${HOST}:${port}`);
     if (!context.profile.sample && !context.settings.SMTP_URL) {
       console.warn('SMTP_URL is not set, so owners cannot reset a forgotten password.');
     }
-    await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+    await stopped;
   } finally {
     await drain(app);
   }

@@ -1,9 +1,10 @@
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
 import type { Coordinates } from '@companion/domain';
 import Sqlite from 'better-sqlite3';
+import { REFERENCE_DIR } from '../../folders.ts';
 import { OperatorError } from '../../operator-error.ts';
 
-export const ZIPS_PATH = fileURLToPath(new URL('../../../reference/zips.sqlite', import.meta.url));
+export const ZIPS_PATH = join(REFERENCE_DIR, 'zips.sqlite');
 
 export interface ZipArea extends Coordinates {
   zip: string;

@@ -1,6 +1,7 @@
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
+import { REFERENCE_DIR } from '../../folders.ts';
 
-export const EXTRACT_PATH = fileURLToPath(new URL('../../../reference/vpic.sqlite', import.meta.url));
+export const EXTRACT_PATH = join(REFERENCE_DIR, 'vpic.sqlite');
 
 /** vPIC's numbers for what a pattern says. */
 export const ELEMENT = { model: 28, series: 34, trim: 38 } as const;
