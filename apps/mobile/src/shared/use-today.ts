@@ -21,5 +21,5 @@ export function useToday(): CalendarDay {
 
 /** The time to the half minute, for words such as "3 min ago" or "Open until 6 PM". */
 export function useNow(): Date {
-  return new Date(useSyncExternalStore(watchClock, () => Date.now() - (Date.now() % LOOK_EVERY_MS)));
+  return new Date(useSyncExternalStore(watchClock, () => Math.floor(Date.now() / LOOK_EVERY_MS) * LOOK_EVERY_MS));
 }

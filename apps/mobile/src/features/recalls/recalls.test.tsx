@@ -13,7 +13,7 @@ function changeRecalls(change) {
 }
 
 test('a first check that fails offers Retry, and never says that there are no recalls', async () => {
-  await ownerWithVehicle();
+  await ownerWithVehicle({ odometer: 100 });
   phone.backend.behave('timeOut', 'checkRecalls');
   await launchApp();
   await press('Recalls not checked yet');
