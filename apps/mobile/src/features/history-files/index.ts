@@ -1,0 +1,2 @@
+export { ExportScreen } from './screens/ExportScreen';
+export { ImportScreen } from './screens/ImportScreen';

@@ -1,0 +1,91 @@
+import {
+  MAX_SERVICE_NAME,
+  SERVICE_TYPE_LABELS,
+  serviceKey,
+  serviceTypeLabel,
+  type FixedServiceType,
+} from '@companion/domain';
+
+/** In order. Each takes its words out of the text, so "gear oil" is gone before "oil" is looked for. Null only takes. */
+const WORK: [FixedServiceType | null, RegExp][] = [
+  [null, /\boil filter (housing|adapter)|\bhead(light|lamp)s? align\w*/],
+  [null, /\b(fob|remote|key) battery|\bbattery (cable|terminal|charg|tender|clean)\w*/],
+  [
+    null,
+    /\b(diff\w*|gear|axle|steering|transfer case) oil|\b(oil|coolant) (pan|pump|cooler|pressure|cap|hose|temp)\w*/,
+  ],
+  [null, /\b(spare tire|tire (pressure|patch|plug|repair)|wiper (motor|fluid|arm)|brake (light|lamp|line|hose))s?/],
+  ['transmission_fluid', /\b(trans|transmission|gearbox|cvt) (fluid|oil|flush|service|drain)|\batf\b/],
+  ['brake_fluid', /\bbrakes? (fluid|flush|bleed)|\b(bleed|bled|flush\w*) brakes?/],
+  ['brake_service', /\bbrakes? (pads?|shoes?|discs?|job|service|replace\w*)|\b(pads|rotors?)\b|\bbrakes$/],
+  ['cabin_air_filter', /\b(cabin|pollen|ac|hvac)( air)? filters?/],
+  ['engine_air_filter', /\bair (filter|cleaner)s?|\bengine filter/],
+  ['oil_change', /\boil\b|\blof\b/],
+  ['tire_rotation', /\b(tires? )?rotat\w+( (\w+ )?tires)?/],
+  ['alignment', /\balign\w*/],
+  ['tires', /\b(new|replac\w+) (\w+ ){0,2}tires?\b|\btires? replac\w+|^(\d |four |two )?tires$/],
+  ['coolant', /\bcoolant|\banti ?freeze|\b(radiator|cooling system) flush/],
+  ['spark_plugs', /\bspark ?plugs?\b(?! wire)/],
+  ['battery', /\bbatter(y|ies)\b/],
+  ['wiper_blades', /\bwipers?\b/],
+];
+
+const NOT_DONE = /\b(declin\w+|recommend\w*|defer\w*|quote\w*|estimate\w*|needs?|needed|due|next|not|no|skip\w*)\b/;
+const LOOKED_AT =
+  /\b(check\w*|inspect\w*|test\w*|top(ped)? ?(up|off)|added|leak\w*|level|sensor|light|jump\w*|reset)\b/;
+const DONE = /\b(chang|replac|flush|rotat|install|new\b)/;
+const CLAUSE_END = /[,;+&\n]|\.\s|\s[-/]\s|\b(?:and|with|plus|but)\b/;
+
+function workIn(clause: string): FixedServiceType[] {
+  let rest = clause;
+  return WORK.flatMap(([type, pattern]) => {
+    if (!pattern.test(rest)) return [];
+    rest = rest.replace(pattern, '|');
+    return type ?? [];
+  });
+}
+
+function inspectionIn(clause: string): FixedServiceType[] {
+  if (/\bbrakes? (inspect|check)|\b(inspect|check)\w* brakes\b/.test(clause)) return ['brake_inspection'];
+  return /^inspection|\b(state|safety|annual|vehicle|point) inspection|\b(smog|emissions?)\b/.test(clause)
+    ? ['inspection']
+    : [];
+}
+
+/** A match resets a schedule item, so work that was only checked, topped up, advised or declined is no match. */
+export function servicesIn(text: string): FixedServiceType[] {
+  const found = new Set<FixedServiceType>();
+  // "Checked oil and coolant": a leading verb governs the clauses after it.
+  let governing = '';
+  for (const words of text.normalize('NFKC').toLowerCase().replace(/tyre/g, 'tire').split(CLAUSE_END)) {
+    const clause = words.replace(/[^\p{L}\p{N}]+/gu, ' ').trim();
+    if (DONE.test(clause) && !NOT_DONE.test(governing)) governing = '';
+    const meant = `${governing} ${clause}`;
+    const [verb = ''] = clause.split(' ');
+    if (NOT_DONE.test(verb) || (LOOKED_AT.test(verb) && verb !== 'inspection')) governing = verb;
+    if (NOT_DONE.test(meant)) continue;
+    if (/\brecall\b/.test(clause)) found.add('recall_repair');
+    for (const type of [...inspectionIn(clause), ...(LOOKED_AT.test(meant) ? [] : workIn(clause))]) found.add(type);
+  }
+  return [...found];
+}
+
+export interface MatchedServices {
+  serviceTypes: string[];
+  /** The text, unless the service types already say all of it. */
+  kept: string;
+}
+
+/** Text that matches nothing becomes a service of the owner's own, if it is short enough to be a name. */
+export function serviceMatcher(ownTypes: readonly string[]): (text: string) => MatchedServices {
+  const known = [...ownTypes, ...Object.keys(SERVICE_TYPE_LABELS)];
+  const byName = new Map(known.map((type) => [serviceKey(serviceTypeLabel(type)), type]));
+  return (text) => {
+    const named = byName.get(serviceKey(text));
+    if (named) return { serviceTypes: [named], kept: '' };
+    const found = servicesIn(text);
+    if (found.length > 0) return { serviceTypes: found, kept: text };
+    const isName = text.length <= MAX_SERVICE_NAME && !text.includes('\n');
+    return isName ? { serviceTypes: [text], kept: '' } : { serviceTypes: ['repair'], kept: text };
+  };
+}

@@ -1,0 +1,80 @@
+import {
+  describeVehicle,
+  formatCents,
+  formatCount,
+  formatDay,
+  formatMileage,
+  odometerIn,
+  printedDocument,
+  printFacts,
+  printHeading,
+  printParagraph,
+  printRow,
+  printTitle,
+  serviceTypeLabel,
+  type CalendarDay,
+  type CurrentOdometer,
+  type Fields,
+  type PrintBlock,
+  type PrintCell,
+} from '@companion/domain';
+import { oldestFirst } from './write-csv.ts';
+
+export interface PrintedHistory {
+  vehicle: Pick<Fields<'vehicle'>, 'year' | 'make' | 'model' | 'trim' | 'vin'>;
+  odometer: CurrentOdometer;
+  records: readonly Fields<'record'>[];
+  today: CalendarDay;
+  withCosts: boolean;
+  withNotes: boolean;
+}
+
+const WIDTHS = { date: 76, odometer: 72, cost: 72 };
+const NOTE_LINES_PER_ROW = 10;
+
+function recordRows({ records, odometer: { unit }, withCosts, withNotes }: PrintedHistory): PrintBlock[] {
+  const cells = (date: string, odometer: string, work: PrintCell, cost: string): PrintCell[] => [
+    { text: date, width: WIDTHS.date },
+    { text: odometer, width: WIDTHS.odometer },
+    work,
+    ...(withCosts ? [{ text: cost, width: WIDTHS.cost, look: 'figure' } as const] : []),
+  ];
+  const header = { ...printRow(cells('Date', 'Odometer', { text: 'Work done' }, 'Cost')), leadsNext: true };
+  const rows = records.map((record) => {
+    const by = [record.performedBy, record.source === 'dealer' && 'Recorded by the dealer'].filter(Boolean).join(' · ');
+    // A row is never split, so a note of very many lines is run together to fit a page.
+    const lines = withNotes ? record.notes.split('\n').filter((line) => line.trim()) : [];
+    const note = [by, lines.join(lines.length > NOTE_LINES_PER_ROW ? ' · ' : '\n')].filter(Boolean).join('\n');
+    const work: PrintCell = { text: record.serviceTypes.map(serviceTypeLabel).join(', '), look: 'strong', note };
+    const cost = record.costCents === null ? '–' : formatCents(record.costCents);
+    return printRow(cells(formatDay(record.date), formatMileage(odometerIn(unit, record), unit), work, cost), header);
+  });
+  return [header, ...rows];
+}
+
+/** The page to print for a buyer. It names the vehicle, and not its owner, nickname or plate. */
+export function historyHtml(history: PrintedHistory): string {
+  const { vehicle, odometer, today, withCosts } = history;
+  const records = oldestFirst(history.records).reverse();
+  const name = [describeVehicle(vehicle), vehicle.trim].filter(Boolean).join(' ');
+  const [newest, oldest] = [records[0], records.at(-1)];
+  const costs = records.flatMap(({ costCents }) => costCents ?? []);
+  const total = formatCents(costs.reduce((sum, cents) => sum + cents, 0));
+  const uncosted = records.length - costs.length;
+  return printedDocument(`Service history · ${name} · ${vehicle.vin}`, [
+    printTitle('Service history', `${name} · Prepared on ${formatDay(today)}`),
+    ...printFacts('Summary', {
+      VIN: vehicle.vin,
+      Odometer: odometer.date && `${formatMileage(odometer.value, odometer.unit)} on ${formatDay(odometer.date)}`,
+      Records: formatCount(records.length),
+      Period: newest && oldest && [...new Set([oldest.date, newest.date])].map(formatDay).join(' to '),
+      'Total cost':
+        withCosts && costs.length > 0
+          ? `${total}${uncosted > 0 ? ` (${formatCount(uncosted)} with no cost given)` : ''}`
+          : null,
+    }),
+    printParagraph('The owner kept these records, except for any marked "Recorded by the dealer".'),
+    printHeading('Records, newest first'),
+    ...recordRows({ ...history, records }),
+  ]);
+}
