@@ -58,7 +58,9 @@ export function readSpreadsheet(table: Table): HistorySheet {
   }
 
   const used = new Set(Object.values(places).flat());
-  const unused = headings.filter((heading, index) => heading.trim() && !used.has(index));
+  const unused = headings.filter(
+    (heading, index) => heading.trim() && !used.has(index) && !(isOwnExport && heading === 'Source'),
+  );
   if (unused.length > 0) sheet.remarks.push(`Columns not imported: ${unused.slice(0, 10).map(quoted).join(', ')}.`);
   return sheet;
 }

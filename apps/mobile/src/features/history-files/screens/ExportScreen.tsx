@@ -13,7 +13,7 @@ import { counted } from '@/shared/wording';
 import { useAllRecords, useExport, type ExportChoice } from '../queries';
 
 const FORMATS = [
-  { format: 'pdf', icon: FileText, title: 'PDF', detail: 'For a buyer or a shop' },
+  { format: 'pdf', icon: FileText, title: 'PDF', detail: 'To hand to a buyer' },
   { format: 'csv', icon: FileSpreadsheet, title: 'CSV', detail: 'For a spreadsheet' },
 ] as const;
 
