@@ -15,7 +15,7 @@ export const bookingEntity = defineEntity({
   schema: z.object({
     dealerId: dealerIdSchema,
     /** A copy, like `recall`, so that the booking reads right offline and after the dealer list changes. */
-    dealer: dealerSchema.pick({ name: true, address: true, phone: true, timeZone: true, clock: true }),
+    dealer: dealerSchema.pick({ name: true, address: true, phone: true, timeZone: true, clock: true, sample: true }),
     slotStart: instantSchema,
     serviceTypes: z.array(serviceTypeSchema).min(1, 'Choose at least one service.').max(30, 'Choose 30 or fewer.'),
     recallId: z.string().max(200).nullable().default(null),

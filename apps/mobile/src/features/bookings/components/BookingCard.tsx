@@ -35,7 +35,7 @@ export function BookingCard({ booking, vehicle, now }: Props): ReactNode {
     <Card className="gap-3">
       <View className="flex-row flex-wrap gap-1.5">
         <Pill {...status} />
-        {sampleDesk && <Pill label="Sample" />}
+        {(sampleDesk || dealer.sample) && <Pill label="Sample" />}
         {year < now.getFullYear() && <Pill label={String(year)} />}
       </View>
       <View className="gap-1">

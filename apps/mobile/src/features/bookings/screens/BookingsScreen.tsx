@@ -3,7 +3,7 @@ import { EmptyState, RoundButton, Screen, SectionHeading, useListPadding } from 
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Plus from 'lucide-react-native/icons/plus';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { chooseVehicle } from '@/shared/choose-vehicle';
@@ -60,7 +60,7 @@ export function BookingsScreen(): ReactNode {
       underTabBar
       title="Bookings"
       scroll={!hasAny}
-      trailing={hasAny && <RoundButton variant="primary" icon={Plus} {...firstStep} />}
+      trailing={hasAny && <RoundButton icon={CalendarPlus} {...firstStep} />}
     >
       <Loaded query={bookings} what="your bookings">
         {(all) =>
