@@ -42,7 +42,7 @@ async function installFromCondaForge(folder) {
   const args = ['create', '--yes', '--quiet', '--always-copy', '--override-channels', '--channel', 'conda-forge'];
   // Whatever it is told, it keeps lists in the home folder. So it gets a home of its own, and the user's settings.
   const home = { HOME: downloads, USERPROFILE: downloads, XDG_CACHE_HOME: downloads };
-  const [CONDARC, MAMBARC] = ['.condarc', '.mambarc'].map((name) => path.join(homedir(), name));
+  const [CONDARC, MAMBARC] = [path.join(homedir(), '.condarc'), path.join(homedir(), '.mambarc')];
   const settings = { ...(existsSync(CONDARC) && { CONDARC }), ...(existsSync(MAMBARC) && { MAMBARC }) };
   mkdirSync(downloads, { recursive: true });
   const { code } = await run(micromamba, [...args, '--prefix', folder, `nodejs=${NODE_MAJOR}`], {

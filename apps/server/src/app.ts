@@ -5,6 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { ServerContext } from './feature.ts';
 import { features } from './features.ts';
 import { privateLog } from './http/log.ts';
+import { openApiDocument } from './http/openapi.ts';
 import { answerWithProblem } from './http/problem.ts';
 import { securityHeaders } from './http/security-headers.ts';
 
@@ -24,6 +25,10 @@ export async function buildServer(context: ServerContext): Promise<FastifyInstan
   );
   await app.register(helmet, securityHeaders(context.settings));
   await app.register(compress, { encodings: ['br', 'gzip'], threshold: 1400, globalDecompression: false });
+  let reference: string | undefined;
+  app.get('/api/openapi.json', (_request, reply) =>
+    reply.type('application/json').send((reference ??= JSON.stringify(openApiDocument()))),
+  );
   for (const feature of features) await feature.routes?.(app, context);
   return app;
 }

@@ -4,6 +4,7 @@ import { migrate, type SchemaChanges } from './db/migrate.ts';
 import type { Db } from './db/tables.ts';
 import type { ServerContext } from './feature.ts';
 import { features } from './features.ts';
+import { importMigrations } from './imports/index.ts';
 import { OperatorError } from './operator-error.ts';
 import { readMakerProfile, type Settings } from './settings.ts';
 
@@ -23,7 +24,11 @@ export async function openContext(settings: Settings, now = (): Date => new Date
   const profile = readMakerProfile(settings);
   const db = await connect(settings);
   try {
-    const changes = Object.assign({}, ...features.map((feature) => feature.migrations)) as SchemaChanges;
+    const changes = Object.assign(
+      {},
+      importMigrations,
+      ...features.map((feature) => feature.migrations),
+    ) as SchemaChanges;
     await migrate(db, engineOf(settings), changes);
     await refuseOtherMode(db, profile.sample);
   } catch (error) {

@@ -1,4 +1,4 @@
-import type { MakerProfile } from '@companion/domain';
+import type { Endpoint, MakerProfile } from '@companion/domain';
 import type { Command } from 'commander';
 import type { FastifyInstance } from 'fastify';
 import type { SchemaChanges } from './db/migrate.ts';
@@ -25,5 +25,7 @@ export interface ServerFeature {
   migrations?: SchemaChanges;
   /** Also the place for start-up work, and for `onClose` hooks that end it. */
   routes?: (app: FastifyInstance, context: ServerContext) => void | Promise<void>;
+  /** For the API reference: calls that the app never makes, which take a dealer's key in place of a token. */
+  deskCalls?: Record<string, Endpoint>;
   commands?: (tools: CommandTools) => void;
 }

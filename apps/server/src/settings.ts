@@ -64,7 +64,10 @@ export function readSettings(environment: Record<string, string | undefined>): S
 export function readMakerProfile({ MAKER_PROFILE }: Settings): MakerProfile {
   if (!MAKER_PROFILE) return sampleProfile;
   try {
-    return { ...makerProfileSchema.parse(JSON.parse(readFileSync(MAKER_PROFILE, 'utf8'))), sample: false };
+    return {
+      ...makerProfileSchema.parse(JSON.parse(new TextDecoder().decode(readFileSync(MAKER_PROFILE)))),
+      sample: false,
+    };
   } catch (error) {
     const cause = error instanceof z.ZodError ? listIssues(error) : (error as Error).message;
     throw new OperatorError(`MAKER_PROFILE: ${MAKER_PROFILE} is not a usable profile.\n${cause}`);

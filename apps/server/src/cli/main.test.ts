@@ -29,6 +29,21 @@ test('a bad setting ends the command with its name and no stack', () => {
   expect(stderr).not.toContain('    at ');
 });
 
+test('status names each kind of file, with the age of what is loaded', async () => {
+  const { environment, remove } = await scratchInstallation();
+  onTestFinished(remove);
+  const examples = join(import.meta.dirname, '../../../../examples');
+  const env = { ...environment, MAKER_PROFILE: join(examples, 'profile.json') };
+  const companion = (...args) => spawnSync(process.execPath, [MAIN, ...args], { env, encoding: 'utf8' }).stdout;
+  companion('import', 'recalls', join(examples, 'recalls.txt'));
+  const status = companion('status');
+  expect(status).toMatch(/^Mode +real$/m);
+  expect(status).toMatch(
+    /^recalls +4 rows from recalls.txt, imported \S+ \(today\), data as of 2024\S+ \(\S+ days ago\)$/m,
+  );
+  expect(status).toMatch(/^dealers +not imported$/m);
+});
+
 test('a server that is told to stop finishes the request in flight, then ends', async () => {
   const { environment, remove } = await scratchInstallation();
   onTestFinished(remove);

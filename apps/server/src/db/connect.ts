@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -11,10 +12,14 @@ import {
   type DatabaseConnection,
   type Dialect,
 } from 'kysely';
+import { OperatorError } from '../operator-error.ts';
 import type { Settings } from '../settings.ts';
 import type { Db } from './tables.ts';
 
 export type Engine = 'sqlite' | 'postgres';
+
+/** How PostgreSQL lists our connections, before each process's own suffix. */
+export const CLIENT_NAME = 'vehicle-companion';
 
 export function engineOf(settings: Settings): Engine {
   return settings.DATABASE_URL ? 'postgres' : 'sqlite';
@@ -53,9 +58,20 @@ async function postgresDialect(connectionString: string): Promise<Dialect> {
   const { default: pg } = await import('pg');
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    application_name: `${CLIENT_NAME} ${randomUUID()}`,
+    // An idle server keeps a connection, by which a restore sees that it is running.
+    min: 1,
+  });
   // A dropped connection is reported by the query that meets it. Unheard, its event would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+  const first = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`DATABASE_URL: cannot connect (${error.message || error.code}).`);
+  });
+  first.release();
   return new PostgresDialect({ pool });
 }
 

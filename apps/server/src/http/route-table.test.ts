@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { endpoints, type Endpoint } from '@companion/domain';
-import type { FastifyInstance, InjectOptions } from 'fastify';
+import type { InjectOptions } from 'fastify';
 import { expect, test } from 'vitest';
-import { serverForTest } from '../testing/server-for-test.ts';
+import { serverWithRouteTable } from '../testing/server-for-test.ts';
 
 // Opening one more route to everyone takes an edit here, or `open` in the contract.
 const OPEN_ROUTES = [
@@ -13,20 +12,9 @@ const OPEN_ROUTES = [
     `POST /auth/${page}`,
   ]),
   'POST /auth/guest',
+  'GET /api/openapi.json',
   'GET /*',
 ];
-
-async function serverWithRouteTable() {
-  const routes: { method: string; url: string }[] = [];
-  const watch = (message: unknown) =>
-    (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', ({ method, url }) => {
-      routes.push(...[method].flat().map((one) => ({ method: one, url })));
-    });
-  subscribe('fastify.initialization', watch);
-  const server = await serverForTest().finally(() => unsubscribe('fastify.initialization', watch));
-  await server.app.ready();
-  return { server, routes };
-}
 
 test('every route that is not open refuses a missing, garbled, altered, expired or revoked token', async () => {
   const { server, routes } = await serverWithRouteTable();

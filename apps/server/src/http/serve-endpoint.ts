@@ -6,6 +6,7 @@ import {
   type EndpointRequest,
 } from '@companion/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import { HttpProblem } from './problem.ts';
 
 export interface Owner {
   accountId: string;
@@ -52,6 +53,10 @@ export function serveEndpoint<E extends Endpoint>(
       // HTTP clients label even an empty body with a type, which its parser would then refuse.
       if (!hasBody(request)) delete request.headers['content-type'];
       if (!endpoint.open) owners.set(request, await app.identifyOwner(request));
+    },
+    async preValidation({ body }) {
+      // Bytes would pass for an object whose fields all have defaults.
+      if (body instanceof Uint8Array && endpoint.body !== bytesSchema) throw new HttpProblem(415, 'Send JSON.');
     },
     async handler(request, reply) {
       const { params, query, body } = request;

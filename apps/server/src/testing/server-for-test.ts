@@ -1,3 +1,5 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import type { FastifyInstance } from 'fastify';
 import { onTestFinished } from 'vitest';
 import { sampleProfile, type MakerProfile } from '@companion/domain';
 import { startTestServer, type TestServer, type TestServerOptions } from './test-server.ts';
@@ -12,4 +14,21 @@ export async function serverForTest(
   const server = await startTestServer({ now: () => new Date(time), ...options });
   onTestFinished(() => server.close());
   return { ...server, skipMinutes: (minutes) => void (time += minutes * 60_000) };
+}
+
+type Route = { method: string; url: string };
+
+export async function serverWithRouteTable(): Promise<{
+  server: Awaited<ReturnType<typeof serverForTest>>;
+  routes: Route[];
+}> {
+  const routes: Route[] = [];
+  const watch = (message: unknown): unknown =>
+    (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', ({ method, url }) => {
+      routes.push(...[method].flat().map((one) => ({ method: one, url })));
+    });
+  subscribe('fastify.initialization', watch);
+  const server = await serverForTest().finally(() => unsubscribe('fastify.initialization', watch));
+  await server.app.ready();
+  return { server, routes };
 }

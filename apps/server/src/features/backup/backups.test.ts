@@ -53,11 +53,21 @@ it('restores every table as it was backed up while serving, with a new epoch and
   expect([await readdir(fileIn(server, 'backups')), (await stat(file)).mode & 0o777]).toEqual([['one'], 0o600]);
   await ownerWithPhoto(server);
 
-  await companion(server.environment, 'restore', file);
+  await expect(companion(server.environment, 'restore', file)).rejects.toThrow('Stop the server first');
+  expect(await statusOf(owner)).toBe(200);
+  await restoreBackup(server.context, file);
   expect(await contents(server)).toEqual(before);
   expect(await statusOf(owner)).toBe(401);
   const reply = await (await server.addSession(id)).call('POST', '/sync', { epoch: synced.epoch });
   expect(reply.json()).toMatchObject({ restored: true, rows: [] });
+});
+
+it('restores from the command line when no server is running', async () => {
+  const { environment, remove } = await scratchInstallation();
+  onTestFinished(remove);
+  const file = join(environment.DATA_DIR, 'backup');
+  await companion(environment, 'backup', file);
+  expect((await companion(environment, 'restore', file)).stdout).toContain('Restored');
 });
 
 it.each(['the list', 'the database'])('deletes again an account that only %s knows to be deleted', async (knows) => {

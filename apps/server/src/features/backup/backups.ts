@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { engineOf, sqliteFileIn } from '../../db/connect.ts';
+import { refuseIfInUse } from '../../db/in-use.ts';
 import type { Db } from '../../db/tables.ts';
 import type { ServerContext } from '../../feature.ts';
 import { OperatorError } from '../../operator-error.ts';
@@ -115,10 +116,7 @@ export async function moveToPostgres(context: ServerContext): Promise<string> {
     throw new OperatorError('The database at DATABASE_URL has accounts already. Use an empty one.');
   }
   await withSqlite(context, settings.DATA_DIR, async (sqlite) => {
-    // SQLite leaves WAL mode only when no one else has the file open. An edit taken after the copy would be lost.
-    await sql`pragma journal_mode = delete`.execute(sqlite).catch(() => {
-      throw new OperatorError(`${file} is in use. Stop the server first.`);
-    });
+    await refuseIfInUse(sqlite, 'sqlite');
     await copyTables(await planTables(sqlite), sqlite, 'sqlite', db);
   });
   await rename(file, `${file}.moved`);

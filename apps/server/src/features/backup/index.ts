@@ -1,4 +1,6 @@
 import { resolve } from 'node:path';
+import { engineOf } from '../../db/connect.ts';
+import { refuseIfInUse } from '../../db/in-use.ts';
 import type { ServerFeature } from '../../feature.ts';
 import { moveToPostgres, restoreBackup, takeBackup } from './backups.ts';
 
@@ -22,6 +24,7 @@ export const backupFeature: ServerFeature = {
       .argument('<file>', 'a file made by "backup", on either kind of database')
       .action((file: string) =>
         withContext(async (context) => {
+          await refuseIfInUse(context.db, engineOf(context.settings));
           await restoreBackup(context, resolve(file));
           console.log(`Restored ${file}. As owners sign in again, their phones give back what is newer.`);
         }),

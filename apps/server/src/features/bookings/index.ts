@@ -2,6 +2,7 @@ import { endpoints } from '@companion/domain';
 import type { ServerFeature } from '../../feature.ts';
 import { serveEndpoint } from '../../http/serve-endpoint.ts';
 import { beforeErasing } from '../sync/index.ts';
+import { deskEndpoints } from './desk-endpoints.ts';
 import { addDeskKeyCommands } from './desk-keys.ts';
 import { serveDesk } from './desk.ts';
 import { cancelWhereAllowed } from './diary.ts';
@@ -11,6 +12,7 @@ import { bookingMigrations } from './tables.ts';
 
 export const bookingsFeature: ServerFeature = {
   migrations: bookingMigrations,
+  deskCalls: deskEndpoints,
   commands: addDeskKeyCommands,
   async routes(app, context): Promise<void> {
     beforeErasing(context, async (writer, { entity, id }) => {

@@ -1,7 +1,6 @@
 import { endpoints } from '@companion/domain';
 import type { ServerFeature } from '../../feature.ts';
 import { serveEndpoint } from '../../http/serve-endpoint.ts';
-import { importMigrations } from '../../imports/index.ts';
 import { requireVehicle } from '../vehicles/index.ts';
 import { checkRecalls } from './check.ts';
 import { addRecallCommands } from './commands.ts';
@@ -11,8 +10,7 @@ import { recallMigrations } from './tables.ts';
 export { checkRecalls };
 
 export const recallsFeature: ServerFeature = {
-  // Recalls are the first kind of file to be imported, so the table that all kinds share comes with them.
-  migrations: { ...importMigrations, ...recallMigrations },
+  migrations: recallMigrations,
   routes(app, context) {
     serveEndpoint(app, endpoints.checkRecalls, async ({ accountId, params }) =>
       checkRecalls(context, await requireVehicle(context.db, accountId, params.id)),
