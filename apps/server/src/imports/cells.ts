@@ -13,3 +13,20 @@ export const yesNoCell = z.stringbool({
   falsy: ['false', 'no', 'n', 'f', '0'],
   error: 'Write true or false.',
 });
+
+const YEARS = /^(\d{4})\s*(?:(\+)|(?:[-–—]|to)\s*(\d{4}))?$/i;
+const EVERY_YEAR = { firstYear: 0, lastYear: 9999 };
+
+export const yearsCell = z.string().transform((text, context) => {
+  if (/^(all)?$/i.test(text)) return EVERY_YEAR;
+  const [, first, onward, last = first] = YEARS.exec(text) ?? [];
+  const years = { firstYear: Number(first), lastYear: onward ? EVERY_YEAR.lastYear : Number(last) };
+  if (years.firstYear <= years.lastYear) return years;
+  context.addIssue({ code: 'custom', message: 'Write model years as 2016, 2011-2020 or 2021+.' });
+  return z.NEVER;
+});
+
+export const modelCell = z
+  .string()
+  .max(100, 'Use 100 characters or fewer.')
+  .regex(/^$|[a-z\d]/i, 'Write a model, or nothing for every model.');

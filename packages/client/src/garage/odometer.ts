@@ -28,14 +28,6 @@ export const ENTRY_COLUMNS = sql.raw(`id, fields ->> 'date' as date, fields ->> 
 const STILL_COUNTS = sql.raw(`not exists (select 1 from overriddenEntries
   where entryId = rows.id and overriddenEntries.odometer = rows.fields ->> 'odometer')`);
 
-/** Every reading and every record's reading, in no set order. */
-export async function odometerEntries(db: LocalDb, vehicleId: string): Promise<OdometerEntry[]> {
-  const { rows } = await sql<Omit<OdometerEntry, 'overrides'> & { overrides: string | null }>`
-    select ${ENTRY_COLUMNS}, fields -> 'overrides' as overrides
-    from rows where parentId = ${vehicleId} and ${IS_ENTRY}`.execute(db);
-  return rows.map((row) => ({ ...row, overrides: JSON.parse(row.overrides ?? '[]') }));
-}
-
 /** `withoutId` gives the odometer as it would be without that record, against which an edit of it is judged. */
 export async function readOdometer(store: LocalStore, vehicle: VehicleKey, withoutId = ''): Promise<CurrentOdometer> {
   const highest = UNITS.map(

@@ -1,7 +1,7 @@
 import { currentOdometer, odometerDoubt, odometerIn } from '@companion/domain';
 import * as fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { odometerEntries, readOdometer, saveReading } from '../garage/index.ts';
+import { readOdometer, saveReading } from '../garage/index.ts';
 import { addTestVehicle, CANNED_VINS, testPhone } from '../testing/index.ts';
 import { offlineGarage, TEST_DAY } from '../testing/test-garage.ts';
 import { adjustScheduleItem, readSchedule, readYearTotals } from './index.ts';
@@ -180,7 +180,10 @@ describe('for any records', () => {
           if (action === 'read') expect((await readOdometer(ownStore, own.vehicle)).value).toBe(values.odometer);
         }
         const records = await ownStore.list('record');
-        const { value } = currentOdometer(await odometerEntries(await ownStore.db(), own.vehicle.id), unit);
+        const { value } = currentOdometer(
+          [...(await ownStore.list('reading', own.vehicle.id)), ...(await ownStore.list('record', own.vehicle.id))],
+          unit,
+        );
         const [newest] = records
           .filter(({ serviceTypes }) => serviceTypes.includes('oil_change'))
           .sort((a, b) => b.date.localeCompare(a.date) || odometerIn(unit, b) - odometerIn(unit, a));

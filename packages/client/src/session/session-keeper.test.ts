@@ -33,6 +33,15 @@ it.each(['offline', 'timeOut', 'refuse'])('stays signed in when calls fail with 
   expect(view.signedIn).toBe(true);
 });
 
+it('shows a sign-in only once it is saved', async () => {
+  await keeper.signOut();
+  const { write } = device.tokenSlot;
+  const shownWhileSaving = [];
+  device.tokenSlot.write = (token) => (shownWhileSaving.push(view.signedIn), write(token));
+  await keeper.signIn(code);
+  expect([...shownWhileSaving, view.signedIn]).toEqual([false, true]);
+});
+
 it('renews the token while online', async () => {
   time += 80 * DAY;
   await keeper.catchUp();

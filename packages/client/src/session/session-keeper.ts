@@ -149,17 +149,28 @@ export class SessionKeeper {
     const after = nextSession(before, event);
     const hasMoved = after.accountId !== before.accountId;
     const leaving = hasMoved ? this.#account : null;
-    this.#state = after;
-    if (after !== before) this.#publish();
+    // A sign-in shows only once it would survive a restart. Whatever ends one shows at once.
+    const isArrival = event.type === 'signedIn';
+    if (!isArrival) this.#become(after);
     await this.#dormant.follow(event, before, after);
     if (after.token !== before.token) await tokenSlot.write(after.token);
+    if (isArrival) {
+      await accountIdSlot.write(after.accountId);
+      this.#become(after);
+    }
     await leaving?.close();
     if (event.type === 'accountRemoved') {
       await device.deleteDatabase(event.accountId);
       await device.files(event.accountId).removeAll();
+      if (hasMoved) await accountIdSlot.write(null);
+      await this.#dormant.forget(event.accountId);
     }
-    if (hasMoved) await accountIdSlot.write(after.accountId);
-    if (event.type === 'accountRemoved') await this.#dormant.forget(event.accountId);
+  }
+
+  #become(state: SessionState): void {
+    if (state === this.#state) return;
+    this.#state = state;
+    this.#publish();
   }
 
   #publish(): void {

@@ -1,9 +1,7 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { toBase64 } from '../base64';
 import { Frame } from './Frame';
 import type { FrameHandle, FromPage, ToPage } from './messages';
-
-/** Well within the number of arguments that a call may have. */
-const BYTES_PER_CALL = 8192;
 
 export interface PdfPosition {
   page: number;
@@ -22,14 +20,6 @@ interface Props {
   read: (offset: number, length: number) => Promise<Uint8Array>;
   onPosition: (position: PdfPosition) => void;
   onFailure: () => void;
-}
-
-function toBase64(bytes: Uint8Array): string {
-  let binary = '';
-  for (let start = 0; start < bytes.length; start += BYTES_PER_CALL) {
-    binary += String.fromCharCode(...bytes.subarray(start, start + BYTES_PER_CALL));
-  }
-  return btoa(binary);
 }
 
 export function PdfViewer({ ref, title, sizeBytes, read, onPosition, onFailure }: Props): ReactNode {

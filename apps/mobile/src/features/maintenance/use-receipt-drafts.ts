@@ -1,5 +1,6 @@
 import type { Fields, OwnerRow } from '@companion/domain';
 import { useState } from 'react';
+import { toBase64 } from '@/device/base64';
 import { newId, sha256Hex } from '@/device/ids';
 import type { PreparedPhoto } from '@/device/photos';
 
@@ -21,16 +22,6 @@ export interface ReceiptDrafts extends ReceiptChanges {
   remove(id: string): Promise<void>;
 }
 
-const BYTES_PER_CALL = 8_192;
-
-function dataUriOf(jpeg: Uint8Array): string {
-  let binary = '';
-  for (let at = 0; at < jpeg.length; at += BYTES_PER_CALL) {
-    binary += String.fromCharCode(...jpeg.subarray(at, at + BYTES_PER_CALL));
-  }
-  return `data:image/jpeg;base64,${btoa(binary)}`;
-}
-
 /** Receipts wait for Save like the rest of the form, so closing it leaves the record as it was. */
 export function useReceiptDrafts(saved: OwnerRow<'receiptPhoto'>[]): ReceiptDrafts {
   const [drafts, setDrafts] = useState<ReceiptDraft[]>([]);
@@ -44,7 +35,7 @@ export function useReceiptDrafts(saved: OwnerRow<'receiptPhoto'>[]): ReceiptDraf
     async add({ bytes, width, height }) {
       const file = { sha256: await sha256Hex(bytes), sizeBytes: bytes.length };
       const fields = { ...file, width, height, takenAt: new Date().toISOString() };
-      const draft = { id: newId(), bytes, uri: dataUriOf(bytes), fields };
+      const draft = { id: newId(), bytes, uri: `data:image/jpeg;base64,${toBase64(bytes)}`, fields };
       setDrafts((earlier) => [...earlier, draft]);
     },
     remove: async (id) => setRemovedIds((earlier) => [...earlier, id]),

@@ -3,8 +3,8 @@ import { formatCount } from '@companion/domain';
 import type { ServerContext } from '../../feature.ts';
 import { readCsv, replaceDataset, type ImportFile } from '../../imports/index.ts';
 import { OperatorError } from '../../operator-error.ts';
-import { findMake, modelsOf } from '../vin/index.ts';
-import { ANY_MODEL, manualFile, manualModelKey, type ManualRow } from './manual-file.ts';
+import { EVERY_MODEL, exactModelKey, findMake, modelsOf } from '../vin/index.ts';
+import { manualFile, type ManualRow } from './manual-file.ts';
 import { pdfFault, storePdf, type StoredPdf } from './pdf-file.ts';
 import { manualLibrary } from './tables.ts';
 
@@ -41,8 +41,8 @@ async function checkRows(file: ImportFile, makes: readonly string[]): Promise<Ma
 
 function unknownModelsIn(rows: CheckedRow[]): string[] {
   const unknown = [...Map.groupBy(rows, ({ make }) => make)].flatMap(([make, ofMake]) => {
-    const known = new Set([ANY_MODEL, ...modelsOf(make).map(({ model }) => manualModelKey(make, model))]);
-    return ofMake.flatMap(({ model }) => (known.has(manualModelKey(make, model)) ? [] : `${make} ${model}`));
+    const known = new Set([EVERY_MODEL, ...modelsOf(make).map(({ model }) => exactModelKey(make, model))]);
+    return ofMake.flatMap(({ model }) => (known.has(exactModelKey(make, model)) ? [] : `${make} ${model}`));
   });
   return [...new Set(unknown)];
 }
@@ -59,7 +59,7 @@ export async function importManuals(context: ServerContext, file: ImportFile): P
       const stored = await storePdf(path, pdfs.length, add);
       pdfs.push(stored);
       for (const { make, model, years, title, line } of uses) {
-        await add('manuals', { ...stored, ...years, make, model: manualModelKey(make, model), title, line });
+        await add('manuals', { ...stored, ...years, make, model: exactModelKey(make, model), title, line });
       }
     }
     return { rowCount: rows.length, asOf: null, facts: null };

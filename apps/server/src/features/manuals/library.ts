@@ -2,7 +2,7 @@ import { manualUrl, type Manual, type OwnerRow } from '@companion/domain';
 import type { Db } from '../../db/tables.ts';
 import type { ServerContext } from '../../feature.ts';
 import { findLoaded } from '../../imports/index.ts';
-import { ANY_MODEL, manualModelKey } from './manual-file.ts';
+import { EVERY_MODEL, exactModelKey } from '../vin/index.ts';
 import type { SampleManual } from './samples.ts';
 import { manualLibrary, PIECE_BYTES } from './tables.ts';
 
@@ -31,7 +31,7 @@ export async function listManuals(context: ServerContext, vehicle: Vehicle): Pro
         .selectFrom('manuals')
         .select(['sha256', 'title', 'sizeBytes'])
         .where((row) => row.and({ generation: loaded.generation, make: vehicle.make }))
-        .where('model', 'in', [manualModelKey(vehicle.make, vehicle.model), ANY_MODEL])
+        .where('model', 'in', [exactModelKey(vehicle.make, vehicle.model), EVERY_MODEL])
         .where('firstYear', '<=', vehicle.year)
         .where('lastYear', '>=', vehicle.year)
         .orderBy('model', 'desc')

@@ -1,30 +1,10 @@
 import { z } from 'zod';
-import { nameKey } from '../vin/index.ts';
-
-export const ANY_MODEL = '';
-const LAST_YEAR = 9999;
-
-/** "Ram 1500" is "1500", and "Town and Country" is "Town & Country". A similar model is another model. */
-export function manualModelKey(make: string, model: string): string {
-  return nameKey(model.replace(/\band\b/gi, '')).replace(new RegExp(`^(ALL(MODELS)?$|${nameKey(make)})`), ANY_MODEL);
-}
-
-function readYears(text: string): { firstYear: number; lastYear: number } | null {
-  const plain = text.toLowerCase().replace(/\s/g, '');
-  if (plain === '' || plain === 'all') return { firstYear: 0, lastYear: LAST_YEAR };
-  if (!/^\d{4}(\+|([-–—]|to)\d{4})?$/.test(plain)) return null;
-  const firstYear = Number(plain.slice(0, 4));
-  const lastYear = plain.endsWith('+') ? LAST_YEAR : Number(plain.slice(-4));
-  return firstYear <= lastYear ? { firstYear, lastYear } : null;
-}
+import { modelCell, yearsCell } from '../../imports/index.ts';
 
 const columns = z.object({
   make: z.string(),
-  model: z.string().max(100, 'Use 100 characters or fewer.'),
-  years: z
-    .string()
-    .transform(readYears)
-    .pipe(z.object({ firstYear: z.int(), lastYear: z.int() }, 'Write model years as 2016, 2011-2020 or 2021+.')),
+  model: modelCell,
+  years: yearsCell,
   title: z
     .string()
     .min(1, 'Write the name that owners will see.')

@@ -2,8 +2,7 @@ import { formatCount, SERVICE_TYPE_LABELS, serviceKey } from '@companion/domain'
 import type { ServerContext } from '../../feature.ts';
 import { readCsv, replaceDataset, type ImportFile } from '../../imports/index.ts';
 import { OperatorError } from '../../operator-error.ts';
-import { findMake, modelsOf } from '../vin/index.ts';
-import { EVERY_MODEL, scheduleModelKey } from './find-template.ts';
+import { EVERY_MODEL, exactModelKey, findMake, modelsOf } from '../vin/index.ts';
 import { scheduleFile } from './schedule-file.ts';
 import { scheduleList } from './tables.ts';
 
@@ -42,7 +41,7 @@ function conflictFinder(): (vehicle: string, serviceType: string, span: Span) =>
 
 export async function importSchedules(context: ServerContext, file: ImportFile): Promise<ScheduleImport> {
   const { makes } = context.profile;
-  const keysOf = (make: string): string[] => modelsOf(make).map(({ model }) => scheduleModelKey(make, model));
+  const keysOf = (make: string): string[] => modelsOf(make).map(({ model }) => exactModelKey(make, model));
   const knownModels = new Map(makes.map((make) => [make, new Set([EVERY_MODEL, ...keysOf(make)])]));
   const findConflict = conflictFinder();
   const unknownModels = new Set<string>();
@@ -57,7 +56,7 @@ export async function importSchedules(context: ServerContext, file: ImportFile):
         file.reject(line, `make ${JSON.stringify(row.make.slice(0, 60))}: Write one of: ${makes.join(', ')}.`);
         continue;
       }
-      const model = scheduleModelKey(make, row.model);
+      const model = exactModelKey(make, row.model);
       const conflict = findConflict(`${make} ${model}`, row.serviceType, { line, ...years });
       if (conflict) {
         file.reject(line, conflict);

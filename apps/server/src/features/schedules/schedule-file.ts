@@ -7,20 +7,9 @@ import {
   serviceTypeSchema,
 } from '@companion/domain';
 import { z } from 'zod';
-import { optionalCell } from '../../imports/index.ts';
+import { modelCell, optionalCell, yearsCell } from '../../imports/index.ts';
 
-const YEARS = /^(\d{4})\s*(?:(\+)|(?:[-–—]|to)\s*(\d{4}))?$/i;
-const EVERY_YEAR = { firstYear: 0, lastYear: 9999 };
 const SHORTEST_INTERVAL_MILES = 100;
-
-const yearsCell = z.string().transform((text, context) => {
-  if (/^(all)?$/i.test(text)) return EVERY_YEAR;
-  const [, first, onward, last = first] = YEARS.exec(text) ?? [];
-  const years = { firstYear: Number(first), lastYear: onward ? EVERY_YEAR.lastYear : Number(last) };
-  if (years.firstYear <= years.lastYear) return years;
-  context.addIssue({ code: 'custom', message: 'Write model years as 2016, 2011-2020 or 2021+.' });
-  return z.NEVER;
-});
 
 /** A spreadsheet may group thousands, or add the unit or empty decimals. A real fraction is a mistake. */
 function intervalCell(unit: RegExp, least: number, most: number): z.ZodType<number | null, string> {
@@ -36,10 +25,7 @@ export const scheduleFile = {
   row: z
     .object({
       make: z.string(),
-      model: z
-        .string()
-        .max(100, 'Use 100 characters or fewer.')
-        .regex(/^$|[a-z\d]/i, 'Write a model, or nothing for every model.'),
+      model: modelCell,
       years: yearsCell,
       serviceType: serviceTypeSchema.transform((name) => serviceTypeNamed(name.replace(/\s+/g, ' '), [])),
       intervalMiles: intervalCell(/\s*(mi|miles)$/i, SHORTEST_INTERVAL_MILES, MAX_ODOMETER),

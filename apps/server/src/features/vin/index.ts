@@ -5,7 +5,7 @@ import { decodeVin } from './decode.ts';
 import { vpic } from './vpic.ts';
 
 export { decodeVin };
-export { findMake, makeAsSold, modelsOf, nameKey } from './names.ts';
+export { EVERY_MODEL, exactModelKey, findMake, makeAsSold, modelsOf, nameKey } from './names.ts';
 
 export const vinFeature: ServerFeature = {
   routes(app, { profile, now }) {

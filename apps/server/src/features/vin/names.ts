@@ -48,3 +48,15 @@ export function findMake(name: string, makes: readonly string[]): string | undef
   const key = nameKey(name);
   return makes.find((make) => nameKey(make) === key);
 }
+
+export const EVERY_MODEL = '';
+
+/**
+ * The same for every spelling of one model: "Ram 1500" and "1500", "Town and Country" and "Town & Country". Unlike a
+ * recall, a schedule or a manual never goes to a similar model: a 500e has no oil to change.
+ */
+export function exactModelKey(make: string, model: string): string {
+  const key = nameKey(model.replace(/\band\b/gi, ''));
+  if (/^ALL(MODELS)?$/.test(key)) return EVERY_MODEL;
+  return key.startsWith(nameKey(make)) ? key.slice(nameKey(make).length) : key;
+}

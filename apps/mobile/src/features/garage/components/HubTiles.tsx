@@ -10,6 +10,7 @@ import Umbrella from 'lucide-react-native/icons/umbrella';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useAccidentStatus } from '@/features/accident';
+import { useBookingStatus } from '@/features/bookings';
 import { useDealerStatus } from '@/features/dealers';
 import { useInsuranceStatus } from '@/features/insurance';
 import { useMaintenanceStatus } from '@/features/maintenance';
@@ -40,7 +41,7 @@ export function HubTiles({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       status: useAccidentStatus(vehicle),
       tone: 'danger',
     },
-    { title: 'Service Booking', icon: CalendarPlus, to: routes.book(id) },
+    { title: 'Service Booking', icon: CalendarPlus, to: routes.book(id), status: useBookingStatus(vehicle) },
     { title: 'Dealer', icon: MapPin, to: routes.findDealer({ vehicleId: id }), status: useDealerStatus(vehicle) },
     { title: 'Insurance', icon: Umbrella, to: routes.insurance(id), status: useInsuranceStatus(vehicle) },
     { title: 'Manuals', icon: BookOpen, to: routes.manuals(id), status: useManualStatus(vehicle) },

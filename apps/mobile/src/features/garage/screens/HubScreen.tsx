@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useBookingNoteOnDelete } from '@/features/bookings';
 import { SafetyWarning } from '@/features/recalls';
 import { SyncSign } from '@/features/sync-status';
 import { useDeleteVehicle } from '@/features/vehicles';
@@ -18,7 +19,7 @@ import { HubTiles } from '../components/HubTiles';
 import { OdometerLine } from '../components/OdometerLine';
 
 function Hub({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
-  const deletion = useDeleteVehicle(vehicle);
+  const deletion = useDeleteVehicle(vehicle, useBookingNoteOnDelete(vehicle));
   const details = [vehicle.trim, vehicle.color, vehicle.plate].filter(Boolean).join(' · ');
   const edit = (): void => router.push(routes.editVehicle(vehicle.id));
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccidentBackground } from '@/features/accident';
+import { BookingsBackground } from '@/features/bookings';
 import { DealersBackground } from '@/features/dealers';
 import { MaintenanceBackground } from '@/features/maintenance';
 import { RecallsBackground } from '@/features/recalls';
@@ -11,6 +12,7 @@ export function AccountBackground({ signedIn }: { signedIn: boolean }): ReactNod
       <MaintenanceBackground />
       <DealersBackground />
       <AccidentBackground />
+      <BookingsBackground />
       {signedIn && <RecallsBackground />}
     </>
   );
