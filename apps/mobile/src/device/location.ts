@@ -83,7 +83,7 @@ export function watchLocation(listener: (state: LocationState) => void, { mayAsk
 }
 
 /** Follows the device while mounted and enabled. After a refusal it looks again when the owner is back from Settings. */
-export function useLocation({ enabled = true } = {}): LocationState {
+export function useLocation({ enabled = true, mayAsk = true } = {}): LocationState {
   const [state, setState] = useState<LocationState>(SEARCHING);
 
   useEffect(() => {
@@ -93,7 +93,7 @@ export function useLocation({ enabled = true } = {}): LocationState {
       refused = next.status === 'denied' || next.status === 'unavailable';
       setState(next);
     };
-    let stopWatching = watchLocation(follow);
+    let stopWatching = watchLocation(follow, { mayAsk });
     const stopListening = onForeground(() => {
       if (!refused) return;
       stopWatching();
@@ -104,7 +104,7 @@ export function useLocation({ enabled = true } = {}): LocationState {
       stopListening();
       stopWatching();
     };
-  }, [enabled]);
+  }, [enabled, mayAsk]);
 
   return state;
 }

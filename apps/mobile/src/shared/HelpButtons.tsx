@@ -20,7 +20,7 @@ export function HelpButtons({ vehicle }: { vehicle?: OwnedVehicle }): ReactNode 
         icon={LifeBuoy}
         label="Roadside"
         spokenLabel={`Roadside${forVehicle}`}
-        onPress={() => router.push(routes.roadside(params))}
+        onPress={() => router.navigate(routes.roadside(params))}
       />
       {hasAccount && (
         <Button
@@ -30,7 +30,7 @@ export function HelpButtons({ vehicle }: { vehicle?: OwnedVehicle }): ReactNode 
           icon={TriangleAlert}
           label="Accident"
           spokenLabel={`Accident${forVehicle}`}
-          onPress={() => router.push(routes.accident(params))}
+          onPress={() => router.navigate(routes.accident(params))}
         />
       )}
     </ButtonRow>

@@ -1,6 +1,7 @@
 import { readSyncProgress, type SyncProgress } from '@companion/client';
 import { askToConfirm } from '@companion/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { readAccountDetails } from './account-details';
 import { useAppState, useSessionKeeper } from './app-state';
 import { counted } from './wording';
 
@@ -17,7 +18,6 @@ function whatIsAtStake(progress: SyncProgress | undefined): string {
 export function useLeaveAccount(question: {
   title: string;
   confirmLabel: string;
-  isGuest?: boolean;
 }): UseMutationResult<void, Error, void> {
   const account = useAppState((state) => state.account);
   const session = useSessionKeeper();
@@ -25,7 +25,8 @@ export function useLeaveAccount(question: {
     async mutationFn() {
       if (!account) return;
       const progress = await readSyncProgress(account.store).catch(() => undefined);
-      const text = question.isGuest ? GUEST_WARNING : whatIsAtStake(progress);
+      const details = await readAccountDetails(account.store).catch(() => null);
+      const text = details?.email === null ? GUEST_WARNING : whatIsAtStake(progress);
       if (await askToConfirm({ ...question, text, destructive: true })) await session.signOut();
     },
   });

@@ -141,7 +141,7 @@ export class LocalStore {
   }
 
   /** Keeps a value on this device only, for as long as the row that owns it. Undefined removes it. */
-  async keep(ownerId: string, key: string, value: unknown): Promise<void> {
+  async keep(ownerId: string, key: string, value: unknown, { isShown = true } = {}): Promise<void> {
     const db = await this.db();
     await db.transaction().execute(async (trx) => {
       await trx.deleteFrom('deviceValues').where('ownerId', '=', ownerId).where('key', '=', key).execute();
@@ -150,7 +150,7 @@ export class LocalStore {
       const saved = { ownerId, key, value: JSON.stringify(value), savedAt: this.device.now().toISOString() };
       await trx.insertInto('deviceValues').values(saved).execute();
     });
-    this.announce(['deviceValues']);
+    if (isShown) this.announce(['deviceValues']);
   }
 
   async kept<Value>(ownerId: string, key: string, schema: z.ZodType<Value>): Promise<DeviceValue<Value> | null> {

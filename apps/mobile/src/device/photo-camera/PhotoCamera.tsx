@@ -5,8 +5,7 @@ export interface PhotoCameraProps {
   torch: boolean;
   /** Hands over the shutter, which gives the address of a temporary picture. */
   onReady: (shutter: () => Promise<string>) => void;
-  /** The camera is denied, or there is none. */
-  onUnavailable: () => void;
+  onUnavailable: (reason: 'denied' | 'broken') => void;
 }
 
 /** The app's own camera, because the system's cannot keep a light on while the driver aims in the dark. */
@@ -16,7 +15,7 @@ export default function PhotoCamera({ torch, onReady, onUnavailable }: PhotoCame
   const isDenied = permission?.granted === false;
   const tellDenied = useEffectEvent(onUnavailable);
   useEffect(() => {
-    if (isDenied) tellDenied();
+    if (isDenied) tellDenied('denied');
   }, [isDenied]);
 
   async function shutter(): Promise<string> {
@@ -33,7 +32,7 @@ export default function PhotoCamera({ torch, onReady, onUnavailable }: PhotoCame
       facing="back"
       enableTorch={torch}
       onCameraReady={() => onReady(shutter)}
-      onMountError={onUnavailable}
+      onMountError={() => onUnavailable('broken')}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
+import { LocalStore } from '@companion/client';
 import { addTestVehicle } from '@companion/client/testing';
 import { screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
@@ -138,4 +139,32 @@ test("with an expired token a report can be made, and last month's draft is not 
   await screen.findByText('Daily · Draft saved');
   await press('Use my position');
   await screen.findByText('42.33143, -83.04575');
+});
+
+test("an open report shows another phone's edit, and does not write over it", async () => {
+  const id = await openFlow();
+  await fillIn('Where', 'Main and 5th');
+  await waitFor(() => expect(reportsOf(id)).toHaveLength(1));
+  const [{ id: reportId }] = reportsOf(id);
+  const otherParty = { name: 'Other Driver' };
+  await onOtherPhone(({ store }) => store.edit((editor) => editor.update('accidentReport', reportId, { otherParty })));
+  phone.app.bringToFront();
+  await waitFor(() => expect(screen.getByLabelText('Their name')).toHaveDisplayValue('Other Driver'));
+  await fillIn('Their license plate', 'XYZ');
+  await waitFor(() => expect(reportsOf(id)).toMatchObject([{ otherParty: { name: 'Other Driver', plate: 'XYZ' } }]));
+});
+
+test('photos that a full disk refused are saved by Retry', async () => {
+  await openFlow();
+  await fillIn('Where', 'Main and 5th');
+  await press('Photos', 'tab');
+  phone.photos.picked = [
+    { width: 800, height: 600 },
+    { width: 800, height: 600 },
+  ];
+  jest.spyOn(LocalStore.prototype, 'addPhoto').mockRejectedValueOnce(new Error('This phone is out of space.'));
+  await press('Choose photos: The whole scene');
+  await screen.findByText('This phone is out of space.');
+  await press('Retry');
+  await screen.findByText('2 of 20 photos');
 });

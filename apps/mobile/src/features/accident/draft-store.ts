@@ -15,14 +15,14 @@ async function readTyping(store: LocalStore, id: string): Promise<Partial<Report
 }
 
 export async function keepTyping(store: LocalStore, id: string, changed: Partial<ReportFields>): Promise<void> {
-  await store.keep(id, TYPING_KEY, { ...(await readTyping(store, id)), ...changed });
+  await store.keep(id, TYPING_KEY, { ...(await readTyping(store, id)), ...changed }, { isShown: false });
 }
 
 export async function settleTyping(store: LocalStore, id: string): Promise<void> {
   const typed = await readTyping(store, id);
   if (!typed) return;
   await store.edit((editor) => editor.update('accidentReport', id, typed));
-  await store.keep(id, TYPING_KEY, undefined);
+  await store.keep(id, TYPING_KEY, undefined, { isShown: false });
 }
 
 /** With what was typed just before the app last ended. */

@@ -35,14 +35,14 @@ function newestFirst(reports: Report[]): Report[] {
 
 async function openReport(store: LocalStore, { vehicleId, reportId, fresh }: WantedReport): Promise<OpenedReport> {
   const named = reportId ? await store.get('accidentReport', reportId) : null;
-  const earlier = fresh || reportId ? [] : newestFirst(await store.list('accidentReport', vehicleId));
+  const vehicles = await store.list('vehicle');
+  const vehicle = vehicles.length === 1 ? vehicles[0] : vehicles.find(({ id }) => id === vehicleId);
+  const earlier = fresh || reportId ? [] : newestFirst(await store.list('accidentReport', vehicle?.id ?? null));
   const isRecentDraft = ({ status, occurredAt }: Report): boolean =>
     status === 'draft' && Date.now() - Date.parse(occurredAt) < RESUMED_WITHIN_MS;
   const found = named ?? earlier.find(isRecentDraft);
   if (found) return { report: await withTyping(store, found), isNew: false, isResumed: !named };
 
-  const vehicles = await store.list('vehicle');
-  const vehicle = vehicles.length === 1 ? vehicles[0] : vehicles.find(({ id }) => id === vehicleId);
   const fields = accidentReportEntity.schema.parse(sceneTime(new Date()));
   return {
     report: { ...fields, id: store.device.newId(), parentId: vehicle?.id ?? null },

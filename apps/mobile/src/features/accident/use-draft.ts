@@ -1,28 +1,28 @@
+import { changedFields } from '@companion/domain';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { watchLocation } from '@/device/location';
 import { useAccount } from '@/shared/app-state';
 import { useOwnedVehicles, type OwnedVehicle } from '@/shared/queries';
 import type { Report, ReportFields } from './draft-store';
 import { DraftWriter } from './draft-writer';
 import { useStoredReport, type OpenedReport } from './queries';
+import { useScenePosition, type ScenePosition } from './use-scene-position';
 
 export interface Draft {
   report: Report;
   vehicle: OwnedVehicle | undefined;
   isSaved: boolean;
-  /** Deleted on another phone while it was open here. */
+  /** Deleted while it was open here. */
   isGone: boolean;
-  locating: 'idle' | 'searching' | 'unavailable';
-  locate(): void;
+  position: ScenePosition;
   failure: unknown;
   change(changed: Partial<ReportFields>): void;
   save(): Promise<void>;
 }
 
+/** The stored report with the changes that are still on their way laid over it, so another phone's edits show too. */
 export function useDraft({ report: opened, isNew }: OpenedReport): Draft {
   const { store } = useAccount();
-  const [report, setReport] = useState(opened);
   const [failure, setFailure] = useState<unknown>(null);
   const [writer] = useState(
     () =>
@@ -33,35 +33,31 @@ export function useDraft({ report: opened, isNew }: OpenedReport): Draft {
   );
   useEffect(() => () => writer.close(), [writer]);
 
-  // Only a report begun just now was made where the phone is, and an old fix may be from miles back.
-  const [wantsPosition, setWantsPosition] = useState(isNew);
-  const [canLocate, setCanLocate] = useState(true);
-  useEffect(() => {
-    if (!wantsPosition) return undefined;
-    return watchLocation(({ status, fix }) => {
-      if (status === 'slow' || status === 'last-known') return;
-      setWantsPosition(false);
-      setCanLocate(status === 'found');
-      if (!fix) return;
-      setReport((before) => ({ ...before, lat: fix.lat, lng: fix.lng }));
-      writer.prefill({ lat: fix.lat, lng: fix.lng });
-    });
-  }, [wantsPosition, writer]);
-
   const stored = useStoredReport(opened.id).data;
-  const [wasSaved, setWasSaved] = useState(false);
-  if (stored && !wasSaved) setWasSaved(true);
-  const parentId = stored ? stored.parentId : opened.parentId;
+  const [lastStored, setLastStored] = useState<Report>();
+  const [unsettled, setUnsettled] = useState<Partial<Report>>(opened);
+  if (stored && stored !== lastStored) {
+    setLastStored(stored);
+    setUnsettled(changedFields(stored, unsettled));
+  }
+  const show = (changed: Partial<ReportFields>): void => setUnsettled((before) => ({ ...before, ...changed }));
+
+  // Only a report begun just now was made where the phone is.
+  const position = useScenePosition(isNew, (found) => {
+    show(found);
+    writer.prefill(found);
+  });
+
+  const { parentId } = lastStored ?? opened;
   return {
-    report,
+    report: { ...(lastStored ?? opened), ...unsettled },
     vehicle: useOwnedVehicles().data?.find(({ id }) => id === parentId),
     isSaved: Boolean(stored),
-    isGone: wasSaved && stored === null,
-    locating: wantsPosition ? 'searching' : canLocate ? 'idle' : 'unavailable',
-    locate: () => setWantsPosition(true),
+    isGone: lastStored !== undefined && stored === null,
+    position,
     failure,
     change(changed) {
-      setReport((before) => ({ ...before, ...changed }));
+      show(changed);
       writer.change(changed);
     },
     save: () => writer.save(),

@@ -6,12 +6,6 @@ import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press } from '@/test
 import { putBooking } from '@/testing/bookings';
 import { phone } from '@/testing/phone';
 
-jest.mock('@/features/shell/components/AccountBackground', () => {
-  const { AccountBackground } = jest.requireActual('@/features/shell/components/AccountBackground');
-  const { BookingsBackground } = jest.requireActual('./index');
-  return { AccountBackground: (props) => [<AccountBackground key="a" {...props} />, <BookingsBackground key="b" />] };
-});
-
 const DAY = 24 * 60;
 const onServer = (vehicleId) => phone.backend.world.owner.list('booking', vehicleId);
 

@@ -32,7 +32,7 @@ function fixQuality({ accuracyMeters, takenAt }: LocationFix, now: Date, metric:
 const WITHOUT_FIX = {
   searching: { value: 'Finding your location…' },
   slow: { value: 'Still finding your location…', detail: "Don't wait. Tell the agent a landmark or mile marker." },
-  denied: { value: 'Location unavailable', detail: "The app isn't allowed to use it. Tell the agent a landmark." },
+  denied: { value: 'Location unavailable', detail: "It isn't allowed yet. Tell the agent a landmark." },
   unavailable: { value: 'Location unavailable', detail: 'Location may be switched off. Tell the agent a landmark.' },
 };
 
@@ -40,7 +40,10 @@ export function locationFact(location: LocationState, now: Date, metric: boolean
   const named = { label: 'Location', name: 'location' };
   if (!location.fix) return { ...named, ...WITHOUT_FIX[location.status], text: null };
   const value = formatCoordinates(location.fix);
-  return { ...named, value, detail: fixQuality(location.fix, now, metric), text: value };
+  const quality = fixQuality(location.fix, now, metric);
+  if (location.status === 'found') return { ...named, value, detail: quality, text: value };
+  const detail = `${quality}. Still searching, so tell the agent a landmark too.`;
+  return { ...named, label: 'Last known location', value, detail, text: `${value} (${quality.toLowerCase()})` };
 }
 
 export function vinFact({ vin }: OwnedVehicle): AgentFact {

@@ -1,1 +1,2 @@
+export { RoadsideBackground } from './queries';
 export { RoadsideScreen } from './screens/RoadsideScreen';

@@ -1,8 +1,8 @@
-import type { Fields, NewFields, OwnerRow } from '@companion/domain';
+import type { Fields, OwnerRow } from '@companion/domain';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useRef } from 'react';
-import { newId } from '@/device/ids';
-import { useAccount, useAppState } from '@/shared/app-state';
+import { useEffect } from 'react';
+import { useAccount } from '@/shared/app-state';
+import { useOwnedVehicles } from '@/shared/queries';
 import { useLocalQuery } from '@/shared/use-local-query';
 
 export type LoggedRequest = OwnerRow<'roadsideRequest'>;
@@ -19,23 +19,19 @@ export function useLoggedRequests(vehicleId: string | null): UseQueryResult<Logg
   });
 }
 
-interface RequestToLog {
-  vehicleId: string | null;
-  fields: Omit<NewFields<'roadsideRequest'>, 'createdAt'>;
-}
-
-/** Gives the request's id, or null with no account. Dialling again for the same vehicle updates the same request. */
-export function useLogRequest(): UseMutationResult<string | null, Error, RequestToLog> {
-  const store = useAppState((state) => state.account?.store);
-  const logged = useRef(new Map<string | null, { id: string; createdAt: string }>());
-  return useMutation({
-    async mutationFn({ vehicleId, fields }) {
-      if (!store) return null;
-      const { id, createdAt } = logged.current.get(vehicleId) ?? { id: newId(), createdAt: new Date().toISOString() };
-      logged.current.set(vehicleId, { id, createdAt });
-      return store.edit((editor) => editor.create('roadsideRequest', vehicleId, { ...fields, createdAt }, id));
-    },
-  });
+/** Renders nothing. A call made before any vehicle was added joins the first one, and so gets synced. */
+export function RoadsideBackground(): null {
+  const { store } = useAccount();
+  const vehicleId = useOwnedVehicles().data?.[0]?.id;
+  useEffect(() => {
+    async function attachAll(parentId: string): Promise<void> {
+      for (const { id } of await store.list('roadsideRequest', null))
+        await store.edit((editor) => editor.attach(id, parentId));
+    }
+    // On failure they stay on this phone until the next start.
+    if (vehicleId) attachAll(vehicleId).catch(() => undefined);
+  }, [store, vehicleId]);
+  return null;
 }
 
 export function useNoteRequest(id: string): UseMutationResult<void, Error, Partial<Fields<'roadsideRequest'>>> {

@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { DRIVER_ROW_ID } from '@companion/domain';
-import { screen } from '@testing-library/react-native';
-import { launchApp, onOtherPhone, ownerWithVehicle, press, restartApp, signedIn } from '@/testing/app';
+import { addTestVehicle } from '@companion/client/testing';
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press, restartApp, signedIn } from '@/testing/app';
 import { phone } from '@/testing/phone';
 
 const TROUBLES = {
@@ -37,7 +38,7 @@ test('a device that cannot call shows the number to copy, and claims no call', a
   await launchApp('/roadside');
   await screen.findByText('Location unavailable');
   await press(/^Call roadside assistance/);
-  await screen.findByText(/This device can't place calls/);
+  await screen.findByText(/The call didn't start/);
   await press('Copy number');
   await screen.findByText('Copied number');
   expect(screen.queryByText('Call started')).toBeNull();
@@ -58,4 +59,35 @@ test("in sample mode the owner's own number comes first, and dialling twice logs
   expect(screen.queryByRole('button', { name: /^Tow/ })).toBeNull();
   await press('Call 911');
   expect(phone.dialer.dialled).toEqual(['tel:3135550142', 'tel:3135550142', 'tel:911']);
+});
+
+test('no system question covers the call button, and an old fix is neither passed off as current nor logged', async () => {
+  Object.assign(phone.location, { position: null, lastKnown: { lat: 40, lng: -80, ageMs: 50 * 60_000 } });
+  const id = await ownerWithVehicle();
+  const requests = () => phone.backend.world.owner.list('roadsideRequest', id);
+  await launchApp();
+  await press('Roadside for Daily');
+  await screen.findByText('Last known location');
+  expect(phone.location.timesAsked).toBe(0);
+  await press('Share location');
+  await waitFor(() => expect(phone.shareSheet.texts[0]).toMatch(/^Last known location: 40\.0+, -80\.0+ .*min ago/));
+  await press(/^Call roadside assistance/);
+  await waitFor(() => expect(requests()).toMatchObject([{ lat: null }]));
+
+  phone.location.moveTo({ lat: 42, lng: -83 });
+  await fillIn('Landmark', 'Exit 42');
+  await press('Add reference');
+  await fillIn('Reference number', 'RA-1');
+  await press('Close');
+  await waitFor(() => expect(requests()).toMatchObject([{ lat: 42, landmark: 'Exit 42', reference: 'RA-1' }]));
+});
+
+test('a call made with no vehicle is synced once there is one', async () => {
+  await signedIn();
+  await launchApp('/roadside');
+  await press(/^Call roadside assistance/);
+  await screen.findByRole('button', { name: /^Tow/ });
+  const id = await onOtherPhone((other) => addTestVehicle(other));
+  phone.app.bringToFront();
+  await waitFor(() => expect(phone.backend.world.owner.list('roadsideRequest', id)).toHaveLength(1));
 });

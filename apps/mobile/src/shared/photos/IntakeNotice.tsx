@@ -8,7 +8,7 @@ import type { PhotoIntake } from './use-photo-intake';
 /** Says what kept any photo from being added. */
 export function IntakeNotice({ intake, limit }: { intake: PhotoIntake; limit: number }): ReactNode {
   const { outcome, error } = intake;
-  if (!outcome) return <FailureNotice title="Couldn't save the photo" error={error} />;
+  if (!outcome) return <FailureNotice title="Couldn't save the photo" error={error} onRetry={intake.retry} />;
   if (outcome.denied) {
     return (
       <Notice

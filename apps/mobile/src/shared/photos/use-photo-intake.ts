@@ -16,38 +16,72 @@ export interface IntakeOutcome {
   unreadable: number;
 }
 
+export type KeepPhoto = (photo: PreparedPhoto) => Promise<unknown>;
+
 export interface PhotoIntake {
   /** `room` is how many more photos fit. A function is for photos that come from elsewhere, such as our own camera. */
   add(source: 'camera' | 'gallery' | (() => Promise<PhotoChoice>), room: number, keep: KeepPhoto): void;
   busy: boolean;
   outcome: IntakeOutcome | undefined;
   error: unknown;
+  /** After a failure that left photos unsaved, goes on with them. */
+  retry: (() => void) | undefined;
 }
 
-export type KeepPhoto = (photo: PreparedPhoto) => Promise<unknown>;
+/** Photos on their way in. Each leaves `waiting` only once it is kept, so a full disk loses none. */
+class PhotoBatch {
+  readonly waiting: (string | PreparedPhoto)[] = [];
+  readonly #choose: () => Promise<PhotoChoice>;
+  readonly #keep: KeepPhoto;
+  #outcome: IntakeOutcome | undefined;
 
-async function keepEach(choice: PhotoChoice, keep: KeepPhoto): Promise<IntakeOutcome> {
-  const outcome = { denied: choice.outcome === 'denied', kept: 0, leftOut: 0, unreadable: 0 };
-  if (choice.outcome !== 'chosen') return outcome;
-  for (const uri of choice.uris) {
-    try {
-      await keep(await preparePhoto(uri));
-      outcome.kept += 1;
-    } catch (error) {
-      if (!(error instanceof UnreadablePhotoError)) throw error;
-      outcome.unreadable += 1;
-    }
+  constructor(choose: () => Promise<PhotoChoice>, keep: KeepPhoto) {
+    this.#choose = choose;
+    this.#keep = keep;
   }
-  return { ...outcome, leftOut: choice.leftOut };
+
+  async run(): Promise<IntakeOutcome> {
+    const outcome = (this.#outcome ??= await this.#start());
+    for (let next = this.waiting[0]; next; next = this.waiting[0]) {
+      try {
+        const photo = typeof next === 'string' ? await preparePhoto(next) : next;
+        this.waiting[0] = photo;
+        await this.#keep(photo);
+        outcome.kept += 1;
+      } catch (error) {
+        if (!(error instanceof UnreadablePhotoError)) throw error;
+        outcome.unreadable += 1;
+      }
+      this.waiting.shift();
+    }
+    return outcome;
+  }
+
+  async #start(): Promise<IntakeOutcome> {
+    const choice = await this.#choose();
+    const { uris, leftOut } = choice.outcome === 'chosen' ? choice : { uris: [], leftOut: 0 };
+    this.waiting.push(...uris);
+    return { denied: choice.outcome === 'denied', kept: 0, leftOut, unreadable: 0 };
+  }
 }
 
 /** Takes or picks photos, resizes each, and hands it to `keep` before the next is read. */
 export function usePhotoIntake(): PhotoIntake {
-  const intake = useMutation({
-    async mutationFn([source, room, keep]: Parameters<PhotoIntake['add']>) {
+  const {
+    mutate,
+    isPending,
+    data,
+    error,
+    variables: batch,
+  } = useMutation({ mutationFn: (next: PhotoBatch) => next.run() });
+  return {
+    add(source, room, keep) {
       const sources = { camera: takePhoto, gallery: () => pickPhotos(room) };
-      return keepEach(await (typeof source === 'function' ? source : sources[source])(), keep);
+      mutate(new PhotoBatch(typeof source === 'function' ? source : sources[source], keep));
     },
-  });
-  return { add: (...how) => intake.mutate(how), busy: intake.isPending, outcome: intake.data, error: intake.error };
+    busy: isPending,
+    outcome: data,
+    error,
+    retry: batch?.waiting.length ? () => mutate(batch) : undefined,
+  };
 }

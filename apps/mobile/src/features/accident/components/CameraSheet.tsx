@@ -31,9 +31,13 @@ export function CameraSheet({ title, hint, onShot, onClose }: Props): ReactNode 
     onShot(async () => ({ outcome: 'chosen', uris: [await take().finally(close)], leftOut: 0 }));
   }
 
-  function giveUp(): void {
+  function giveUp(reason: 'denied' | 'broken'): void {
     close();
-    onShot(async () => ({ outcome: 'denied' }));
+    onShot(async () => {
+      if (reason === 'broken')
+        throw new Error("The camera couldn't start. Try again, or use your camera app and choose the photo.");
+      return { outcome: 'denied' };
+    });
   }
 
   const footer = (

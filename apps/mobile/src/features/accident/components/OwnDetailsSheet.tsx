@@ -27,7 +27,7 @@ export function OwnDetailsSheet({ vehicle }: { vehicle: OwnedVehicle | undefined
             <View key={label}>
               <Text variant="label">{label}</Text>
               <Text selectable variant={value ? 'title' : 'body'} level={0} tone={value ? 'ink' : 'faint'}>
-                {value || 'Not saved in the app'}
+                {value || (vehicle || label === 'Name' ? 'Not saved in the app' : 'This report has no vehicle yet')}
               </Text>
             </View>
           ))}

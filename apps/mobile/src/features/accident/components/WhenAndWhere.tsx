@@ -8,13 +8,27 @@ import type { Draft } from '../use-draft';
 
 // The present is known to the half minute, and two phones' clocks differ.
 const CLOCK_SLACK_MS = 5 * 60_000;
+// For an accident longer ago than this, where the phone is now says nothing.
+const STILL_AT_SCENE_MS = 30 * 60_000;
 
-export function WhenAndWhere({ draft: { report, change, locating, locate } }: { draft: Draft }): ReactNode {
+const SEARCH_NOTES = {
+  idle: undefined,
+  searching: undefined,
+  slow: 'Still searching. Type the place above.',
+  unavailable: 'Location unavailable',
+};
+
+export function WhenAndWhere({ draft: { report, change, position } }: { draft: Draft }): ReactNode {
   const { occurredAt, lat, lng } = report;
   const isElsewhere = sceneTime(new Date(occurredAt)).minutesEastOfUtc !== report.minutesEastOfUtc;
-  const isFuture = Date.parse(occurredAt) > useNow().getTime() + CLOCK_SLACK_MS;
+  const now = useNow().getTime();
+  const isFuture = Date.parse(occurredAt) > now + CLOCK_SLACK_MS;
   function setTime(instant: string | null): void {
-    if (instant && instantSchema.safeParse(instant).success) change(sceneTime(new Date(instant)));
+    if (!instant || !instantSchema.safeParse(instant).success) return;
+    const isRecent = (time: string): boolean => now - Date.parse(time) < STILL_AT_SCENE_MS;
+    const hasLeftScene = isRecent(occurredAt) && !isRecent(instant);
+    if (hasLeftScene) position.stop();
+    change({ ...sceneTime(new Date(instant)), ...(hasLeftScene && { lat: null, lng: null }) });
   }
   return (
     <>
@@ -46,9 +60,9 @@ export function WhenAndWhere({ draft: { report, change, locating, locate } }: { 
           variant="secondary"
           icon={LocateFixed}
           label="Use my position"
-          detail={locating === 'unavailable' ? 'Location unavailable' : undefined}
-          busy={locating === 'searching'}
-          onPress={locate}
+          detail={SEARCH_NOTES[position.status]}
+          busy={position.status === 'searching'}
+          onPress={position.locate}
         />
       )}
     </>

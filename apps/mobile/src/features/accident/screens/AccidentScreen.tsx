@@ -31,7 +31,7 @@ function ReportFlow({ opened, step: wantedStep }: { opened: OpenedReport; step?:
   const draft = useDraft(opened);
   const intake = usePhotoIntake();
   const actions = useReportActions(draft);
-  useLeaveGuard(Boolean(draft.failure) && !draft.isGone);
+  useLeaveGuard(Boolean(draft.failure || (intake.error && intake.retry)) && !draft.isGone);
   const index = Math.max(
     0,
     STEPS.findIndex(({ value }) => value === wantedStep),
@@ -43,11 +43,11 @@ function ReportFlow({ opened, step: wantedStep }: { opened: OpenedReport; step?:
 
   const footer = (
     <>
-      {draft.isGone && !actions.isSuccess && (
+      {draft.isGone && actions.variables !== 'delete' && (
         <Notice
           tone="caution"
           title="This report was deleted on another device"
-          text="You can still share what is here."
+          text="Changes are no longer saved. You can still share what is here."
         />
       )}
       <FailureNotice
@@ -56,7 +56,7 @@ function ReportFlow({ opened, step: wantedStep }: { opened: OpenedReport; step?:
         onRetry={() => void draft.save().catch(() => undefined)}
       />
       {!draft.failure && <FailureNotice title="That didn't work" error={actions.error} />}
-      {step === 'photos' && <IntakeNotice intake={intake} limit={PHOTO_LIMIT} />}
+      {(step === 'photos' || intake.retry) && <IntakeNotice intake={intake} limit={PHOTO_LIMIT} />}
       <ButtonRow>
         <Button
           size="large"
@@ -67,7 +67,9 @@ function ReportFlow({ opened, step: wantedStep }: { opened: OpenedReport; step?:
           onPress={() => actions.mutate('share')}
         />
         {!isComplete && next && <Button size="large" label="Next" onPress={() => goTo(next.value)} />}
-        {!isComplete && !next && <Button size="large" label="Complete" onPress={() => actions.mutate('complete')} />}
+        {!isComplete && !next && (
+          <Button size="large" label="Complete" disabled={draft.isGone} onPress={() => actions.mutate('complete')} />
+        )}
       </ButtonRow>
     </>
   );

@@ -1,4 +1,4 @@
-import { roadsideRequestEntity, spellAloud, vinGroups } from '@companion/domain';
+import { formatCoordinates, roadsideRequestEntity, spellAloud, vinGroups } from '@companion/domain';
 import { Button, ButtonRow, Card, Divider, SectionHeading, showToast, Text, TextField, ValueRow } from '@companion/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
@@ -47,14 +47,17 @@ interface Props {
   location: LocationState;
   landmark: string;
   onLandmark: (text: string) => void;
+  /** Left out once the system has been asked. */
+  onAskForLocation?: () => void;
 }
 
-export function AgentCard({ vehicle, location, landmark, onLandmark }: Props): ReactNode {
+export function AgentCard({ vehicle, location, landmark, onLandmark, onAskForLocation }: Props): ReactNode {
   const place = locationFact(location, useNow(), vehicle?.odometerUnit === 'km');
+  const isRefused = location.status === 'denied' || location.status === 'unavailable';
   const facts = otherFacts(vehicle, useOdometer(vehicle).data, useDriver().data);
   const whereabouts = [place, { label: 'Landmark', text: landmark.trim() }];
   const everything = factsAsText([...whereabouts, ...(vehicle ? [vinFact(vehicle)] : []), ...facts]);
-  const mapLink = place.text && `https://maps.google.com/?q=${place.text.replace(' ', '')}`;
+  const mapLink = location.fix && `https://maps.google.com/?q=${formatCoordinates(location.fix).replace(' ', '')}`;
   const toShare = factsAsText([...whereabouts, { label: 'Map', text: mapLink }]);
   return (
     <>
@@ -62,7 +65,10 @@ export function AgentCard({ vehicle, location, landmark, onLandmark }: Props): R
       <Card variant="rows">
         <FactRow {...place} />
         <View className="gap-3 pb-4">
-          {location.status === 'denied' && (
+          {isRefused && onAskForLocation && (
+            <Button size="large" variant="tinted" label="Use my location" onPress={onAskForLocation} />
+          )}
+          {isRefused && !onAskForLocation && (
             <Button variant="secondary" label="Allow location in Settings" onPress={() => void openSettingsOrTell()} />
           )}
           <TextField

@@ -1,7 +1,7 @@
 import { formatInstant, roadsideRequestEntity } from '@companion/domain';
 import { FormTextField, ListRow, RowGroup, SectionHeading, Sheet } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { SaveFooter } from '@/shared/SaveFooter';
@@ -19,7 +19,9 @@ function arrivalText({ arrivalAt }: LoggedRequest): string | undefined {
   return arrivalAt ? `Expected ${formatInstant(arrivalAt)}` : undefined;
 }
 
-function NotesForm({ request, onSaved }: { request: LoggedRequest; onSaved: () => void }): ReactNode {
+/** Closing saves too, since a tap beside the keypad must not lose what the agent said. */
+function NotesSheet({ request, onClosed }: { request: LoggedRequest; onClosed: () => void }): ReactNode {
+  const [open, setOpen] = useState(true);
   const note = useNoteRequest(request.id);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(notesFormSchema),
@@ -27,10 +29,15 @@ function NotesForm({ request, onSaved }: { request: LoggedRequest; onSaved: () =
   });
   const submit = handleSubmit(({ reference, minutes }) => {
     const arrivalAt = minutes ? new Date(new Date().getTime() + Number(minutes) * 60_000).toISOString() : undefined;
-    note.mutate({ reference, arrivalAt }, { onSuccess: onSaved });
+    note.mutate({ reference, arrivalAt }, { onSuccess: () => setOpen(false) });
   });
   return (
-    <>
+    <Sheet
+      title="What the agent said"
+      open={open}
+      onClose={note.isError ? () => setOpen(false) : submit}
+      onClosed={onClosed}
+    >
       <FormTextField optional control={control} name="reference" label="Reference number" autoCapitalize="characters" />
       <FormTextField
         optional
@@ -42,7 +49,7 @@ function NotesForm({ request, onSaved }: { request: LoggedRequest; onSaved: () =
         hint={arrivalText(request)}
       />
       <SaveFooter saving={note} onSave={submit} />
-    </>
+    </Sheet>
   );
 }
 
@@ -78,9 +85,7 @@ export function RequestLog({ vehicleId, openId, onOpen }: Props): ReactNode {
           />
         ))}
       </RowGroup>
-      <Sheet title="What the agent said" open={opened !== undefined} onClose={() => onOpen(null)}>
-        {opened && <NotesForm request={opened} onSaved={() => onOpen(null)} />}
-      </Sheet>
+      {opened && <NotesSheet key={opened.id} request={opened} onClosed={() => onOpen(null)} />}
     </>
   );
 }

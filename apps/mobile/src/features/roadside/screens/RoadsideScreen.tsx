@@ -17,7 +17,7 @@ import { HelpChoice, SafetyAdvice } from '../components/HelpChoice';
 import { RequestLog } from '../components/RequestLog';
 import { TowDestination } from '../components/TowDestination';
 import { phoneLines, type PhoneLine } from '../phone-lines';
-import { useLogRequest } from '../queries';
+import { useCallLog } from '../use-call-log';
 
 /** The call button needs only the built-in profile. Everything else here may be missing, slow or broken. */
 export function RoadsideScreen(): ReactNode {
@@ -26,20 +26,25 @@ export function RoadsideScreen(): ReactNode {
   const hasAccount = useAppState((state) => state.account !== null);
   const vehicles = useOwnedVehicles().data ?? [];
   const lines = phoneLines(profile, useDriver().data);
-  const location = useLocation();
-  const log = useLogRequest();
+  // The system's question would cover the call button, so it waits until the driver asks.
+  const [mayAsk, setMayAsk] = useState(false);
+  const location = useLocation({ mayAsk });
   const [vehicleId, setVehicleId] = useState(params.vehicleId);
   const [type, setType] = useState(helpTypeSchema.catch('tow').parse(params.type));
   const [landmark, setLandmark] = useState('');
   const [callStarted, setCallStarted] = useState(false);
   const [notesOf, setNotesOf] = useState<string | null>(null);
   const vehicle = vehicles.find(({ id }) => id === vehicleId) ?? vehicles[0];
-  const requestId = log.data;
+  const { logCall, requestId, error } = useCallLog({
+    vehicleId: vehicle?.id ?? vehicleId ?? null,
+    type,
+    location,
+    landmark,
+  });
 
   function call({ number }: PhoneLine): void {
     void callOrShow(number).then(setCallStarted);
-    const fields = { type, lat: location.fix?.lat, lng: location.fix?.lng, landmark: landmark.trim() };
-    log.mutate({ vehicleId: vehicle?.id ?? vehicleId ?? null, fields });
+    logCall();
   }
 
   const [first, second] = lines;
@@ -65,7 +70,7 @@ export function RoadsideScreen(): ReactNode {
   );
   return (
     <Screen label={vehicle?.nickname} title="Roadside" onBack={() => goBack()} trailing={emergency} footer={footer}>
-      <FailureNotice title="This request couldn't be saved" error={log.error} />
+      <FailureNotice title="This request couldn't be saved" error={error} />
       {vehicles.length > 1 && (
         <ChoiceChips
           label="Vehicle"
@@ -85,7 +90,13 @@ export function RoadsideScreen(): ReactNode {
           onPress={() => call(second)}
         />
       )}
-      <AgentCard vehicle={vehicle} location={location} landmark={landmark} onLandmark={setLandmark} />
+      <AgentCard
+        vehicle={vehicle}
+        location={location}
+        landmark={landmark}
+        onLandmark={setLandmark}
+        onAskForLocation={mayAsk ? undefined : () => setMayAsk(true)}
+      />
       {type === 'tow' && hasAccount && <TowDestination vehicle={vehicle} />}
       <SafetyAdvice type={type} />
       <RowGroup>

@@ -8,6 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { openWebAddress } from '@/device/links';
+import { useAccountDetails } from '@/shared/account-details';
 import { useMakerProfile } from '@/shared/app-state';
 import { FailureNotice } from '@/shared/failures';
 import { useDriver } from '@/shared/queries';
@@ -15,7 +16,7 @@ import { routes } from '@/shared/routes';
 import { useLeaveAccount } from '@/shared/use-leave-account';
 import { OtherAccounts } from '../components/OtherAccounts';
 import { SyncRows } from '../components/SyncRows';
-import { useAccountDetails, useAccountDeletion } from '../queries';
+import { useAccountDeletion } from '../queries';
 
 async function visit(address: string): Promise<void> {
   if (!(await openWebAddress(address))) showToast(`Couldn't open ${address}`, { tone: 'caution' });
@@ -26,7 +27,7 @@ export function SettingsScreen(): ReactNode {
   const details = useAccountDetails().data;
   const driver = useDriver().data;
   const isGuest = details?.email === null;
-  const signOut = useLeaveAccount({ title: 'Sign out?', confirmLabel: 'Sign out', isGuest });
+  const signOut = useLeaveAccount({ title: 'Sign out?', confirmLabel: 'Sign out' });
   const deletion = useAccountDeletion();
   return (
     <Screen underTabBar title="Settings" label="Your account">

@@ -32,7 +32,7 @@ function EditForm({ opened, ...props }: { vehicle: OwnedVehicle; opened: Current
   const [vehicle] = useState(props.vehicle);
   const [shown, setShown] = useState({ before: opened, relabel: false });
   const { nickname, trim, plate, color } = vehicle;
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(editFormSchema),
     defaultValues: { nickname, trim: trim ?? '', plate, color, odometer: String(opened.value) },
   });
@@ -47,7 +47,9 @@ function EditForm({ opened, ...props }: { vehicle: OwnedVehicle; opened: Current
     if (!way) return;
     const value = way === 'convert' ? convertDistance(opened.value, opened.unit, next) : opened.value;
     setShown({ before: { ...opened, value, unit: next }, relabel: way === 'relabel' });
-    setValue('odometer', String(value), { shouldDirty: true });
+    // A figure that the owner typed is already what they mean.
+    if (getValues('odometer') === String(shown.before.value))
+      setValue('odometer', String(value), { shouldDirty: true });
   }
 
   const submit = handleSubmit(({ odometer, ...details }) => {
