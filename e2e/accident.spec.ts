@@ -68,7 +68,8 @@ test('a report with 20 large photos is made offline, printed, synced and deleted
   ].entries()) {
     // All differ, or the PDF would store one picture for five.
     const pictures = [];
-    while (pictures.length < 5) pictures.push(await (index === 1 ? grainyJpeg(page, 3000, 4000) : grainyJpeg(page, 4000, 3000)));
+    while (pictures.length < 5)
+      pictures.push(await (index === 1 ? grainyJpeg(page, 3000, 4000) : grainyJpeg(page, 4000, 3000)));
     await choosePictures(button(page, `Choose photos: ${shot}`), pictures);
     await expect(shown(page, `${5 * (index + 1)} of 20 photos`)).toBeVisible(SLOW);
   }

@@ -12,7 +12,10 @@ export async function grainyJpeg(page: Page, width: number, height: number): Pro
         context.fillRect(Math.random() * across! - 50, Math.random() * down! - 50, size * 2, size);
       }
       const grain = new OffscreenCanvas(512, 512);
-      const speckles = new ImageData(new Uint8ClampedArray(512 * 512 * 4).map(() => Math.random() * 256), 512);
+      const speckles = new ImageData(
+        new Uint8ClampedArray(512 * 512 * 4).map(() => Math.random() * 256),
+        512,
+      );
       grain.getContext('2d')!.putImageData(speckles, 0, 0);
       context.globalAlpha = 0.5;
       context.scale(4, 4);

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { PHONE_SIGN_IN_REDIRECT, type MakerProfile , html, type Html } from '@companion/domain';
+import { PHONE_SIGN_IN_REDIRECT, type MakerProfile, html, type Html } from '@companion/domain';
 import type { FastifyReply } from 'fastify';
 import { HttpProblem } from '../../../http/problem.ts';
 import { STYLE } from './style.ts';
