@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useLocation } from '@/device/location';
 import { useAppState, useMakerProfile } from '@/shared/app-state';
 import { callOrShow } from '@/shared/call-or-show';
@@ -18,6 +19,9 @@ import { RequestLog } from '../components/RequestLog';
 import { TowDestination } from '../components/TowDestination';
 import { phoneLines, type PhoneLine } from '../phone-lines';
 import { useCallLog } from '../use-call-log';
+
+// With very large text a fixed call button would leave no room for the rest, so both calls lead the page instead.
+const MOST_OF_WINDOW = 0.35;
 
 /** The call button needs only the built-in profile. Everything else here may be missing, slow or broken. */
 export function RoadsideScreen(): ReactNode {
@@ -34,6 +38,8 @@ export function RoadsideScreen(): ReactNode {
   const [landmark, setLandmark] = useState('');
   const [callStarted, setCallStarted] = useState(false);
   const [notesOf, setNotesOf] = useState<string | null>(null);
+  const { height } = useWindowDimensions();
+  const [isCramped, setCramped] = useState(false);
   const vehicle = vehicles.find(({ id }) => id === vehicleId) ?? vehicles[0];
   const { logCall, requestId, error } = useCallLog({
     vehicleId: vehicle?.id ?? vehicleId ?? null,
@@ -48,8 +54,11 @@ export function RoadsideScreen(): ReactNode {
   }
 
   const [first, second] = lines;
-  const footer = (
-    <>
+  const calling = (
+    <View
+      className="gap-2"
+      onLayout={({ nativeEvent }) => nativeEvent.layout.height > height * MOST_OF_WINDOW && setCramped(true)}
+    >
       {callStarted && <CallStarted onNote={requestId ? () => setNotesOf(requestId) : undefined} />}
       {profile.sample && !second && (
         <Text variant="small" weight="medium" tone="caution" className="text-center">
@@ -57,7 +66,7 @@ export function RoadsideScreen(): ReactNode {
         </Text>
       )}
       <Button size="call" icon={Phone} label={first.label} detail={first.number} onPress={() => call(first)} />
-    </>
+    </View>
   );
   const emergency = (
     <Button
@@ -69,7 +78,15 @@ export function RoadsideScreen(): ReactNode {
     />
   );
   return (
-    <Screen label={vehicle?.nickname} title="Roadside" onBack={() => goBack()} trailing={emergency} footer={footer}>
+    <Screen
+      label={vehicle?.nickname}
+      title="Roadside"
+      onBack={() => goBack()}
+      trailing={!isCramped && emergency}
+      footer={!isCramped && calling}
+    >
+      {isCramped && emergency}
+      {isCramped && calling}
       <FailureNotice title="This request couldn't be saved" error={error} />
       {vehicles.length > 1 && (
         <ChoiceChips
