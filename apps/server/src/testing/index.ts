@@ -1,2 +1,3 @@
+export * from './clone-account.ts';
 export * from './sign-in-pages.ts';
 export * from './test-server.ts';
