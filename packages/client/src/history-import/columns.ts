@@ -19,8 +19,9 @@ const HEADINGS = {
   service: [
     '(service|work|repair|job|maintenance|task)s?(types?|done|performed|completed|description|name|items?)?',
     'typeof(service|work|repair|maintenance)|description(of(service|work))?|what(wasdone)?|items?|title|costtitle',
-    'type|category|servicio|servico|descripcion|arbeit(en)?|beschreibung|travaux|entretien',
+    'servicio|servico|descripcion|arbeit(en)?|beschreibung|travaux|entretien',
   ],
+  category: ['type|category'],
   cost: [
     `(grand)?total(cost|price|amount|paid)?${MONEY}|costtotal`,
     `(service|repair)?(costs?|price)${MONEY}|kosten|preis|costo|precio|cout|prix`,
@@ -33,13 +34,13 @@ const HEADINGS = {
     'mechanic|localservice|werkstatt|taller',
     'where|location|place',
   ],
-  vehicle: ['vin', '(vehicle|car)(name)?|nickname', '(licen[sc]e)?plate|vehicleid'],
+  vehicle: ['vin', '(vehicle|car)(name)?|nickname', '(licen[sc]e)?plate|vehicleid', 'model', 'make'],
 };
 
 export type Column = keyof typeof HEADINGS;
 
 /** Columns whose cells are all read. Of any other kind, only the best one is. */
-const GATHERED: Column[] = ['service', 'costPart', 'notes'];
+const GATHERED: Column[] = ['service', 'category', 'costPart', 'notes'];
 
 const PATTERNS = Object.entries(HEADINGS).flatMap(([column, ranked]) =>
   ranked.map((pattern) => ({ column: column as Column, pattern: new RegExp(`^(?:${pattern})$`) })),
@@ -66,7 +67,9 @@ export const NO_HEADER =
 
 export function isHistoryHeader(cells: string[]): boolean {
   const columns = cells.slice(0, MAX_COLUMNS).map(columnOf);
-  return columns.includes('date') && (columns.includes('service') || columns.includes('notes'));
+  return (
+    columns.includes('date') && (['service', 'category', 'notes'] as const).some((column) => columns.includes(column))
+  );
 }
 
 /** The positions of each kind of column. */

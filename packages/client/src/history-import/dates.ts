@@ -50,6 +50,24 @@ export function possibleOrders(dates: DateReadings[]): DateOrder[] {
   return fitAll.length > 0 ? fitAll : DATE_ORDERS.filter((order) => telling.some((date) => date[order]));
 }
 
+/** How often the odometer falls from one day to a later one. */
+function stepsBack(dates: DateReadings[], odometers: number[], order: DateOrder): number {
+  const visits = dates
+    .flatMap((date, at) =>
+      date.mdy && date.dmy && odometers[at] ? [{ day: date[order] ?? '', odometer: odometers[at] }] : [],
+    )
+    .sort((a, b) => a.day.localeCompare(b.day) || a.odometer - b.odometer);
+  return visits.filter(({ odometer }, at) => odometer < (visits[at - 1]?.odometer ?? 0)).length;
+}
+
+/** One mistyped date must not turn a whole file around: an order that the odometer favors stays possible. */
+export function withFavoredOrder(orders: DateOrder[], dates: DateReadings[], odometers: number[]): DateOrder[] {
+  const [only] = orders;
+  if (orders.length !== 1 || (only !== 'mdy' && only !== 'dmy')) return orders;
+  const other = only === 'mdy' ? 'dmy' : 'mdy';
+  return stepsBack(dates, odometers, other) < stepsBack(dates, odometers, only) ? ['mdy', 'dmy'] : orders;
+}
+
 export function dependsOnOrder(date: DateReadings, orders: DateOrder[]): boolean {
   return new Set(orders.map((order) => date[order])).size > 1;
 }

@@ -37,9 +37,16 @@ function withoutExisting(
   const visitOf = (record: Fields<'record'>): string =>
     JSON.stringify([record.date, odometerIn(unit, record), record.serviceTypes.map(serviceKey).sort()]);
   const wholeOf = (record: Fields<'record'>): string => `${visitOf(record)} ${record.costCents} ${record.notes}`;
+  const butForOdometer = ({ date, serviceTypes, costCents }: Fields<'record'>): string =>
+    JSON.stringify([date, serviceTypes.map(serviceKey).sort(), costCents]);
+  // Two jobs of one visit differ in cost or notes, unless they have neither.
+  const butForServices = (record: Fields<'record'>): string =>
+    record.costCents || record.notes
+      ? JSON.stringify([record.date, odometerIn(unit, record), record.costCents, record.notes])
+      : wholeOf(record);
   let [fresh, unclaimed] = [found, existing];
   // Exact copies pair off first. What is left may be the same visit, edited since.
-  for (const keyOf of [wholeOf, visitOf]) {
+  for (const keyOf of [wholeOf, visitOf, butForOdometer, butForServices]) {
     const byKey = new Map<string, Fields<'record'>[]>();
     for (const record of unclaimed) {
       const key = keyOf(record);

@@ -1,10 +1,17 @@
-import { formatDay, recordEntity, type CalendarDay, type DistanceUnit, type Fields } from '@companion/domain';
+import {
+  formatDay,
+  readWholeDistance,
+  recordEntity,
+  type CalendarDay,
+  type DistanceUnit,
+  type Fields,
+} from '@companion/domain';
 import { unitNamedIn } from './columns.ts';
-import { dependsOnOrder, possibleOrders, readDate } from './dates.ts';
+import { dependsOnOrder, possibleOrders, readDate, withFavoredOrder } from './dates.ts';
 import { quoted, Unreadable, type Entry, type HistorySheet, type Problem } from './entries.ts';
 import { costReader, readOdometerCell } from './figures.ts';
 import { dateOrderQuestion, odometerQuestion, vehicleQuestion, type Answers, type Question } from './questions.ts';
-import { serviceMatcher, type MatchedServices } from './services.ts';
+import { serviceMatcher, servicesIn, type MatchedServices } from './services.ts';
 import { splitServices } from './write-csv.ts';
 
 export type FoundRecord = Omit<Fields<'record'>, 'odometerUnit'> & { odometerUnit?: DistanceUnit; line: number };
@@ -27,6 +34,7 @@ export interface ReadingContext {
 
 const recordSchema = recordEntity.schema.partial({ odometerUnit: true });
 const LONGEST_SERVICE_TEXT = 4_000;
+const GENERAL_VISIT = /^([\d,.]+ ?k?( ?(mi|miles?|km))? |routine |scheduled |annual |dealer )?(service|maintenance)$/i;
 const FIELD_NAMES: Record<string, string> = {
   odometer: 'The odometer is out of range.',
   costCents: 'The cost is too high.',
@@ -34,11 +42,19 @@ const FIELD_NAMES: Record<string, string> = {
   performedBy: "The shop's name is too long.",
 };
 
-function entriesOfVehicle(all: Entry[], vin: string | undefined, answers: Answers, questions: Question[]): Entry[] {
+function entriesOfVehicle(
+  all: Entry[],
+  vin: string | undefined,
+  answers: Answers,
+  { questions, problems }: Preview,
+): Entry[] {
   const keyOf = (name: string): string => name.toUpperCase();
   const names = new Map(all.map(({ vehicle }) => [keyOf(vehicle), vehicle]));
-  const own = (name: string | undefined): Entry[] =>
-    all.filter(({ vehicle }) => name !== undefined && keyOf(vehicle) === keyOf(name));
+  function own(name: string | undefined): Entry[] {
+    const unnamed = name ? all.filter(({ vehicle }) => vehicle === '') : [];
+    for (const { line } of unnamed) problems.push({ line, message: 'It does not say which vehicle it is for.' });
+    return all.filter(({ vehicle }) => name !== undefined && keyOf(vehicle) === keyOf(name));
+  }
   // Rows added by hand to one vehicle's file often leave its name out.
   if (names.size === 2) names.delete('');
   if (vin && names.has(vin)) return names.size === 1 ? all : own(vin);
@@ -59,19 +75,25 @@ function readWork(
   if (text.length > LONGEST_SERVICE_TEXT) throw new Unreadable('The description is too long.');
   if (isOwnExport && described) return { serviceTypes: splitServices(described), notes: entry.notes };
   const { serviceTypes, kept } = match(text);
-  return { serviceTypes, notes: [kept, described && entry.notes].filter(Boolean).join('\n') };
+  // "30k service" says nothing by itself, so its details are read.
+  const detailed = GENERAL_VISIT.test(described) ? servicesIn(entry.notes.slice(0, LONGEST_SERVICE_TEXT)) : [];
+  return {
+    serviceTypes: [...new Set([...serviceTypes, ...detailed])],
+    notes: [kept, described && entry.notes].filter(Boolean).join('\n'),
+  };
 }
 
 /** Turns a file's entries into records. Whatever the file leaves open is asked, never guessed. */
 export function previewHistory(sheet: HistorySheet, context: ReadingContext, answers: Answers = {}): Preview {
   const { today, vin, ownTypes = [] } = context;
   const preview: Preview = { records: [], questions: [], problems: [...sheet.problems] };
-  const entries = entriesOfVehicle(sheet.entries, vin, answers, preview.questions);
+  const entries = entriesOfVehicle(sheet.entries, vin, answers, preview);
   const matchServices = serviceMatcher(ownTypes);
   const readCost = costReader(sheet.entries);
 
   const dates = entries.map(({ date }) => readDate(date, today));
-  const possible = possibleOrders(dates);
+  const odometers = entries.map(({ odometer }) => readWholeDistance(odometer) ?? 0);
+  const possible = withFavoredOrder(possibleOrders(dates), dates, odometers);
   const stated = possible.filter((order) => order === sheet.dateOrder);
   const orderQuestion = stated.length > 0 ? null : dateOrderQuestion(entries, dates, possible);
   if (orderQuestion) preview.questions.push(orderQuestion);
@@ -87,7 +109,9 @@ export function previewHistory(sheet: HistorySheet, context: ReadingContext, ans
     if (!date) throw new Unreadable(`${quoted(entry.date)} can't be read as a date. Write it like 2024-03-14.`);
     if (!isUndecided && date > today) throw new Unreadable(`${formatDay(date)} is in the future.`);
 
-    const written = readOdometerCell(entry.odometer);
+    const figure = readOdometerCell(entry.odometer);
+    // Other apps write 0 for a reading that was never entered.
+    const written = figure === 0 && !sheet.isOwnExport ? null : figure;
     const answer = answers.odometers?.[line];
     const odometer = answer === undefined ? written : answer;
     const { data, error } = recordSchema.safeParse({

@@ -5,6 +5,7 @@ import {
   serviceTypeLabel,
   type FixedServiceType,
 } from '@companion/domain';
+import { readClauses } from './clauses.ts';
 
 /** In order. Each takes its words out of the text, so "gear oil" is gone before "oil" is looked for. Null only takes. */
 const WORK: [FixedServiceType | null, RegExp][] = [
@@ -30,12 +31,6 @@ const WORK: [FixedServiceType | null, RegExp][] = [
   ['wiper_blades', /\bwipers?\b/],
 ];
 
-const NOT_DONE = /\b(declin\w+|recommend\w*|defer\w*|quote\w*|estimate\w*|needs?|needed|due|next|not|no|skip\w*)\b/;
-const LOOKED_AT =
-  /\b(check\w*|inspect\w*|test\w*|top(ped)? ?(up|off)|added|leak\w*|level|sensor|light|jump\w*|reset)\b/;
-const DONE = /\b(chang|replac|flush|rotat|install|new\b)/;
-const CLAUSE_END = /[,;+&\n]|\.\s|\s[-/]\s|\b(?:and|with|plus|but)\b/;
-
 function workIn(clause: string): FixedServiceType[] {
   let rest = clause;
   return WORK.flatMap(([type, pattern]) => {
@@ -55,19 +50,19 @@ function inspectionIn(clause: string): FixedServiceType[] {
 /** A match resets a schedule item, so work that was only checked, topped up, advised or declined is no match. */
 export function servicesIn(text: string): FixedServiceType[] {
   const found = new Set<FixedServiceType>();
-  // "Checked oil and coolant": a leading verb governs the clauses after it.
-  let governing = '';
-  for (const words of text.normalize('NFKC').toLowerCase().replace(/tyre/g, 'tire').split(CLAUSE_END)) {
-    const clause = words.replace(/[^\p{L}\p{N}]+/gu, ' ').trim();
-    if (DONE.test(clause) && !NOT_DONE.test(governing)) governing = '';
-    const meant = `${governing} ${clause}`;
-    const [verb = ''] = clause.split(' ');
-    if (NOT_DONE.test(verb) || (LOOKED_AT.test(verb) && verb !== 'inspection')) governing = verb;
-    if (NOT_DONE.test(meant)) continue;
-    if (/\brecall\b/.test(clause)) found.add('recall_repair');
-    for (const type of [...inspectionIn(clause), ...(LOOKED_AT.test(meant) ? [] : workIn(clause))]) found.add(type);
+  for (const { words, outcome } of readClauses(text)) {
+    if (outcome === 'notDone') continue;
+    if (/\brecall\b/.test(words)) found.add('recall_repair');
+    for (const type of [...inspectionIn(words), ...(outcome === 'done' ? workIn(words) : [])]) found.add(type);
   }
   return [...found];
+}
+
+/** "Topped up" or "Flat repair" beside a category of "Oil" or "Tires" means that the category's usual job was not done. */
+export function overrulesCategory(description: string): boolean {
+  return readClauses(description).some(
+    ({ words, outcome }) => outcome !== 'done' || /\b(repair|patch|fix)/.test(words),
+  );
 }
 
 export interface MatchedServices {

@@ -1,5 +1,5 @@
 import type { Api } from '../api/api.ts';
-import { isFailure } from '../api/call-failure.ts';
+import { CallFailure, isFailure } from '../api/call-failure.ts';
 import type { DevicePorts } from '../ports.ts';
 import { LocalStore } from '../store/local-store.ts';
 import { exchangeRows } from '../sync/exchange-rows.ts';
@@ -54,7 +54,13 @@ export function openAccount(id: string, api: Api, device: DevicePorts, hasToken:
     async online(call) {
       await syncRows();
       const result = await call(api);
-      await syncRows();
+      await syncRows().catch((error: unknown) => {
+        if (!isFailure(error, 'offline', 'timeout')) throw error;
+        throw new CallFailure(
+          error.kind,
+          'The server has it, but the signal was lost before its answer came. Retrying is safe.',
+        );
+      });
       return result;
     },
     close() {

@@ -1,4 +1,5 @@
 import {
+  daysBetween,
   odometerIn,
   receiptPhotoEntity,
   recordFormSchema,
@@ -37,6 +38,9 @@ interface Props {
   onClose: () => void;
 }
 
+// An older reading is not today's, and saving it as such would put the next service too early.
+const FRESH_READING_DAYS = 7;
+
 function valuesOf({ record, odometer }: OpenedRecord): RecordFormValues | null {
   return record && { ...record, odometer: odometerIn(odometer.unit, record) };
 }
@@ -48,10 +52,12 @@ function firstTexts(opened: OpenedRecord, { serviceType, when }: RecordStart, to
     const cost = costCents === null ? '' : (costCents / 100).toFixed(2);
     return { date, odometer: String(odometer), serviceTypes, costCents: cost, performedBy, notes };
   }
+  const { value, date: readOn } = opened.odometer;
+  const isFresh = readOn !== null && daysBetween(readOn, today) <= FRESH_READING_DAYS;
   const isJustDone = serviceType !== undefined && when !== 'past';
   return {
     date: when === 'past' ? '' : today,
-    odometer: isJustDone ? String(opened.odometer.value) : '',
+    odometer: isJustDone && isFresh ? String(value) : '',
     serviceTypes: serviceType ? [serviceType] : [],
     costCents: '',
     performedBy: '',
