@@ -132,8 +132,7 @@ export default function appConfig(): ExpoConfig {
     plugins: [
       // Screens loaded on demand would go blank with no signal.
       ['expo-router', { asyncRoutes: false }],
-      // iOS uses Apple's map, which needs no key.
-      ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+      ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
       ...CAPABILITIES,
       ...APPEARANCE,
     ],

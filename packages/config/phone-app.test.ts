@@ -48,7 +48,7 @@ describe('a release', () => {
   test("carries the maker's name and settings", () => {
     expect(built.config).toMatchObject({
       name: 'Acme Owners',
-      ios: { bundleIdentifier: 'com.acme.owners' },
+      ios: { bundleIdentifier: 'com.acme.owners', infoPlist: { GMSApiKey: 'maps-key' } },
       extra: { hasMapsKey: true, profile: { sample: false } },
     });
     expect(built.manifest.application[0]['meta-data']).toContainEqual({

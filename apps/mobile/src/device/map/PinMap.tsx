@@ -1,7 +1,7 @@
 import { useColors } from '@companion/ui';
 import Constants from 'expo-constants';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { framedPlaces, MAP_HEIGHT, MAP_OVERLAP, type PinMapProps } from './frame';
 import { PinBadge } from './PinBadge';
@@ -31,6 +31,7 @@ function TiledMap(props: PinMapProps): ReactNode {
     <View style={{ height: MAP_HEIGHT }}>
       <MapView
         key={scheme}
+        provider="google"
         ref={view}
         aria-hidden={!hasTiles}
         style={StyleSheet.absoluteFill}
@@ -42,8 +43,6 @@ function TiledMap(props: PinMapProps): ReactNode {
         pitchEnabled={false}
         rotateEnabled={false}
         onMapLoaded={() => setHasTiles(true)}
-        // Apple's map never says that its tiles have come.
-        onMapReady={() => Platform.OS === 'ios' && setHasTiles(true)}
       >
         <Marker coordinate={start} anchor={CENTRED} accessibilityLabel="Where the search starts">
           <View
