@@ -28,7 +28,8 @@ export const routes = {
   record: (id: string, params?: { recordId?: string; serviceType?: string }): Href => ofVehicle('/record', id, params),
   importHistory: (id: string): Href => ofVehicle('/import-history', id),
   exportHistory: (id: string): Href => ofVehicle('/export-history', id),
-  book: (id: string, params?: { recallId?: string; serviceType?: string }): Href => ofVehicle('/book', id, params),
+  book: (id: string, params?: { recallId?: string; serviceType?: string; againId?: string }): Href =>
+    ofVehicle('/book', id, params),
   manuals: (id: string): Href => ofVehicle('/manuals', id),
   insurance: (id: string): Href => ofVehicle('/insurance', id),
   accidentReports: (id: string): Href => ofVehicle('/accidents', id),

@@ -110,3 +110,15 @@ test('without calendar access, it says why and links to settings', async () => {
   await press('Open settings');
   expect([phone.links.settingsOpened, phone.calendar.events]).toEqual([1, []]);
 });
+
+test('choosing another time keeps all the services and the comment of a declined booking', async () => {
+  const id = await ownerWithVehicle();
+  const { owner } = phone.backend.world;
+  const row = owner.rows.get(putBooking(id, 'declined', DAY));
+  owner.put({ ...row, fields: { ...row.fields, serviceTypes: ['oil_change', 'coolant'], comment: 'I work nights' } });
+  await launchApp('/bookings');
+  await press(/^Choose another time/);
+  await screen.findByRole('checkbox', { name: 'Coolant', checked: true });
+  expect(screen.getByRole('checkbox', { name: 'Oil change' })).toBeChecked();
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('I work nights');
+});

@@ -12,10 +12,10 @@ import { usePreferredDealer } from '@/features/dealers';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import { useLeaveGuard } from '@/shared/use-leave-guard';
-import { useFreeSlots, useRequestBooking } from './queries';
+import { useFreeSlots, useRequestBooking, useSavedBookings } from './queries';
 
-/** What another screen asks to have booked. */
-export type BookingWish = { recallId?: string; serviceType?: string };
+/** What another screen asks to have booked. `againId` names a booking whose services and comment are wanted again. */
+export type BookingWish = { recallId?: string; serviceType?: string; againId?: string };
 
 interface BookingForm {
   form: UseFormReturn<z.input<typeof bookingFormSchema>, unknown, z.output<typeof bookingFormSchema>>;
@@ -27,7 +27,7 @@ interface BookingForm {
   failure: Error | null;
 }
 
-export function useBookingForm(vehicle: OwnedVehicle, { recallId, serviceType }: BookingWish): BookingForm {
+export function useBookingForm(vehicle: OwnedVehicle, { recallId, serviceType, againId }: BookingWish): BookingForm {
   // One id for every try, so that a retry after a timeout cannot book twice.
   const [id] = useState(newId);
   const [chosenDealer, chooseDealer] = useState<Dealer | null>(null);
@@ -54,6 +54,13 @@ export function useBookingForm(vehicle: OwnedVehicle, { recallId, serviceType }:
     form.setValue('slotStart', '');
     form.clearErrors(['dealerId', 'slotStart']);
   }, [form, dealerId]);
+
+  const earlier = useSavedBookings(vehicle.id).data?.find((booking) => booking.id === againId);
+  useEffect(() => {
+    if (!earlier) return;
+    if (!form.getFieldState('serviceTypes').isDirty) form.setValue('serviceTypes', earlier.serviceTypes);
+    if (!form.getFieldState('comment').isDirty) form.setValue('comment', earlier.comment);
+  }, [form, earlier]);
 
   function leave(): void {
     releaseGuard();

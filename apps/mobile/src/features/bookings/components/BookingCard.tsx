@@ -28,9 +28,7 @@ export function BookingCard({ booking, vehicle, now }: Props): ReactNode {
     sampleDesk ? 'A sample desk answers this booking. No dealer expects you.' : note,
   ];
   const bookAgain = (): void =>
-    router.push(
-      routes.book(vehicle.id, { recallId: booking.recallId ?? undefined, serviceType: booking.serviceTypes[0] }),
-    );
+    router.push(routes.book(vehicle.id, { recallId: booking.recallId ?? undefined, againId: booking.id }));
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap gap-1.5">

@@ -13,6 +13,7 @@ interface Props {
 
 export function ServiceChoice({ value, error, onChange }: Props): ReactNode {
   const [offered, setOffered] = useState(() => new Set([...value, ...MOST_BOOKED]));
+  if (value.some((type) => !offered.has(type))) setOffered(new Set([...value, ...offered]));
   const others = Object.keys(SERVICE_TYPE_LABELS).filter((type) => !offered.has(type));
   const options = [...offered].map((type) => ({ value: type, label: serviceTypeLabel(type) }));
   return (
