@@ -78,3 +78,16 @@ for (const [choice, result] of [
     await expect(shown(page, result)).toBeVisible();
   });
 }
+
+test("the database opens although the page was closed while SQLite's storage was first being made", async ({
+  page,
+}) => {
+  await page.goto('/');
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    await (await root.getDirectoryHandle('expo-sqlite', { create: true })).getFileHandle('first', { create: true });
+  });
+  await signInAsGuest(page);
+  await seedVehicle(page);
+  await expect(shown(page, '29,700 mi')).toBeVisible();
+});

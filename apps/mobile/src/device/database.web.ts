@@ -6,6 +6,8 @@ import { connectToAccountFile, databaseFileName } from './sql-connection';
 /** Long enough for the page before a reload to let go. */
 const HANDOVER_MS = 3_000;
 const RETRY_MS = 50;
+const POOL_FOLDER = 'expo-sqlite';
+const POOL_FILES = 6;
 
 let storageClaim: Promise<void> | undefined;
 
@@ -25,9 +27,21 @@ function claimStorage(): Promise<void> {
   return storageClaim;
 }
 
+/**
+ * SQLite's worker fills its pool of files only when it finds none. A page closed partway through that would leave no
+ * file for a journal, and no write could ever succeed. It takes an empty file for a free one.
+ */
+async function fillPool(): Promise<void> {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle(POOL_FOLDER, { create: true });
+  let count = 0;
+  for await (const _name of pool.keys()) count += 1;
+  for (; count < POOL_FILES; count += 1) await pool.getFileHandle(crypto.randomUUID(), { create: true });
+}
+
 async function withStorage<Result>(work: () => Promise<Result>): Promise<Result> {
   if (!window.isSecureContext) throw new Error('This browser saves data only for an https address or localhost.');
   await claimStorage();
+  await fillPool();
   // A closed page's worker gives up the files a moment after the page gives up the lock.
   for (let waited = 0; ; waited += RETRY_MS) {
     try {
