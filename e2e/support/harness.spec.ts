@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { accessibilityFaults } from './appearance.ts';
+import { accessibilityFaults, withLargeText } from './appearance.ts';
 import { collectFaults } from './faults.ts';
 import { blockApi, expect, hangApi, restoreApi, screenshot, stubSite, test } from './index.ts';
+import { findLayoutFaults } from './layout-faults.ts';
 
 async function openPlainPage(page, body = '') {
   const html = `<!doctype html><html lang="en"><title>Plain</title><meta name="viewport" content="width=device-width">`;
@@ -70,6 +71,44 @@ test('accessibility is judged in the scheme that is showing', async ({ page }) =
   expect(await accessibilityFaults(page)).toEqual([]);
   await page.emulateMedia({ colorScheme: 'dark' });
   expect(await accessibilityFaults(page)).toEqual([expect.stringContaining('color-contrast')]);
+});
+
+test('each kind of layout fault is found', async ({ page }) => {
+  const target = 'width: 48px; height: 48px; padding: 0';
+  const oneLine = 'width: 40px; overflow: hidden; white-space: nowrap; text-overflow: ellipsis';
+  const pages = {
+    'No role': '<div style="cursor: pointer">Open</div>',
+    'No name': `<button style="${target}"></button>`,
+    'Only 48x47 px': `<button style="${target}; height: 47px">Go</button>`,
+    'Cut off: "Window"': '<p style="position: fixed; left: 370px">Window</p>',
+    'Cut off: "Frame"': '<div style="height: 8px; overflow: hidden"><p style="margin: 0">Frame</p></div>',
+    'Cut off: "Reschedule"': `<button style="${target}">Reschedule</button>`,
+    Shortened: `<p style="${oneLine}">Do not drive</p>`,
+    'Overlaps "Under"': '<p style="margin: 0">Under</p><p style="margin-top: -12px">Over</p>',
+    '"Maintenance" breaks': '<p style="width: 50px; overflow-wrap: break-word">Maintenance</p>',
+    'Too narrow': `<input aria-label="Odometer" value="888,888" style="${target}; font-size: 24px">`,
+    'left to scroll in': '<div style="height: 60px; overflow: auto"><p style="height: 900px">Body</p></div>',
+  };
+  await openPlainPage(page);
+  const faultsOf = async (body) => {
+    await page.evaluate((html) => (document.body.innerHTML = html), body);
+    return page.evaluate(findLayoutFaults);
+  };
+  for (const [fault, body] of Object.entries(pages))
+    expect.soft(await faultsOf(body), fault).toEqual([expect.stringContaining(fault)]);
+
+  const sound = `<button style="${target}">Go</button><p data-excerpt style="${oneLine}">The start of a note</p>
+    <p style="width: 50px; overflow-wrap: break-word">1C4RJFBGXGC300123</p>
+    <div style="overflow-x: auto"><p style="margin-left: 900px">Sideways</p></div>`;
+  expect(await faultsOf(sound)).toEqual([]);
+  expect(await faultsOf(`${pages['No name']}<div aria-modal="true">${pages['No role']}</div>`)).toHaveLength(1);
+});
+
+test('large text finds what the usual size hides, and leaves the page as it was', async ({ page }) => {
+  await openPlainPage(page, '<p style="white-space: nowrap">A line that fits only at the usual size</p>');
+  const faults = () => page.evaluate(findLayoutFaults);
+  expect(await withLargeText(page, faults)).toEqual([expect.stringContaining('Cut off')]);
+  expect([await faults(), page.viewportSize()]).toEqual([[], { width: 390, height: 844 }]);
 });
 
 test.describe('a server of its own', () => {

@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
-export { expectAccessible, screenshot } from './appearance.ts';
+export { expectAccessible, screenshot, withLargeText } from './appearance.ts';
 export { chromiumOptions } from './chromium.ts';
 export { stubSite } from './faults.ts';
 export { test } from './fixtures.ts';

@@ -25,6 +25,6 @@ export { TabBar } from './layout/TabBar.tsx';
 export { askToChoose, askToConfirm } from './overlays/questions.tsx';
 export { Sheet } from './overlays/Sheet.tsx';
 export { showToast } from './overlays/toast.tsx';
-export { useColors, useReducedMotion } from './theme/appearance.tsx';
+export { useColors, useCramped, useReducedMotion } from './theme/appearance.tsx';
 export { classes } from './theme/classes.ts';
 export type { InkTone, Tone } from './theme/tones.ts';

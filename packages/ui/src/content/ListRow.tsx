@@ -2,6 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../controls/Touchable.tsx';
+import { useCramped } from '../theme/appearance.tsx';
+import { classes } from '../theme/classes.ts';
 import { textWidth } from '../theme/text-width';
 import type { Tone } from '../theme/tones.ts';
 import { Card, Divider } from './Card.tsx';
@@ -9,7 +11,12 @@ import { Icon, IconCircle, type Glyph } from './Icon.tsx';
 import { DetailLine, Text } from './Text.tsx';
 import { spoken } from './use-announcement.ts';
 
-export const ROW_LAYOUT = 'min-h-14 flex-row items-center gap-3 py-3';
+export function useRowLayout(): string {
+  return classes('min-h-14 flex-row items-center py-3', useCramped() ? 'flex-wrap gap-x-1 gap-y-2' : 'gap-3');
+}
+
+/** Leaves room for a chevron or a checkbox, and sends anything wider to the next line. */
+const MOST_OF_THE_ROW = { minWidth: '85%' } as const;
 
 export type RowWording = {
   title: string;
@@ -21,10 +28,11 @@ export type RowWording = {
 };
 
 export function RowContent({ title, detail, value, icon, tone }: RowWording): ReactNode {
+  const cramped = useCramped();
   return (
     <>
-      {icon && <IconCircle icon={icon} tone={tone} />}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+      {icon && !cramped && <IconCircle icon={icon} tone={tone} />}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3" style={cramped && MOST_OF_THE_ROW}>
         <View className="grow" style={{ flexBasis: textWidth(96), flexShrink: 1 }}>
           <Text weight="medium" tone={tone === 'danger' ? 'danger' : 'ink'}>
             {title}
@@ -50,9 +58,10 @@ type Props = RowWording & {
 };
 
 export function ListRow({ trailing, label, onPress, testID, ...wording }: Props): ReactNode {
+  const layout = useRowLayout();
   if (!onPress) {
     return (
-      <View className={ROW_LAYOUT} testID={testID}>
+      <View className={layout} testID={testID}>
         <RowContent {...wording} />
         {trailing}
       </View>
@@ -62,7 +71,7 @@ export function ListRow({ trailing, label, onPress, testID, ...wording }: Props)
     <Touchable
       label={label ?? spoken(wording.title, wording.detail, wording.value)}
       onPress={onPress}
-      className={ROW_LAYOUT}
+      className={layout}
       testID={testID}
     >
       <RowContent {...wording} />

@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonAction } from '../controls/Button.tsx';
+import { useCramped } from '../theme/appearance.tsx';
 import type { Tone } from '../theme/tones.ts';
 import { Card } from './Card.tsx';
 import { Icon, type Glyph } from './Icon.tsx';
@@ -32,14 +33,15 @@ type Props = {
 
 export function Notice({ tone = 'neutral', icon, title, text, action, silent, children }: Props): ReactNode {
   useAnnouncement(silent ? undefined : spoken(title, text));
+  const cramped = useCramped();
   const role = tone === 'danger' ? 'alert' : 'status';
   return (
     <Card tone={tone} className="gap-3">
-      <View className="flex-row gap-3">
+      <View className={cramped ? 'gap-2' : 'flex-row gap-3'}>
         <View className={title ? 'pt-0.5' : undefined}>
           <Icon icon={icon ?? TONE_ICONS[tone]} tone={tone} />
         </View>
-        <View accessible role={silent ? undefined : role} className="flex-1 gap-0.5">
+        <View accessible role={silent ? undefined : role} className="shrink grow gap-0.5">
           {title ? (
             <Text weight="semibold" tone={tone === 'neutral' ? 'ink' : tone}>
               {title}

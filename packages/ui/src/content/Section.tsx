@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Touchable } from '../controls/Touchable.tsx';
 import { Card } from './Card.tsx';
 import { Icon } from './Icon.tsx';
-import { ROW_LAYOUT, RowContent, type RowWording } from './ListRow.tsx';
+import { RowContent, useRowLayout, type RowWording } from './ListRow.tsx';
 import { DetailLine, Text } from './Text.tsx';
 import { spoken } from './use-announcement.ts';
 
@@ -34,6 +34,7 @@ type FoldProps = RowWording & {
 
 export function FoldingSection({ initiallyOpen = false, keepOpen, children, ...wording }: FoldProps): ReactNode {
   const [open, setOpen] = useState(initiallyOpen);
+  const layout = useRowLayout();
   if (keepOpen && !open) setOpen(true);
   return (
     <Card variant="rows">
@@ -41,7 +42,7 @@ export function FoldingSection({ initiallyOpen = false, keepOpen, children, ...w
         label={spoken(wording.title, wording.detail, wording.value)}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
-        className={ROW_LAYOUT}
+        className={layout}
       >
         <RowContent {...wording} />
         <Icon icon={open ? ChevronUp : ChevronDown} tone="faint" />

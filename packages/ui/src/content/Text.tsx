@@ -33,6 +33,8 @@ const SCALE_LIMITS: Partial<Record<keyof typeof VARIANTS, number>> = headingScal
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
 type Props = TextProps & {
+  /** Shortens it to this many lines. Only for words that stand in full elsewhere. */
+  excerpt?: number;
   variant?: keyof typeof VARIANTS;
   tone?: InkTone;
   weight?: keyof typeof WEIGHTS;
@@ -43,7 +45,8 @@ type Props = TextProps & {
 };
 
 /** Use `className` for layout only: colour, size and weight are props. */
-export function Text({ variant = 'body', tone, weight, tabular, level, className, style, ...rest }: Props): ReactNode {
+export function Text(props: Props): ReactNode {
+  const { variant = 'body', tone, weight, tabular, level, excerpt, className, style, ...rest } = props;
   const preset = VARIANTS[variant];
   const scaleLimit = SCALE_LIMITS[variant];
   const headingLevel = level ?? (scaleLimit && !tabular ? 2 : 0);
@@ -51,6 +54,7 @@ export function Text({ variant = 'body', tone, weight, tabular, level, className
   return (
     <NativeText
       {...(headingLevel > 0 && { role: 'heading', 'aria-level': headingLevel })}
+      {...(excerpt && { numberOfLines: excerpt, dataSet: { excerpt } })}
       maxFontSizeMultiplier={scaleLimit}
       className={classes('min-w-0 font-sans', preset.size, WEIGHTS[weight ?? preset.weight], color, className)}
       style={tabular ? [TABULAR, style] : style}

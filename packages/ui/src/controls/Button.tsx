@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon, type Glyph } from '../content/Icon.tsx';
 import { Text } from '../content/Text.tsx';
 import { spoken } from '../content/use-announcement.ts';
-import { useColors } from '../theme/appearance.tsx';
+import { useColors, useCramped } from '../theme/appearance.tsx';
 import { classes } from '../theme/classes.ts';
 import { TONES, type InkTone, type Tone } from '../theme/tones.ts';
 import { Touchable } from './Touchable.tsx';
@@ -51,6 +51,7 @@ export function Button(props: Props): ReactNode {
   const { label, detail, icon, busy, disabled, variant = 'primary', tone = 'action', size = 'regular' } = props;
   const { surface, ink } = lookOf(variant, tone, disabled);
   const colors = useColors();
+  const cramped = useCramped();
   const call = size === 'call';
   return (
     <Touchable
@@ -62,7 +63,7 @@ export function Button(props: Props): ReactNode {
       className={classes('max-w-full flex-row items-center justify-center', SIZES[size], surface, props.className)}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-      {icon && !busy && <Icon icon={icon} tone={ink} size={call ? 28 : 20} />}
+      {icon && !busy && !cramped && <Icon icon={icon} tone={ink} size={call ? 28 : 20} />}
       <View className="shrink">
         <Text
           variant={call ? 'heading' : 'body'}

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../content/Icon.tsx';
-import { ROW_LAYOUT, RowContent, type RowWording } from '../content/ListRow.tsx';
+import { RowContent, useRowLayout, type RowWording } from '../content/ListRow.tsx';
 import { spoken } from '../content/use-announcement.ts';
 import { classes } from '../theme/classes.ts';
 import { Touchable } from './Touchable.tsx';
@@ -17,7 +17,7 @@ function ToggleRow(props: Props & { role: 'switch' | 'checkbox'; children: React
       aria-checked={props.value}
       disabled={props.disabled}
       onPress={() => props.onChange(!props.value)}
-      className={classes(ROW_LAYOUT, props.disabled && 'opacity-50')}
+      className={classes(useRowLayout(), props.disabled && 'opacity-50')}
     >
       {props.children}
     </Touchable>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '../content/ProgressBar.tsx';
 import { Text } from '../content/Text.tsx';
 import { RoundButton } from '../controls/Button.tsx';
+import { useCramped } from '../theme/appearance.tsx';
 import { Page, type PageOptions } from './Page.tsx';
 
 type Props = Omit<PageOptions, 'underTabBar'> & {
@@ -20,16 +21,20 @@ type Props = Omit<PageOptions, 'underTabBar'> & {
 /** A task that takes the whole screen: a form, or several steps. */
 export function FlowShell({ title, subtitle, onClose, onBack, progress, ...page }: Props): ReactNode {
   const close = <RoundButton icon={X} label="Close" onPress={onClose} />;
+  const cramped = useCramped();
+  const heading = (
+    <Text variant="heading" level={1} className={cramped ? undefined : 'text-center'}>
+      {title}
+    </Text>
+  );
   const header = (
     <View className="px-gutter gap-3 py-3">
       <View className="flex-row items-center gap-2">
         {onBack ? <RoundButton icon={ArrowLeft} label="Back" onPress={onBack} /> : close}
         <View className="flex-1">
-          <Text variant="heading" level={1} numberOfLines={2} className="text-center">
-            {title}
-          </Text>
+          {!cramped && heading}
           {subtitle ? (
-            <Text variant="caption" tone="secondary" numberOfLines={1} className="text-center">
+            <Text variant="caption" tone="secondary" excerpt={1} className="text-center">
               {subtitle}
             </Text>
           ) : null}
@@ -41,5 +46,5 @@ export function FlowShell({ title, subtitle, onClose, onBack, progress, ...page 
       )}
     </View>
   );
-  return <Page header={header} bodyKey={progress?.step} {...page} />;
+  return <Page header={header} heading={cramped && heading} bodyKey={progress?.step} {...page} />;
 }

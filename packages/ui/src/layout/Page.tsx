@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCramped } from '../theme/appearance.tsx';
 import { AboveKeyboard, ScrollBody, StickyFooter, type PullToRefresh } from './ScrollBody.tsx';
 import { useTabBarSpace } from './TabBar.tsx';
 
@@ -26,20 +27,31 @@ export function useBottomSpace(underTabBar = false): number {
 
 type Props = PageOptions & {
   header: ReactNode;
+  /** The title, when large text leaves it no room in the header. */
+  heading?: ReactNode;
   /** A new value starts the body afresh, scrolled to the top. */
   bodyKey?: number;
 };
 
 /** What screens and flows share: safe areas, the keyboard, a body and a footer. */
 export function Page(props: Props): ReactNode {
-  const { header, pinned, footer, scroll = true, underTabBar, bodyKey, testID, children } = props;
+  const { header, heading, pinned, footer, scroll = true, underTabBar, bodyKey, testID, children } = props;
   const { top, left, right } = useSafeAreaInsets();
   const bottomSpace = useBottomSpace(underTabBar);
+  const lead =
+    heading || pinned ? (
+      <View className="gap-3">
+        {heading}
+        {pinned}
+      </View>
+    ) : null;
+  // Large text would otherwise leave the body a slit between what stays at the top and the footer.
+  const leadScrolls = useCramped() && scroll;
   return (
     <View testID={testID} className="bg-page flex-1" style={{ paddingLeft: left, paddingRight: right }}>
       <AboveKeyboard>
         <View style={{ paddingTop: top }}>{header}</View>
-        {pinned ? <View className="px-gutter gap-3 pb-2 pt-1">{pinned}</View> : null}
+        {lead && !leadScrolls && <View className="px-gutter pb-2 pt-1">{lead}</View>}
         <View className="flex-1">
           {scroll ? (
             <ScrollBody
@@ -48,6 +60,7 @@ export function Page(props: Props): ReactNode {
               onRefresh={props.onRefresh}
               refreshing={props.refreshing}
             >
+              {leadScrolls && lead}
               {children}
             </ScrollBody>
           ) : (

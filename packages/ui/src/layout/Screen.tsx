@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Text } from '../content/Text.tsx';
 import { RoundButton } from '../controls/Button.tsx';
+import { useCramped } from '../theme/appearance.tsx';
 import { Page, useBottomSpace, type PageOptions } from './Page.tsx';
 import { GUTTER } from './ScrollBody.tsx';
 
@@ -16,23 +17,27 @@ type Props = PageOptions & {
 };
 
 export function Screen({ title, label, onBack, trailing, ...page }: Props): ReactNode {
+  const cramped = useCramped() && onBack !== undefined;
+  const heading = (
+    <Text variant={onBack ? 'title' : 'display'} level={1}>
+      {title}
+    </Text>
+  );
   const header = title !== undefined && (
     <View className="min-h-18 px-gutter flex-row items-center gap-3 pb-2 pt-3">
       {onBack && <RoundButton icon={ArrowLeft} label="Back" onPress={onBack} />}
       <View className="flex-1">
         {label ? (
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" excerpt={1}>
             {label}
           </Text>
         ) : null}
-        <Text variant={onBack ? 'title' : 'display'} level={1} numberOfLines={2}>
-          {title}
-        </Text>
+        {!cramped && heading}
       </View>
       {trailing}
     </View>
   );
-  return <Page header={header} {...page} />;
+  return <Page header={header} heading={cramped && heading} {...page} />;
 }
 
 /** The `contentContainerStyle` of a list that fills a screen with `scroll={false}`. */

@@ -2,10 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from '../content/Text.tsx';
+import { DetailLine, Text } from '../content/Text.tsx';
 import { RoundButton } from '../controls/Button.tsx';
 import { AboveKeyboard, ScrollBody, StickyFooter } from '../layout/ScrollBody.tsx';
-import { useReducedMotion } from '../theme/appearance.tsx';
+import { useCramped, useReducedMotion } from '../theme/appearance.tsx';
 import { Reveal } from './Reveal';
 import { createTopmostHook } from './topmost.ts';
 import { usePresence } from './use-presence.ts';
@@ -31,23 +31,26 @@ type Props = SheetOptions & {
 
 function Panel({ title, subtitle, footer, onClose, hideClose, children }: Props): ReactNode {
   const bottomSpace = useSafeAreaInsets().bottom + 20;
+  const cramped = useCramped();
+  const heading = (
+    <>
+      <Text variant="heading">{title}</Text>
+      <DetailLine text={subtitle} />
+    </>
+  );
   return (
     <View
       onAccessibilityEscape={onClose}
       className="max-w-column rounded-t-sheet border-outline bg-page w-full shrink self-center border border-b-0"
     >
       <View className="px-gutter flex-row items-start gap-3 pb-1 pt-5">
-        <View className="flex-1 pt-2">
-          <Text variant="heading">{title}</Text>
-          {subtitle ? (
-            <Text variant="small" tone="secondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
+        <View className="flex-1 pt-2">{!cramped && heading} </View>
         {!hideClose && <RoundButton icon={X} label="Close" onPress={onClose} />}
       </View>
-      <ScrollBody bottomSpace={footer ? 20 : bottomSpace}>{children}</ScrollBody>
+      <ScrollBody bottomSpace={footer ? 20 : bottomSpace}>
+        {cramped && <View>{heading}</View>}
+        {children}
+      </ScrollBody>
       {footer ? <StickyFooter bottomSpace={bottomSpace}>{footer}</StickyFooter> : null}
     </View>
   );

@@ -6,6 +6,8 @@ import { IconCircle } from '../content/Icon.tsx';
 import { TONE_ICONS } from '../content/Notice.tsx';
 import { Text } from '../content/Text.tsx';
 import { Button, type ButtonAction } from '../controls/Button.tsx';
+import { useCramped } from '../theme/appearance.tsx';
+import { classes } from '../theme/classes.ts';
 import { FLOATING_SHADOW, type Tone } from '../theme/tones.ts';
 
 type Toast = { text: string; tone: Tone; action?: ButtonAction };
@@ -30,6 +32,7 @@ function readingTime({ text, action }: Toast): number {
 export function ToastArea({ active }: { active: boolean }): ReactNode {
   const toast = useToast((state) => (active ? state.toast : null));
   const { top } = useSafeAreaInsets();
+  const cramped = useCramped();
 
   useEffect(() => {
     if (!toast) return;
@@ -47,11 +50,14 @@ export function ToastArea({ active }: { active: boolean }): ReactNode {
     >
       {toast && (
         <View
-          className="rounded-card border-outline bg-card min-h-16 flex-row items-center gap-3 border px-4 py-2"
+          className={classes(
+            'rounded-card border-outline bg-card min-h-16 justify-center gap-3 border px-4 py-2',
+            !cramped && 'flex-row items-center',
+          )}
           style={FLOATING_SHADOW}
         >
-          <IconCircle icon={TONE_ICONS[toast.tone]} tone={toast.tone} size={32} fill="solid" />
-          <Text weight="medium" className="flex-1">
+          {!cramped && <IconCircle icon={TONE_ICONS[toast.tone]} tone={toast.tone} size={32} fill="solid" />}
+          <Text weight="medium" className="shrink grow">
             {toast.text}
           </Text>
           {action && (

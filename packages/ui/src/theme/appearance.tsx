@@ -1,14 +1,20 @@
 import { palettes, type Palette } from '@companion/config/tokens.ts';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
+import { textScale } from './text-width';
 
 const PaletteContext = createContext(palettes.light);
 const ReducedMotionContext = createContext(false);
+const CrampedContext = createContext(false);
+
+/** The window's width, divided by the text size, below which a long word no longer fits between two ornaments. */
+const ROOMY_WIDTH = 280;
 
 /** Listens to the system once for the whole app. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   const palette = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
   const [reducedMotion, setReducedMotion] = useState(false);
+  const cramped = useWindowDimensions().width / textScale() < ROOMY_WIDTH;
 
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then((enabled) => enabled && setReducedMotion(true));
@@ -18,7 +24,9 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
 
   return (
     <PaletteContext value={palette}>
-      <ReducedMotionContext value={reducedMotion}>{children}</ReducedMotionContext>
+      <ReducedMotionContext value={reducedMotion}>
+        <CrampedContext value={cramped}>{children}</CrampedContext>
+      </ReducedMotionContext>
     </PaletteContext>
   );
 }
@@ -30,4 +38,9 @@ export function useColors(): Palette {
 
 export function useReducedMotion(): boolean {
   return useContext(ReducedMotionContext);
+}
+
+/** The text is large for the window, so words need a line's whole width: drop the ornaments beside them, or stack. */
+export function useCramped(): boolean {
+  return useContext(CrampedContext);
 }

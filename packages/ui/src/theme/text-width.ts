@@ -2,5 +2,9 @@ import { PixelRatio } from 'react-native';
 
 /** A width that grows with the owner's text size. As a minimum, it makes a row wrap before its words break. */
 export function textWidth(pixels: number): number {
-  return pixels * PixelRatio.getFontScale();
+  return pixels * textScale();
+}
+
+export function textScale(): number {
+  return PixelRatio.getFontScale();
 }

@@ -1,5 +1,5 @@
 import { describeVehicle } from '@companion/domain';
-import { Card, Icon, IconCircle, spoken, Text, Touchable } from '@companion/ui';
+import { Card, Icon, IconCircle, spoken, Text, Touchable, useCramped } from '@companion/ui';
 import { router } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -12,6 +12,7 @@ import { OdometerLine } from './OdometerLine';
 import { StatusRow } from './StatusRow';
 
 export function GarageCard({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
+  const cramped = useCramped();
   return (
     <Card variant="lead" className="gap-2">
       <Touchable
@@ -19,16 +20,16 @@ export function GarageCard({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
         onPress={() => router.push(routes.hub(vehicle.id))}
         className="min-h-14 flex-row items-center gap-3"
       >
-        <IconCircle icon={Car} size={48} />
+        {!cramped && <IconCircle icon={Car} size={48} />}
         <View className="flex-1">
-          <Text variant="heading" level={0} weight="bold" numberOfLines={2}>
+          <Text variant="heading" level={0} weight="bold">
             {vehicle.nickname}
           </Text>
           <Text variant="small" tone="secondary">
             {describeVehicle(vehicle)}
           </Text>
         </View>
-        <Icon icon={ChevronRight} tone="faint" />
+        {!cramped && <Icon icon={ChevronRight} tone="faint" />}
       </Touchable>
       <StatusRow vehicle={vehicle} />
       <OdometerLine vehicle={vehicle} />
