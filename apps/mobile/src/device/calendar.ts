@@ -6,6 +6,7 @@ import {
   requestCalendarPermissions,
   type ExpoCalendar,
 } from 'expo-calendar';
+import { deleteEventAsync, getEventAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import type { CalendarEntry, CalendarOutcome } from './calendar-types';
 
@@ -18,9 +19,20 @@ async function ownersCalendar(): Promise<ExpoCalendar> {
   return calendar;
 }
 
+type FoundEvent = Pick<ExpoCalendarEvent, 'delete'>;
+
+/**
+ * On iOS an event's `id` is EventKit's `calendarItemIdentifier`, but `ExpoCalendarEvent.get` looks for an
+ * `eventIdentifier`, and so finds nothing. The older functions look for the right one.
+ */
+async function findOnIos(eventId: string): Promise<FoundEvent> {
+  await getEventAsync(eventId);
+  return { delete: () => deleteEventAsync(eventId) };
+}
+
 /** Both systems fail for an event that the owner has deleted. */
-function findEvent(eventId: string): Promise<ExpoCalendarEvent | null> {
-  return ExpoCalendarEvent.get(eventId).catch(() => null);
+function findEvent(eventId: string): Promise<FoundEvent | null> {
+  return (Platform.OS === 'ios' ? findOnIos(eventId) : ExpoCalendarEvent.get(eventId)).catch(() => null);
 }
 
 /** Adds nothing while the event `earlierId` is still there. */

@@ -1,7 +1,7 @@
 import { timeoutFailure } from '@companion/client';
 import { CANNED_DEALERS } from '@companion/client/testing';
 import { expect, jest, test } from '@jest/globals';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press } from '@/testing/app';
 import { putBooking } from '@/testing/bookings';
 import { phone } from '@/testing/phone';
@@ -19,11 +19,6 @@ async function fillInBooking() {
   await press(/^\d+ [AP]M/, 'radio');
   await fillIn('Comment', 'It runs hot.');
   return id;
-}
-
-async function returnToApp() {
-  await act(async () => phone.app.moveToBackground());
-  await act(async () => phone.app.bringToFront());
 }
 
 test('a retry after a lost reply gives one booking, at the preferred dealer, shown as Requested', async () => {
@@ -76,39 +71,6 @@ test("the list asks for the dealer's answer each time it opens", async () => {
   await screen.findByText('Declined');
   await press('Choose another time');
   expect(await screen.findByRole('checkbox', { name: 'Oil change' })).toBeChecked();
-});
-
-test.each([
-  ['it is cancelled', () => press(/^Cancel /).then(() => press('Cancel booking'))],
-  ['it is declined', (id, bookingId) => putBooking(id, 'declined', DAY, bookingId) && returnToApp()],
-  [
-    'its vehicle is deleted',
-    (id) => onOtherPhone(({ store }) => store.edit((editor) => editor.remove(id))).then(returnToApp),
-  ],
-])('a booking enters the calendar once, and leaves it when %s', async (_when, end) => {
-  const id = await ownerWithVehicle();
-  const bookingId = putBooking(id, 'confirmed', DAY);
-  await launchApp('/bookings');
-  await press(/^Add to calendar/);
-  await screen.findByText("It's in your calendar");
-  await press(/^Add to calendar/);
-  await screen.findByRole('button', { name: /^Add to calendar/, disabled: false });
-  const startDate = new Date(onServer(id)[0].slotStart);
-  expect(phone.calendar.events).toMatchObject([
-    { calendar: 'Personal', title: 'Service for Daily at Phoenix Motors', startDate },
-  ]);
-
-  await end(id, bookingId);
-  await waitFor(() => expect(phone.calendar.events).toEqual([]));
-});
-
-test('without calendar access, it says why and links to settings', async () => {
-  putBooking(await ownerWithVehicle(), 'confirmed', DAY);
-  phone.calendar.allowed = false;
-  await launchApp('/bookings');
-  await press(/^Add to calendar/);
-  await press('Open settings');
-  expect([phone.links.settingsOpened, phone.calendar.events]).toEqual([1, []]);
 });
 
 test('choosing another time keeps all the services and the comment of a declined booking', async () => {

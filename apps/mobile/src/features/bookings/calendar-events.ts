@@ -1,26 +1,19 @@
-import { WHOLE_ACCOUNT, type LocalStore } from '@companion/client';
+import { readSyncProgress, type OpenAccount } from '@companion/client';
 import { isCalledOff, SLOT_MS } from '@companion/domain';
 import { showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { z } from 'zod';
 import { addToCalendar, removeFromCalendar } from '@/device/calendar';
 import type { CalendarEntry, CalendarOutcome } from '@/device/calendar-types';
 import { onForeground } from '@/device/foreground';
 import { useAccount, useAppState } from '@/shared/app-state';
 import type { OwnedVehicle } from '@/shared/queries';
 import { servicesOf } from './copy';
+import { readEventIds, savedEventIds, saveEventIds, type EventIds } from './event-ids';
 import type { SavedBooking } from './queries';
 
-const EVENTS_KEY = 'calendar events';
-const eventIdsSchema = z.record(z.string(), z.string());
 /** Mutations of one scope take turns, so none overwrites another's list. */
-const scope = { id: EVENTS_KEY };
-
-/** By booking. They belong to the account, since an event must still be found after its vehicle is deleted. */
-async function readEventIds(store: LocalStore): Promise<Record<string, string>> {
-  return (await store.kept(WHOLE_ACCOUNT, EVENTS_KEY, eventIdsSchema))?.value ?? {};
-}
+const scope = { id: 'calendar events' };
 
 function entryFor(booking: SavedBooking, vehicle: OwnedVehicle): CalendarEntry {
   const { id, dealer, recall, sampleDesk } = booking;
@@ -39,15 +32,15 @@ export function useAddToCalendar(
   booking: SavedBooking,
   vehicle: OwnedVehicle,
 ): UseMutationResult<CalendarOutcome, Error, void> {
-  const { store } = useAccount();
+  const account = useAccount();
   return useMutation({
     scope,
     async mutationFn() {
-      const eventIds = await readEventIds(store);
+      const eventIds = await readEventIds(account);
       const outcome = await addToCalendar(entryFor(booking, vehicle), eventIds[booking.id]);
       if (outcome.status === 'downloaded') showToast('Calendar file saved. Open it to add the event.');
       if (outcome.status === 'added') {
-        await store.keep(WHOLE_ACCOUNT, EVENTS_KEY, { ...eventIds, [booking.id]: outcome.eventId });
+        await saveEventIds(account.id, { ...eventIds, [booking.id]: outcome.eventId });
         showToast("It's in your calendar");
       }
       return outcome;
@@ -55,28 +48,49 @@ export function useAddToCalendar(
   });
 }
 
-async function removeDeadEvents(store: LocalStore): Promise<void> {
-  const eventIds = await readEventIds(store);
+async function removeEvents(
+  accountId: string,
+  eventIds: EventIds,
+  isDead: (bookingId: string) => Promise<boolean>,
+): Promise<void> {
   for (const [bookingId, eventId] of Object.entries(eventIds)) {
-    const booking = await store.get('booking', bookingId);
-    if ((booking && !isCalledOff(booking)) || !(await removeFromCalendar(eventId))) continue;
+    if (!(await isDead(bookingId)) || !(await removeFromCalendar(eventId))) continue;
     delete eventIds[bookingId];
-    await store.keep(WHOLE_ACCOUNT, EVENTS_KEY, eventIds);
+    await saveEventIds(accountId, eventIds);
+  }
+}
+
+async function removeDeadEvents(account: OpenAccount): Promise<void> {
+  const { id, store } = account;
+  await removeEvents(id, await readEventIds(account), async (bookingId) => {
+    // After a sign-in, a booking that is missing may merely not have arrived yet.
+    const hasAllRows = (await readSyncProgress(store)).syncedAt !== null;
+    const booking = await store.get('booking', bookingId);
+    return booking ? isCalledOff(booking) : hasAllRows;
+  });
+}
+
+/** For an account that was deleted, which ends its bookings. A sign-out does not, and so leaves their events. */
+export async function removeAccountEvents(accountId: string): Promise<void> {
+  try {
+    await removeEvents(accountId, await savedEventIds(accountId), async () => true);
+  } finally {
+    await saveEventIds(accountId, {});
   }
 }
 
 /** Renders nothing. It takes cancelled, declined and deleted bookings out of the calendar; a failure waits for next time. */
 export function BookingsBackground(): null {
-  const store = useAppState((state) => state.account?.store);
+  const account = useAppState((state) => state.account);
   const { mutate } = useMutation({ scope, mutationFn: removeDeadEvents });
   useEffect(() => {
-    if (!store) return undefined;
-    mutate(store);
+    if (!account) return undefined;
+    mutate(account);
     const stops = [
-      store.onChange(({ topics }) => topics.has('booking') && mutate(store)),
-      onForeground(() => mutate(store)),
+      account.store.onChange(({ topics }) => topics.has('booking') && mutate(account)),
+      onForeground(() => mutate(account)),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [store, mutate]);
+  }, [account, mutate]);
   return null;
 }

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { fakeModule, fitPart, phone } from '../phone';
 
 interface EventDetails {
@@ -32,6 +33,16 @@ function calendarNamed(calendar: string, traits: object): object {
   };
 }
 
+async function deleteEvent(id: string): Promise<void> {
+  phone.calendar.events = phone.calendar.events.filter((event) => event.id !== id);
+}
+
+async function getEvent(id: string): Promise<object> {
+  const { allowed, events } = phone.calendar;
+  if (!allowed || !events.some((event) => event.id === id)) throw new Error('Event not found');
+  return { delete: () => deleteEvent(id) };
+}
+
 const personal = calendarNamed('Personal', { allowsModifications: true, isPrimary: true });
 const permission = async (): Promise<object> => ({ granted: phone.calendar.allowed });
 
@@ -45,10 +56,9 @@ fakeModule('expo-calendar', {
     personal,
   ],
   ExpoCalendarEvent: {
-    async get(id: string) {
-      const { calendar } = phone;
-      if (!calendar.allowed || !calendar.events.some((event) => event.id === id)) throw new Error('Event not found');
-      return { delete: async () => void (calendar.events = calendar.events.filter((event) => event.id !== id)) };
-    },
+    // As in the library's Swift, which looks for another kind of id than it gives out.
+    get: (id: string) => getEvent(Platform.OS === 'ios' ? '' : id),
   },
 });
+
+fakeModule('expo-calendar/legacy', { getEventAsync: getEvent, deleteEventAsync: deleteEvent });
