@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillIn, launchApp, ownerWithVehicle, press, restartApp } from '@/testing/app';
 import { phone } from '@/testing/phone';
+import { renderGrowth } from '@/testing/render-growth';
 
 test('offline, a mistyped odometer is questioned and fixed, and the records are shared as PDF and CSV', async () => {
   const id = await ownerWithVehicle();
@@ -26,4 +27,16 @@ test('offline, a mistyped odometer is questioned and fixed, and the records are 
   await press('Share CSV');
   await waitFor(() => expect(phone.shareSheet.files).toHaveLength(2));
   expect(new TextDecoder().decode(phone.shareSheet.files[1].bytes)).toContain('2024-03-14,21500,mi,Oil change,64.99');
+});
+
+test('the preview of ten times the rows is not ten times the renders', async () => {
+  await launchApp(`/vehicle/${await ownerWithVehicle()}/import-history`);
+  await screen.findByText('Bring your records along');
+  const growth = await renderGrowth(30, async (count) => {
+    const rows = Array.from({ length: count }, (_, at) => `2024-03-14,${at + 1},Oil change\nsometime,1,Battery\n`);
+    phone.filePicker.file = { name: 'log.csv', content: `Date,Miles,Service\n${rows.join('')}` };
+    await press(/^Choose (a CSV|another) file/);
+    await screen.findByText(`${count} new records`);
+  });
+  expect(growth).toBeLessThan(3);
 });
