@@ -23,8 +23,9 @@ test('a repair is booked, confirmed by the sample desk, saved as a calendar file
   await screenshot(page, 'book-top');
 
   await page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').nth(1).click();
-  await page.getByRole('radio', { name: '11 AM MST' }).click();
+  await page.getByRole('radio', { name: '11:00 AM' }).click();
   await field(page, 'Comment').fill('Please call; I work nights.');
+  await expect(shown(page, "Dealer's time (MST)")).toBeVisible();
   await screenshot(page, 'book-time');
   await blockApi(page);
   await button(page, /^Request booking/).click();
@@ -32,7 +33,7 @@ test('a repair is booked, confirmed by the sample desk, saved as a calendar file
   await screenshot(page, 'book-offline');
   await restoreApi(page);
   await button(page, /^Retry.*11 AM MST/).click();
-  await expect(shown(page, 'A sample desk answers this booking')).toBeVisible();
+  await expect(shown(page, 'This is a sample booking')).toBeVisible();
   await expect(shown(page, 'Confirmed')).toBeVisible();
   await screenshot(page, 'bookings-confirmed');
 
@@ -42,6 +43,8 @@ test('a repair is booked, confirmed by the sample desk, saved as a calendar file
   expect(event).toContain('Sample Street\\, Phoenix');
 
   await button(page, /^Cancel /).click();
+  await expect(shown(page, 'Cancel this booking?')).toBeVisible();
+  await screenshot(page, 'bookings-cancel');
   await button(page, 'Cancel booking').click();
   await expect(shown(page, 'Past and cancelled')).toBeVisible();
   await blockApi(page);
@@ -72,7 +75,9 @@ test("the desk's answers reach the list, and completing adds a record but leaves
   await page.reload();
   await expect(shown(page, 'Completed')).toBeVisible();
   await page.goto(`/vehicle/${id}/maintenance?tab=history`);
-  await expect(button(page, /Recall repair.*30,100/)).toBeVisible();
+  await button(page, /Recall repair.*30,100/).click();
+  await expect(shown(page, 'Kept by the dealer')).toBeVisible();
+  await screenshot(page, 'record-from-dealer');
   expect(await callApi(page, 'GET', `/vehicles/${id}/recalls`)).toMatchObject({ recalls });
 });
 

@@ -31,6 +31,7 @@ test.describe('with the location allowed', () => {
     await onWednesday(page, 16);
     await button(page, /^Dealer\b/).click();
     await expect(button(page, /^1, Detroit .+ km, /)).toBeVisible();
+    await expect(shown(page, 'No preferred dealer yet')).toBeVisible();
     await screenshot(page, 'dealers-nearby');
 
     await button(page, /^Pin 2, /).click();
@@ -47,6 +48,8 @@ test.describe('with the location allowed', () => {
     await screenshot(page, 'dealers-preferred');
     await page.setViewportSize({ width: 320, height: 640 });
     await screenshot(page, 'dealers-narrow');
+    await button(page, /^Book service at Detroit/).click();
+    await expect(page.getByRole('radiogroup', { name: 'Day' })).toBeVisible();
   });
 
   test('trouble on the road keeps the open dealers, and at night offers the nearest and Roadside', async ({ page }) => {
@@ -70,6 +73,7 @@ test('an unknown ZIP says so, and offline the search waits for the signal', asyn
   await page.goto('/dealers');
   await field(page, 'ZIP code').fill('00000');
   await expect(shown(page, "We don't know the ZIP code 00000")).toBeVisible();
+  await screenshot(page, 'dealers-unknown-zip');
 
   await blockApi(page);
   await field(page, 'ZIP code').fill('00901');
@@ -91,6 +95,8 @@ test.describe('with an imported list', () => {
     await seedVehicle(page, { vin: '1D7RB1GP5BS500100', nickname: 'Truck' });
     await button(page, /^Dealer\b/).click();
     await prefer(page, '85014', /^1, Desert Motor Company/);
+    await expect(shown(page, 'Make Desert Motor Company your preferred dealer?')).toBeVisible();
+    await screenshot(page, 'dealers-which-vehicles');
     const synced = page.waitForResponse((reply) => Boolean(reply.request().postData()?.includes('D1003')));
     await button(page, 'For all my vehicles').click();
     await synced;

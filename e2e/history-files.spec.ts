@@ -29,6 +29,7 @@ test('offline, a spreadsheet is questioned, imported and exported, and its expor
   await screenshot(page, 'history-import');
   await choose(page, Buffer.from('a,b\n1,2\n'));
   await expect(shown(page, 'No header row with a date and a service')).toBeVisible();
+  await screenshot(page, 'history-import-unreadable');
 
   await choose(page, Buffer.from(LOG));
   await expect(button(page, '2 questions to answer')).toBeDisabled();

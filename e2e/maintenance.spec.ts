@@ -62,11 +62,12 @@ test('Upcoming orders the items, forecasts, and marks one done', async ({ page }
   await expect(oilItem(page)).toContainText(/Around .* at your pace/);
   await expect(shown(page, /^General guidance/)).toBeVisible();
   await screenshot(page, 'maintenance-upcoming');
-  await button(page, 'Add a schedule item').scrollIntoViewIfNeeded();
+  await button(page, 'Track another service').scrollIntoViewIfNeeded();
   await screenshot(page, 'maintenance-upcoming-end');
 
   await oilItem(page).click();
   await expect(page.getByRole('heading', { name: 'In 300 mi' })).toBeVisible();
+  await expect(button(page, /5,100 mi · Main Street Lube, \$59\.99$/)).toBeVisible();
   await screenshot(page, 'maintenance-item');
   await button(page, 'Mark done: Oil change').click();
   await expect(field(page, 'Odometer')).toHaveValue('29700');
@@ -121,6 +122,7 @@ test('History totals, searches and filters', async ({ page }) => {
   await expect(shown(page, '$149.49')).toBeVisible();
   await page.getByLabel('Search records').pressSequentially('rear pads');
   await expect(shown(page, 'No records match')).toBeVisible();
+  await screenshot(page, 'history-no-match');
   await page.getByRole('radio', { name: 'All', exact: true }).click();
   await expect(shown(page, '1 record found, $612.40 in all')).toBeVisible();
   await screenshot(page, 'history-search');
@@ -150,6 +152,7 @@ test('the owner changes an interval, adds an item and switches one off, with no 
   await button(page, /^Interval/).click();
   await field(page, 'Distance').fill('7,500');
   await field(page, 'Time').fill('');
+  await screenshot(page, 'maintenance-interval');
   await button(page, 'Save').click();
   await expect(shown(page, /^Due at 32,500 mi$/)).toBeVisible();
   await button(page, /^Interval/).click();
@@ -157,9 +160,11 @@ test('the owner changes an interval, adds an item and switches one off, with no 
   await expect(shown(page, /^Due at 30,000 mi or on/)).toBeVisible();
   await page.getByRole('switch', { name: 'Track this service' }).click();
   await expect(shown(page, 'It is never due, and sends no reminder.')).toBeVisible();
+  await expect(shown(page, 'Oil change switched off')).toBeVisible();
+  await screenshot(page, 'maintenance-item-off');
   await button(page, 'Back').click();
 
-  await button(page, 'Add a schedule item').click();
+  await button(page, 'Track another service').click();
   await field(page, 'Service').fill('coolant');
   await field(page, 'Time').fill('3');
   await button(page, 'Save').click();
@@ -174,8 +179,10 @@ test('the owner changes an interval, adds an item and switches one off, with no 
   await expect(page.getByRole('heading', { name: 'Switched off' })).toBeVisible();
   await button(page, /^Wax, Due on/).click();
   await button(page, 'Remove from schedule').click();
+  await expect(shown(page, 'Remove Wax from the schedule?')).toBeVisible();
+  await screenshot(page, 'maintenance-remove');
   await button(page, 'Remove').click();
-  await expect(button(page, 'Add a schedule item')).toBeVisible();
+  await expect(button(page, 'Track another service')).toBeVisible();
   await expect(button(page, /^Wax/)).toHaveCount(0);
 });
 
@@ -205,6 +212,7 @@ test('a record and its receipt, saved with no signal, reach a second phone', asy
   await secondPhone.goto(`/vehicle/${id}/maintenance?tab=history`);
   await button(secondPhone, /^Headlight bulb.*1 receipt/).click();
   await expect(button(secondPhone, 'Receipts: open photo 1').locator('img')).toBeAttached();
+  await screenshot(secondPhone, 'record-edit');
 });
 
 test('a km car keeps its own figures beside a mile car', async ({ page }) => {

@@ -66,6 +66,8 @@ test('a sample manual is downloaded, read offline and removed', async ({ page })
 
   await button(page, 'Back').click();
   await button(page, "Remove download of Owner's manual").click();
+  await expect(shown(page, 'Remove this download?')).toBeVisible();
+  await screenshot(page, 'manuals-remove');
   await button(page, 'Remove').click();
   await expect(button(page, "Download Owner's manual")).toBeVisible();
 });
@@ -99,6 +101,7 @@ test.describe('imported manuals', () => {
     await button(page, 'Back').click();
     await button(page, 'Read Damaged').click();
     await expect(shown(page, /the file is damaged/)).toBeVisible();
+    await screenshot(page, 'manuals-damaged');
     await button(page, 'Back').click();
 
     await hangApi(page);

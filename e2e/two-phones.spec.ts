@@ -60,8 +60,10 @@ test('work under a vehicle that the other phone deleted can be read, and moved',
   await screenshot(secondPhone, 'not-synced');
   await button(secondPhone, 'Retry').click();
   await expect(shown(secondPhone, 'Save it to another vehicle?')).toBeVisible();
+  await screenshot(secondPhone, 'not-synced-move');
   await button(secondPhone, /^Truck/).click();
   await expect(shown(secondPhone, 'Nothing needs your attention')).toBeVisible();
+  await screenshot(secondPhone, 'not-synced-empty');
   await button(secondPhone, 'Back').click();
   await expect(shown(secondPhone, /^Synced$/)).toBeVisible();
   await page.reload();

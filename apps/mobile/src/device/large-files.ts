@@ -2,12 +2,7 @@ import type { OpenAccount } from '@companion/client';
 import { File, FileMode } from 'expo-file-system';
 import { plainFileName } from './file-name';
 import { accountFileUri } from './files';
-
-/** One of an account's files that is too large for memory, and so is written part by part. */
-export interface FileDraft {
-  append(bytes: Uint8Array): Promise<void>;
-  saveAs(name: string): Promise<void>;
-}
+import type { ByteRange, FileDraft } from './large-files-types';
 
 async function findFile(accountId: string, name: string): Promise<File> {
   const uri = await accountFileUri(accountId, name);
@@ -25,16 +20,11 @@ export async function startDraft({ id, store }: OpenAccount, draftName: string):
   };
 }
 
-export async function readFilePart(
-  accountId: string,
-  name: string,
-  offset: number,
-  length: number,
-): Promise<Uint8Array> {
+export async function readFilePart(accountId: string, name: string, part: ByteRange): Promise<Uint8Array> {
   const handle = (await findFile(accountId, name)).open(FileMode.ReadOnly);
   try {
-    handle.offset = offset;
-    return await handle.readBytes(length);
+    handle.offset = part.offset;
+    return await handle.readBytes(part.length);
   } finally {
     handle.close();
   }

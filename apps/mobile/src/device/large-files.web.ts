@@ -1,6 +1,6 @@
 import type { OpenAccount } from '@companion/client';
 import { accountFileUri } from './files';
-import type { FileDraft } from './large-files';
+import type { ByteRange, FileDraft } from './large-files-types';
 
 /** IndexedDB cannot append, so the parts wait as blobs, which end with the page. */
 export async function startDraft({ store }: OpenAccount, _draftName: string): Promise<FileDraft> {
@@ -11,14 +11,9 @@ export async function startDraft({ store }: OpenAccount, _draftName: string): Pr
   };
 }
 
-export async function readFilePart(
-  accountId: string,
-  name: string,
-  offset: number,
-  length: number,
-): Promise<Uint8Array> {
+export async function readFilePart(accountId: string, name: string, part: ByteRange): Promise<Uint8Array> {
   const uri = await accountFileUri(accountId, name);
   if (!uri) throw new Error('The file is no longer in this browser.');
-  const part = await fetch(uri, { headers: { range: `bytes=${offset}-${offset + length - 1}` } });
-  return new Uint8Array(await part.arrayBuffer());
+  const reply = await fetch(uri, { headers: { range: `bytes=${part.offset}-${part.offset + part.length - 1}` } });
+  return new Uint8Array(await reply.arrayBuffer());
 }

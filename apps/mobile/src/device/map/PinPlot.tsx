@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { MAP_HEIGHT, type PinMapProps } from './frame';
 import { PinBadge } from './PinBadge';
-import { layOutPlot, type PlotLayout } from './plot-layout';
+import { layOutPlot, PIN_SPACING, type PlotLayout } from './plot-layout';
 
-const TARGET = 48;
 const WIDTH_UNTIL_MEASURED = 348;
 
 function Backdrop({
@@ -77,7 +76,7 @@ export function PinPlot({ onSelect, ...map }: PinMapProps): ReactNode {
           aria-current={pin.id === map.selectedId}
           onPress={() => onSelect(pin.id)}
           className="absolute items-center justify-center rounded-full"
-          style={{ left: x - TARGET / 2, top: y - TARGET / 2, width: TARGET, height: TARGET }}
+          style={{ left: x - PIN_SPACING / 2, top: y - PIN_SPACING / 2, width: PIN_SPACING, height: PIN_SPACING }}
         >
           <PinBadge number={number} selected={pin.id === map.selectedId} />
         </Touchable>

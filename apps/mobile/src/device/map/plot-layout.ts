@@ -20,8 +20,8 @@ export interface PlotLayout {
   ring: { distance: number; pixels: number };
 }
 
-/** Enough for each pin to be pressed by itself. */
-export const PIN_SPACING = 38;
+/** The side of a pin's target, so that no two targets overlap. */
+export const PIN_SPACING = 48;
 const MARGIN = 28;
 /** The strip at the top in which the plot's legend stands. */
 const LEGEND = 16;
@@ -74,7 +74,7 @@ export function layOutPlot(map: Omit<PinMapProps, 'onSelect'>, width: number): P
   const origin = toScreen({ x: 0, y: 0 });
   const pins: PlacedPin[] = [];
   const isFree = (spot: Point): boolean =>
-    Math.hypot(spot.x - origin.x, spot.y - origin.y) >= PIN_SPACING * 0.7 &&
+    Math.hypot(spot.x - origin.x, spot.y - origin.y) >= PIN_SPACING * 0.55 &&
     pins.every(({ x, y }) => Math.max(Math.abs(spot.x - x), Math.abs(spot.y - y)) >= PIN_SPACING);
   const numbered = map.pins.map((pin, index) => ({ pin, number: index + 1 }));
   const selectedFirst = numbered.sort(

@@ -2,9 +2,10 @@ import { timeoutFailure } from '@companion/client';
 import { CANNED_DEALERS } from '@companion/client/testing';
 import { expect, jest, test } from '@jest/globals';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press } from '@/testing/app';
+import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press, restartApp } from '@/testing/app';
 import { putBooking } from '@/testing/bookings';
 import { phone } from '@/testing/phone';
+import { renderGrowth } from '@/testing/render-growth';
 
 const DAY = 24 * 60;
 const onServer = (vehicleId) => phone.backend.world.owner.list('booking', vehicleId);
@@ -16,7 +17,7 @@ async function fillInBooking() {
   await launchApp(`/vehicle/${id}/book?serviceType=coolant`);
   await screen.findByText('Phoenix Motors (sample)');
   await press(/^\w{3}, \w{3} \d+$/, 'radio');
-  await press(/^\d+ [AP]M/, 'radio');
+  await press(/^\d+:\d\d [AP]M/, 'radio');
   await fillIn('Comment', 'It runs hot.');
   return id;
 }
@@ -83,4 +84,18 @@ test('choosing another time keeps all the services and the comment of a declined
   await screen.findByRole('checkbox', { name: 'Coolant', checked: true });
   expect(screen.getByRole('checkbox', { name: 'Oil change' })).toBeChecked();
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('I work nights');
+});
+
+test('ten times the bookings are not ten times the renders', async () => {
+  const id = await ownerWithVehicle();
+  await launchApp('/bookings');
+  let booked = 0;
+  const growth = await renderGrowth(25, async (count) => {
+    // Each is earlier than the last, so the list's top shows when all have arrived.
+    while (booked < count - 1) putBooking(id, 'confirmed', 400 * DAY - ++booked * DAY);
+    putBooking(id, count === 25 ? 'requested' : 'declined', 400 * DAY - ++booked * DAY);
+    await restartApp('/bookings');
+    await screen.findByText(count === 25 ? 'Requested' : 'Declined');
+  });
+  expect(growth).toBeLessThan(4);
 });

@@ -59,7 +59,7 @@ test('without calendar access, it says why and links to settings', async () => {
   phone.calendar.allowed = false;
   await launchApp('/bookings');
   await press(/^Add to calendar/);
-  await press('Open settings');
+  await press('Open Settings');
   expect([phone.links.settingsOpened, phone.calendar.events]).toEqual([1, []]);
 });
 

@@ -1,14 +1,14 @@
-import { isFailure, type LocalStore, type OpenAccount } from '@companion/client';
-import { dealerSchema, openingStatus, type Dealer } from '@companion/domain';
+import { openingStatus, type Dealer } from '@companion/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { z } from 'zod';
 import { onForeground } from '@/device/foreground';
 import { useAppState, useOnline } from '@/shared/app-state';
 import { useOwnedVehicles, type OwnedVehicle } from '@/shared/queries';
 import type { StatusLine } from '@/shared/status-line';
 import { useLocalQuery } from '@/shared/use-local-query';
 import { useNow } from '@/shared/use-today';
+import { dealerName } from './copy';
+import { readCopy, refreshCopies } from './saved-dealers';
 
 const RETRY_MS = 30_000;
 
@@ -19,44 +19,10 @@ export type PreferredDealer =
   /** `unsaved` was chosen on another phone, and its details have not reached this one. */
   | { status: 'none' | 'loading' | 'unsaved'; dealer: null };
 
-// A copy that cannot be read counts as missing, and is fetched again.
-const savedCopySchema = z
-  .object({ dealer: dealerSchema.nullable(), left: z.boolean() })
-  .catch({ dealer: null, left: false });
-type SavedCopy = z.infer<typeof savedCopySchema>;
-
-/** Named by the dealer, so that a late reply about an earlier choice cannot replace the present one. */
-function copyKey(dealerId: string): string {
-  return `dealer:${dealerId}`;
-}
-
-async function readCopy(store: LocalStore, vehicleId: string, dealerId: string): Promise<SavedCopy | undefined> {
-  return (await store.kept(vehicleId, copyKey(dealerId), savedCopySchema))?.value;
-}
-
-/** The details are saved first, so the choice never lacks them. Null clears the choice. */
-export async function savePreferred(store: LocalStore, vehicles: OwnedVehicle[], dealer: Dealer | null): Promise<void> {
-  if (dealer) for (const { id } of vehicles) await store.keep(id, copyKey(dealer.id), { dealer, left: false });
-  await store.edit(async (editor) => {
-    for (const { id } of vehicles) await editor.update('vehicle', id, { preferredDealerId: dealer?.id ?? null });
-  });
-}
-
 /** The vehicles that have a preferred dealer, by that dealer's id. */
 export function byPreferredDealer(vehicles: OwnedVehicle[]): [dealerId: string, vehicles: OwnedVehicle[]][] {
   const ids = new Set(vehicles.flatMap(({ preferredDealerId }) => preferredDealerId ?? []));
   return [...ids].map((id) => [id, vehicles.filter(({ preferredDealerId }) => preferredDealerId === id)]);
-}
-
-async function refreshCopies({ api, store }: OpenAccount, dealerId: string, vehicleIds: string[]): Promise<void> {
-  const dealer = await api.getDealer({ params: { id: dealerId } }).catch((error: unknown) => {
-    if (isFailure(error, 'notFound')) return null;
-    throw error;
-  });
-  for (const id of vehicleIds) {
-    const lastKnown = dealer ?? (await readCopy(store, id, dealerId))?.dealer ?? null;
-    await store.keep(id, copyKey(dealerId), { dealer: lastKnown, left: !dealer });
-  }
 }
 
 /** Fetches each preferred dealer on mounting, on a new choice, on coming to the front and when the signal returns. */
@@ -100,7 +66,7 @@ export function usePreferredDealer(vehicle: OwnedVehicle | null | undefined): Pr
 export function useDealerStatus(vehicle: OwnedVehicle): StatusLine | undefined {
   const { status, dealer } = usePreferredDealer(vehicle);
   const now = useNow();
-  if (dealer) return { text: `${dealer.name}${dealer.sample ? ' (sample)' : ''} · ${openingStatus(dealer, now).text}` };
+  if (dealer) return { text: `${dealerName(dealer)} · ${openingStatus(dealer, now).text}` };
   if (status === 'left') return { text: 'Left the network', tone: 'caution' };
   return status === 'loading' ? undefined : { text: status === 'none' ? 'None chosen' : 'Details need a signal' };
 }

@@ -4,8 +4,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useAccount } from '@/shared/app-state';
 import { explain } from '@/shared/failures';
 import type { OwnedVehicle } from '@/shared/queries';
-import { listed } from '@/shared/wording';
-import { savePreferred } from './preferred';
+import { nicknames } from './copy';
+import { savePreferred } from './saved-dealers';
 
 export interface PreferenceChange {
   /** Null clears the preferred dealer. */
@@ -16,14 +16,10 @@ export interface PreferenceChange {
   all: OwnedVehicle[];
 }
 
-export function nicknames(vehicles: OwnedVehicle[]): string {
-  return vehicles.length > 3 ? `${vehicles.length} vehicles` : listed(vehicles.map(({ nickname }) => nickname));
-}
-
 async function askWhichVehicles({ dealer, singly, all }: PreferenceChange): Promise<OwnedVehicle[] | null> {
   if (all.length < 2) return all;
   return askToChoose({
-    title: dealer ? `Prefer ${dealer.name}` : 'Clear the preferred dealer',
+    title: dealer ? `Make ${dealer.name} your preferred dealer?` : 'Clear the preferred dealer?',
     options: [
       ...singly.map((one) => ({ value: [one], label: `For ${one.nickname}`, detail: describeVehicle(one) })),
       { value: all, label: dealer ? 'For all my vehicles' : `For ${nicknames(all)}` },

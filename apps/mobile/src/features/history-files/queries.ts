@@ -1,7 +1,5 @@
 import { readOdometer } from '@companion/client';
 import {
-  historyCsv,
-  historyHtml,
   leapingRecord,
   MAX_HISTORY_BYTES,
   openHistory,
@@ -10,13 +8,11 @@ import {
   type ImportPlan,
   type PlannedRecord,
 } from '@companion/client/history-import';
-import { describeVehicle, localDay, odometerIn, type OwnerRow } from '@companion/domain';
+import { odometerIn, type OwnerRow } from '@companion/domain';
 import { askToConfirm, showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { pickDocument } from '@/device/documents';
 import { haptics } from '@/device/haptics';
-import { sharePdf } from '@/device/pdf';
-import { shareFile } from '@/device/share';
 import { useAccount } from '@/shared/app-state';
 import { confirmOdometer } from '@/shared/confirm-odometer';
 import type { OwnedVehicle } from '@/shared/queries';
@@ -69,26 +65,6 @@ export function useImport(vehicle: OwnedVehicle): UseMutationResult<ImportOutcom
       haptics.success();
       showToast(`${counted(records.length, 'record')} imported`);
       return { saved: true };
-    },
-  });
-}
-
-export interface ExportChoice {
-  format: 'pdf' | 'csv';
-  withCosts: boolean;
-  withNotes: boolean;
-}
-
-export function useExport(vehicle: OwnedVehicle): UseMutationResult<void, Error, ExportChoice> {
-  const { store } = useAccount();
-  return useMutation({
-    async mutationFn({ format, ...contents }) {
-      const [records, odometer] = await Promise.all([store.list('record', vehicle.id), readOdometer(store, vehicle)]);
-      const today = localDay(new Date());
-      const name = `${describeVehicle(vehicle).slice(0, 80)} service history ${today}`.replace(/\W+/g, '-');
-      if (format === 'pdf')
-        await sharePdf({ name, html: historyHtml({ vehicle, odometer, records, today, ...contents }) });
-      else await shareFile({ name: `${name}.csv`, type: 'text/csv', bytes: historyCsv(vehicle.vin, records) });
     },
   });
 }

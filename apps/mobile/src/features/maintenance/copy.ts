@@ -22,8 +22,6 @@ export const STATE_LOOKS: Record<ScheduleState, { label: string; tone: Tone }> =
 
 export const WHEN_LAST_DONE = 'When was this last done?';
 
-export const COUNTS_FROM_START = 'Without a record, an item counts from zero and from the day you added the vehicle.';
-
 export const SOURCE_NOTES = {
   general: "General guidance for any vehicle. Check your owner's manual, and change any interval to match.",
   maker: "The maker's schedule for this model and year.",

@@ -1,5 +1,6 @@
 import type { OpenAccount } from '@companion/client';
 import type { Manual } from '@companion/domain';
+import { showToast } from '@companion/ui';
 import { createStore, type StoreApi } from 'zustand';
 import { startDraft } from '@/device/large-files';
 import { fetchPart } from './fetch-part';
@@ -59,6 +60,7 @@ async function save(
     await store.keep(manual.vehicleId, name, manual);
     await draft.saveAs(name);
     store.announce(['files']);
+    showToast(`${manual.title} is on this phone`);
   } finally {
     await store.files.remove(name + DRAFT_ENDING);
   }

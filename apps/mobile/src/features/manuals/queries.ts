@@ -1,4 +1,5 @@
 import type { Manual } from '@companion/domain';
+import { showToast } from '@companion/ui';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useAccount } from '@/shared/app-state';
@@ -33,5 +34,8 @@ export function useDownload(manual: Manual): Download | undefined {
 
 export function useRemoveDownload(manual: Manual): UseMutationResult<void, Error, void> {
   const { store } = useAccount();
-  return useMutation({ mutationFn: () => removeDownload(store, manual) });
+  return useMutation({
+    mutationFn: () => removeDownload(store, manual),
+    onSuccess: () => showToast('Download removed'),
+  });
 }

@@ -27,7 +27,7 @@ export function useManualReader(manual: SavedManual): ManualReader {
 
   function read(offset: number, length: number): Promise<Uint8Array> {
     const attempt = manual.localPath
-      ? readFilePart(account.id, manual.localPath, offset, length)
+      ? readFilePart(account.id, manual.localPath, { offset, length })
       : inTime(fetchPart(account.api, manual, offset, length));
     return attempt.catch(
       (error: unknown) =>

@@ -18,7 +18,7 @@ export function useAccountDeletion(): UseMutationResult<void, Error, void> {
     async mutationFn() {
       const isSure = await askToConfirm({
         title: 'Delete your account?',
-        text: "Your vehicles, records, reports, photos and bookings are erased from the server and from all your devices. It can't be undone.",
+        text: "Your vehicles, records, reports, photos and bookings are erased from your account and from all your devices. This can't be undone.",
         confirmLabel: 'Delete account',
         destructive: true,
       });

@@ -1,7 +1,8 @@
 import { isFailure } from '@companion/client';
-import { Button, ButtonRow, Notice } from '@companion/ui';
+import { Button, Notice } from '@companion/ui';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { openAppSettings } from '@/device/links';
 import { FailureNotice } from '@/shared/failures';
 import type { OwnedVehicle } from '@/shared/queries';
@@ -15,7 +16,7 @@ export function BookingActions({ booking, vehicle }: { booking: SavedBooking; ve
   const { name, phone } = booking.dealer;
   return (
     <>
-      <ButtonRow>
+      <View className="-mb-2 gap-1">
         <Button
           variant="tinted"
           icon={CalendarPlus}
@@ -25,13 +26,14 @@ export function BookingActions({ booking, vehicle }: { booking: SavedBooking; ve
           onPress={() => calendar.mutate()}
         />
         <Button
-          variant="secondary"
-          label="Cancel"
-          spokenLabel={`Cancel ${whenOf(booking)}`}
+          variant="quiet"
+          tone="danger"
+          label="Cancel booking"
+          spokenLabel={`Cancel booking: ${whenOf(booking)}`}
           busy={cancel.isPending}
           onPress={() => cancel.mutate()}
         />
-      </ButtonRow>
+      </View>
       {isFailure(cancel.error, 'refused') ? (
         <Notice tone="caution" title="Not cancelled" text={`${cancel.error.message} Call ${name} at ${phone}.`} />
       ) : (
@@ -43,7 +45,7 @@ export function BookingActions({ booking, vehicle }: { booking: SavedBooking; ve
           tone="caution"
           title="Calendar access is off"
           text="The app needs it to add this booking, and to remove it if it is cancelled."
-          action={{ label: 'Open settings', onPress: () => void openAppSettings() }}
+          action={{ label: 'Open Settings', onPress: () => void openAppSettings() }}
         />
       )}
     </>

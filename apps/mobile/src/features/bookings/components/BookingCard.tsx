@@ -1,7 +1,11 @@
 import { isUpcoming, wallClock } from '@companion/domain';
-import { Button, Card, Pill, RoundButton, Text } from '@companion/ui';
+import { Button, Card, Icon, Pill, RoundButton, Text, type Glyph } from '@companion/ui';
 import { router } from 'expo-router';
+import Car from 'lucide-react-native/icons/car';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Phone from 'lucide-react-native/icons/phone';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { callOrShow } from '@/shared/call-or-show';
@@ -17,16 +21,25 @@ interface Props {
   now: Date;
 }
 
+function Fact({ icon, text }: { icon: Glyph; text: string }): ReactNode {
+  return (
+    <View className="flex-row gap-2.5">
+      <View className="pt-0.5">
+        <Icon icon={icon} tone="faint" size={16} />
+      </View>
+      <Text variant="small" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 export function BookingCard({ booking, vehicle, now }: Props): ReactNode {
   const { dealer, recall, comment, sampleDesk } = booking;
   const { note, ...status } = describeStatus(booking, now);
   const start = new Date(booking.slotStart);
   const year = wallClock(dealer.clock, start).year();
-  const details = [
-    recall && `Recall ${recall.campaignCode}: ${recall.title}`,
-    comment && `“${comment}”`,
-    sampleDesk ? 'A sample desk answers this booking. No dealer expects you.' : note,
-  ];
+  const remark = sampleDesk ? 'This is a sample booking. No real dealer expects you.' : note;
   const bookAgain = (): void =>
     router.push(routes.book(vehicle.id, { recallId: booking.recallId ?? undefined, againId: booking.id }));
   return (
@@ -40,14 +53,17 @@ export function BookingCard({ booking, vehicle, now }: Props): ReactNode {
         <Text variant="heading" level={3}>
           {whenOf(booking)}
         </Text>
-        <Text weight="medium">
-          {vehicle.nickname} · {servicesOf(booking)}
-        </Text>
-        {details.filter(Boolean).map((line) => (
-          <Text key={line} variant="small" tone="secondary">
-            {line}
+        {remark && (
+          <Text variant="small" tone="secondary">
+            {remark}
           </Text>
-        ))}
+        )}
+      </View>
+      <View className="gap-2">
+        <Fact icon={Car} text={vehicle.nickname} />
+        <Fact icon={Wrench} text={servicesOf(booking)} />
+        {recall && <Fact icon={ShieldAlert} text={`Recall ${recall.campaignCode}: ${recall.title}`} />}
+        {comment ? <Fact icon={NotebookText} text={comment} /> : null}
       </View>
       <Card variant="inset" className="flex-row items-center gap-3">
         <View className="flex-1">

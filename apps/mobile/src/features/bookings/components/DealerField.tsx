@@ -2,7 +2,7 @@ import type { Dealer, DistanceUnit } from '@companion/domain';
 import { Labelled, ListRow, RowGroup, Sheet } from '@companion/ui';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
-import { DealerFinder } from '@/features/dealers';
+import { DealerFinder, dealerName } from '@/features/dealers';
 
 interface Props {
   dealer: Dealer | null;
@@ -18,7 +18,7 @@ export function DealerField({ dealer, unit, error, onChange }: Props): ReactNode
       <RowGroup>
         <ListRow
           icon={MapPin}
-          title={dealer ? `${dealer.name}${dealer.sample ? ' (sample)' : ''}` : 'Choose a dealer'}
+          title={dealer ? dealerName(dealer) : 'Choose a dealer'}
           detail={dealer?.address}
           onPress={() => setChoosing(true)}
         />

@@ -1,4 +1,11 @@
-import { BOOKABLE_DAYS, formatSlotDay, formatTimeInZone, type Dealer, type FreeSlots } from '@companion/domain';
+import {
+  BOOKABLE_DAYS,
+  foreignZoneLabel,
+  formatSlotDay,
+  wallClock,
+  type Dealer,
+  type FreeSlots,
+} from '@companion/domain';
 import { Chip, ChoiceChips, Labelled, LoadingState, Notice } from '@companion/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Phone from 'lucide-react-native/icons/phone';
@@ -21,7 +28,8 @@ function DayAndTime({ clock, slots, value, error, onChange }: FreeSlots & Choice
   const day = days.find((one) => one === pickedDay) ?? days[0];
   const times = slots
     .filter((start) => dayOf(start) === day)
-    .map((start) => ({ value: start, label: formatTimeInZone(clock, new Date(start)) }));
+    .map((start) => ({ value: start, label: wallClock(clock, new Date(start)).format('h:mm A') }));
+  const zone = times[0] && foreignZoneLabel(clock, new Date(times[0].value));
 
   function pickDay(picked: string): void {
     setPickedDay(picked);
@@ -45,7 +53,12 @@ function DayAndTime({ clock, slots, value, error, onChange }: FreeSlots & Choice
           ))}
         </ScrollView>
       </Labelled>
-      <ChoiceChips label="Time" options={times} {...{ value, error, onChange }} />
+      <ChoiceChips
+        label="Time"
+        counter={zone ? `Dealer's time (${zone})` : undefined}
+        options={times}
+        {...{ value, error, onChange }}
+      />
     </>
   );
 }
@@ -65,9 +78,13 @@ export function SlotField({
           action={{ label: `Call ${dealer.phone}`, icon: Phone, onPress: () => void callOrShow(dealer.phone) }}
         />
       ) : free.error ? (
-        <FailureNotice title="Couldn't get the free times" error={free.error} onRetry={() => void free.refetch()} />
+        <FailureNotice
+          title="Couldn't load the available times"
+          error={free.error}
+          onRetry={() => void free.refetch()}
+        />
       ) : (
-        <LoadingState label="Finding free times…" />
+        <LoadingState label="Finding available times…" />
       )}
     </Labelled>
   );

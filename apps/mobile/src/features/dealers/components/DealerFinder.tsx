@@ -7,8 +7,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocation } from '@/device/location';
 import { useOnline } from '@/shared/app-state';
-import { useDealerSearch, type FoundDealers, type SearchStart } from '../use-dealer-search';
 import { useNow } from '@/shared/use-today';
+import { useDealerSearch, type FoundDealers, type SearchStart } from '../use-dealer-search';
 import { DealerResults, type DealerChoice } from './DealerResults';
 import { NoStartingPoint, SearchFailure } from './search-states';
 import { ZipSearch } from './ZipSearch';
@@ -58,7 +58,7 @@ export function DealerFinder(props: Props): ReactNode {
     if (found.dealers.length === 0) {
       const title = certifiedOnly ? 'No certified repair shops are listed' : 'No dealers are listed';
       return (
-        <EmptyState icon={Store} tone="neutral" title={title} text="The list is empty everywhere. Try again later." />
+        <EmptyState icon={Store} tone="neutral" title={title} text="None have been published yet. Try again later." />
       );
     }
     const place = zip ? (found.place ?? zip) : following ? 'you' : startName;

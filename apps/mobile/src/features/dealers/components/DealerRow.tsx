@@ -5,7 +5,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PinBadge } from '@/device/map';
-import { OpeningLine, openingWords } from './OpeningLine';
+import { openingWords } from '../copy';
+import { OpeningLine } from './OpeningLine';
 
 interface Props {
   dealer: Dealer;

@@ -8,7 +8,8 @@ import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CopyButton } from '@/shared/CopyButton';
 import { callOrShow } from '@/shared/call-or-show';
-import { OPENING_TONES, openingWords } from './OpeningLine';
+import { openingWords } from '../copy';
+import { OPENING_TONES } from './OpeningLine';
 import { WeekTable } from './WeekTable';
 
 interface Props {

@@ -1,6 +1,7 @@
 import type { OpeningStatus } from '@companion/domain';
 import { Text, type InkTone } from '@companion/ui';
 import type { ReactNode } from 'react';
+import { openingWords } from '../copy';
 
 export const OPENING_TONES = {
   open: 'good',
@@ -8,10 +9,6 @@ export const OPENING_TONES = {
   closed: 'neutral',
   unknown: 'neutral',
 } as const satisfies Record<OpeningStatus['state'], InkTone>;
-
-export function openingWords({ state, text }: OpeningStatus): string {
-  return state === 'closed' ? `Closed · ${text}` : text;
-}
 
 export function OpeningLine({ status }: { status: OpeningStatus }): ReactNode {
   return (

@@ -1,14 +1,25 @@
 import { openingStatus } from '@companion/domain';
-import { Card, Notice, RoundButton, spoken, Text, Touchable } from '@companion/ui';
+import { Button, ButtonRow, Card, Icon, Notice, spoken, Text, Touchable } from '@companion/ui';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactNode } from 'react';
-import type { OwnedVehicle } from '@/shared/queries';
+import { View } from 'react-native';
 import { callOrShow } from '@/shared/call-or-show';
-import { usePreferredDealer } from '../preferred';
-import { nicknames, useChangePreferred } from '../queries';
+import { chooseVehicle } from '@/shared/choose-vehicle';
+import type { OwnedVehicle } from '@/shared/queries';
+import { routes } from '@/shared/routes';
 import { useNow } from '@/shared/use-today';
+import { dealerName, nicknames, openingWords } from '../copy';
+import { usePreferredDealer } from '../preferred';
+import { useChangePreferred } from '../queries';
 import { DealerSheet } from './DealerSheet';
-import { OpeningLine, openingWords } from './OpeningLine';
+import { OpeningLine } from './OpeningLine';
+
+async function bookOneOf(vehicles: OwnedVehicle[]): Promise<void> {
+  const vehicle = await chooseVehicle(vehicles);
+  if (vehicle) router.push(routes.book(vehicle.id));
+}
 
 /** The dealer that these vehicles all prefer, from the copy on the phone. */
 export function PreferredCard({ vehicles }: { vehicles: OwnedVehicle[] }): ReactNode {
@@ -36,30 +47,41 @@ export function PreferredCard({ vehicles }: { vehicles: OwnedVehicle[] }): React
   if (!dealer) return null;
 
   const status = openingStatus(dealer, now);
-  const name = dealer.sample ? `${dealer.name} (sample)` : dealer.name;
+  const name = dealerName(dealer);
   return (
-    <Card className="flex-row items-center gap-3">
+    <Card className="gap-3">
       <Touchable
         label={spoken(heading, name, dealer.address, openingWords(status))}
         onPress={() => setDetailsOpen(true)}
-        className="flex-1 gap-0.5"
+        className="flex-row items-center gap-2"
       >
-        <Text variant="label" tone="action">
-          {heading}
-        </Text>
-        <Text weight="semibold">{name}</Text>
-        <Text variant="small" tone="secondary">
-          {dealer.address}
-        </Text>
-        <OpeningLine status={status} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="label" tone="action">
+            {heading}
+          </Text>
+          <Text weight="semibold">{name}</Text>
+          <Text variant="small" tone="secondary">
+            {dealer.address}
+          </Text>
+          <OpeningLine status={status} />
+        </View>
+        <Icon icon={ChevronRight} tone="faint" />
       </Touchable>
-      <RoundButton
-        size="large"
-        variant="tinted"
-        icon={Phone}
-        label={`Call ${dealer.name}`}
-        onPress={() => void callOrShow(dealer.phone)}
-      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={Phone}
+          label="Call"
+          spokenLabel={`Call ${dealer.name}`}
+          onPress={() => void callOrShow(dealer.phone)}
+        />
+        <Button
+          variant="tinted"
+          label="Book service"
+          spokenLabel={`Book service at ${dealer.name}`}
+          onPress={() => void bookOneOf(vehicles)}
+        />
+      </ButtonRow>
       <DealerSheet
         callFirst
         dealer={detailsOpen ? dealer : null}

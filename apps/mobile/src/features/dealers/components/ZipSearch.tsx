@@ -45,7 +45,7 @@ export function ZipSearch({ onZip, onLocate, locating, error }: Props): ReactNod
         name="zip"
         hideLabel
         label="ZIP code"
-        placeholder="Search by ZIP code"
+        placeholder="ZIP code"
         className="flex-1"
         keyboardType="number-pad"
         autoComplete="postal-code"

@@ -13,7 +13,7 @@ import { routes } from '@/shared/routes';
 
 /** Stands in for the list until there is a place to search from. */
 export function NoStartingPoint({ status }: Pick<LocationState, 'status'>): ReactNode {
-  if (status === 'searching') return <LoadingState label="Finding your location… or enter a ZIP code." />;
+  if (status === 'searching') return <LoadingState label="Finding your location… You can also enter a ZIP code." />;
   if (status === 'slow') {
     return (
       <EmptyState icon={MapPin} title="Still finding your location" text="Enter a ZIP code to search right away." />
@@ -24,7 +24,7 @@ export function NoStartingPoint({ status }: Pick<LocationState, 'status'>): Reac
       icon={MapPinOff}
       tone="neutral"
       title="Location unavailable"
-      text="Enter a ZIP code to see what is near it."
+      text="Enter a ZIP code above to search that area."
     >
       <Button variant="quiet" label="Allow location in Settings" onPress={() => void openSettingsOrTell()} />
     </EmptyState>

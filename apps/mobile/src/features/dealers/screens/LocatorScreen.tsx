@@ -1,15 +1,14 @@
-import { formatNearness, kmBetween, openingStatus, type DistanceUnit } from '@companion/domain';
-import { Button, Notice, Screen, Segments } from '@companion/ui';
-import { router, useLocalSearchParams } from 'expo-router';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { Notice, Screen, Segments } from '@companion/ui';
+import { useLocalSearchParams } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useOwnedVehicles } from '@/shared/queries';
-import { goBack, routes } from '@/shared/routes';
+import { goBack } from '@/shared/routes';
 import { DealerFinder } from '../components/DealerFinder';
+import { NoneOpen } from '../components/NoneOpen';
 import { PreferredCard } from '../components/PreferredCard';
 import { byPreferredDealer, useFreshPreferredDealers } from '../preferred';
 import { useChangePreferred } from '../queries';
-import type { FoundDealers } from '../use-dealer-search';
 
 const MODES = [
   { value: 'all', label: 'All dealers' },
@@ -17,32 +16,6 @@ const MODES = [
 ] as const;
 
 type Params = { vehicleId?: string; mode?: string };
-
-function NoneOpen({
-  found,
-  unit,
-  vehicleId,
-}: {
-  found: FoundDealers;
-  unit: DistanceUnit;
-  vehicleId?: string;
-}): ReactNode {
-  const [nearest] = found.dealers;
-  const text =
-    nearest &&
-    `The nearest is ${nearest.name}, ${formatNearness(kmBetween(found.origin, nearest), unit)} away. ` +
-      `${openingStatus(nearest, new Date()).text}.`;
-  return (
-    <Notice tone="caution" title="No dealer near here is open now" text={text}>
-      <Button
-        size="large"
-        icon={LifeBuoy}
-        label="Roadside assistance"
-        onPress={() => router.navigate(routes.roadside({ vehicleId }))}
-      />
-    </Notice>
-  );
-}
 
 function Locator({ vehicleId, mode: openedIn }: Params): ReactNode {
   const [mode, setMode] = useState<'all' | 'trouble'>(openedIn === 'trouble' ? 'trouble' : 'all');
@@ -60,6 +33,15 @@ function Locator({ vehicleId, mode: openedIn }: Params): ReactNode {
     <>
       {/* A stranded driver came for the nearest help, so that goes first. */}
       {openedIn !== 'trouble' && cards}
+      {openedIn !== 'trouble' && inView.length > 0 && preferences.length === 0 && (
+        <Notice
+          silent
+          tone="action"
+          icon={MapPin}
+          title="No preferred dealer yet"
+          text="Choose one below. Bookings start with it, and its number stays on this phone."
+        />
+      )}
       <Segments label="Which dealers" options={MODES} value={mode} onChange={setMode} />
       <DealerFinder
         unit={unit}

@@ -17,10 +17,13 @@ export function FileSummary({ name, plan }: { name: string; plan: ImportPlan }):
   useAnnouncement(headline(plan));
   return (
     <Card variant="lead">
-      <Text variant="small" tone="secondary" numberOfLines={1}>
+      <Text variant="small" tone="secondary">
         {name}
       </Text>
       <Text variant="title">{headline(plan)}</Text>
+      {plan.unanswered.length + plan.records.length + badRows === 0 && plan.alreadyThere > 0 && (
+        <Text tone="secondary">Everything in this file is in your history.</Text>
+      )}
       {plan.alreadyThere + badRows > 0 && (
         <View className="flex-row flex-wrap gap-2 pt-2">
           {plan.alreadyThere > 0 && <Pill tone="good" label={`${counted(plan.alreadyThere, 'record')} already here`} />}

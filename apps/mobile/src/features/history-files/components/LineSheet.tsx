@@ -2,7 +2,7 @@ import type { Answers } from '@companion/client/history-import';
 import { typedOdometerSchema, type DistanceUnit } from '@companion/domain';
 import { Button, FormTextField, Sheet } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -14,28 +14,6 @@ export interface OpenLine {
 
 const lineFormSchema = z.object({ odometer: typedOdometerSchema });
 
-function LineForm({ open, onDone }: { open: OpenLine; onDone: (odometer: number | null) => void }): ReactNode {
-  const defaultValues = { odometer: String(open.odometer ?? '') };
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(lineFormSchema), defaultValues });
-  const submit = handleSubmit(({ odometer }) => onDone(odometer));
-  return (
-    <>
-      <FormTextField
-        tabular
-        control={control}
-        name="odometer"
-        label="Odometer"
-        inputMode="numeric"
-        suffix={open.odometerUnit}
-        hint={open.odometerUnit ? undefined : "In the same unit as the file's other rows."}
-        onSubmitEditing={() => submit()}
-      />
-      <Button size="large" label="Use this reading" onPress={submit} />
-      <Button variant="quiet" label="Leave this row out" onPress={() => onDone(null)} />
-    </>
-  );
-}
-
 interface Props {
   open: OpenLine | undefined;
   onAnswer: (answer: Answers) => void;
@@ -43,17 +21,38 @@ interface Props {
 }
 
 export function LineSheet({ open, onAnswer, onClose }: Props): ReactNode {
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(lineFormSchema),
+    defaultValues: { odometer: '' },
+  });
+  useEffect(() => {
+    if (open) reset({ odometer: String(open.odometer ?? '') });
+  }, [open, reset]);
+
+  function answer(odometer: number | null): void {
+    if (open) onAnswer({ odometers: { [open.line]: odometer } });
+    onClose();
+  }
+  const submit = handleSubmit(({ odometer }) => answer(odometer));
   return (
-    <Sheet title="Odometer reading" subtitle={open && `Line ${open.line}`} open={open !== undefined} onClose={onClose}>
-      {open && (
-        <LineForm
-          open={open}
-          onDone={(odometer) => {
-            onAnswer({ odometers: { [open.line]: odometer } });
-            onClose();
-          }}
-        />
-      )}
+    <Sheet
+      title="Odometer reading"
+      subtitle={open && `Line ${open.line}`}
+      open={open !== undefined}
+      onClose={onClose}
+      footer={<Button size="large" label="Use this reading" onPress={submit} />}
+    >
+      <FormTextField
+        tabular
+        control={control}
+        name="odometer"
+        label="Odometer"
+        inputMode="numeric"
+        suffix={open?.odometerUnit}
+        hint={open?.odometerUnit ? undefined : "In the same unit as the file's other rows."}
+        onSubmitEditing={() => submit()}
+      />
+      <Button variant="secondary" label="Leave this row out" onPress={() => answer(null)} />
     </Sheet>
   );
 }

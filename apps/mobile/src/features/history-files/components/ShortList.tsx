@@ -21,7 +21,7 @@ export function ShortList<Item>({
       {hidden > 0 && (
         <Button
           variant="quiet"
-          label={`Show more (${formatCount(hidden)})`}
+          label={hidden > MORE_ROWS ? `Show ${MORE_ROWS} more of ${formatCount(items.length)}` : `Show ${hidden} more`}
           onPress={() => setShown(shown + MORE_ROWS)}
         />
       )}

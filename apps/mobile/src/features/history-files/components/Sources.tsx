@@ -19,7 +19,7 @@ export function Sources(): ReactNode {
         <ListRow
           icon={FileSpreadsheet}
           title="A spreadsheet"
-          detail="Saved as CSV UTF-8, with columns such as Date, Odometer, Service and Cost"
+          detail="Saved as CSV UTF-8, with columns like Date, Odometer and Service"
         />
         <ListRow icon={Smartphone} title="LubeLogger, Drivvo or Fuelio" detail="The app's CSV export, just as it is" />
         <ListRow icon={History} title="This app" detail="A CSV file that you or an earlier owner exported" />

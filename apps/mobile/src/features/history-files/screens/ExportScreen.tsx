@@ -10,7 +10,8 @@ import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { VehicleRoute } from '@/shared/VehicleRoute';
 import { counted } from '@/shared/wording';
-import { useAllRecords, useExport, type ExportChoice } from '../queries';
+import { useAllRecords } from '../queries';
+import { useExport, type ExportChoice } from '../use-export';
 
 const FORMATS = [
   { format: 'pdf', icon: FileText, title: 'PDF', detail: 'To hand to a buyer' },

@@ -1,5 +1,5 @@
-import { formatDay, insuranceCardEntity, type OwnerRow } from '@companion/domain';
-import { EmptyState, Pill, RoundButton, RowGroup, Screen, ValueRow } from '@companion/ui';
+import { describeVehicle, formatDay, insuranceCardEntity, type OwnerRow } from '@companion/domain';
+import { Card, EmptyState, Pill, RoundButton, RowGroup, Screen, Text, ValueRow } from '@companion/ui';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Umbrella from 'lucide-react-native/icons/umbrella';
@@ -16,25 +16,31 @@ import { savePolicy, useInsurance, useInsuranceStatus } from '../queries';
 
 const NOT_GIVEN = 'Not entered';
 
-function PolicyRows({ vehicle, policy }: { vehicle: OwnedVehicle; policy: OwnerRow<'insurancePolicy'> }): ReactNode {
+function Policy({ vehicle, policy }: { vehicle: OwnedVehicle; policy: OwnerRow<'insurancePolicy'> }): ReactNode {
   const { insurer, policyNumber, startDate, endDate } = policy;
   const tone = useInsuranceStatus(vehicle)?.tone;
   return (
-    <RowGroup>
-      <ValueRow label="Insurer" value={insurer || NOT_GIVEN} />
-      <ValueRow
-        tabular
-        label="Policy number"
-        value={policyNumber || NOT_GIVEN}
-        trailing={policyNumber ? <CopyButton what="policy number" text={policyNumber} /> : undefined}
-      />
-      <ValueRow label="Starts" value={startDate ? formatDay(startDate) : NOT_GIVEN} />
-      <ValueRow
-        label="Ends"
-        value={endDate ? formatDay(endDate) : NOT_GIVEN}
-        trailing={tone && <Pill tone={tone} label={tone === 'danger' ? 'Ended' : 'Ends soon'} />}
-      />
-    </RowGroup>
+    <>
+      <Card variant="lead" className="gap-1">
+        {tone && <Pill tone={tone} label={tone === 'danger' ? 'Ended' : 'Ends soon'} />}
+        <Text selectable variant="title">
+          {insurer || 'Your policy'}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {describeVehicle(vehicle)}
+        </Text>
+      </Card>
+      <RowGroup>
+        <ValueRow
+          tabular
+          label="Policy number"
+          value={policyNumber || NOT_GIVEN}
+          trailing={policyNumber ? <CopyButton what="policy number" text={policyNumber} /> : undefined}
+        />
+        <ValueRow label="Start date" value={startDate ? formatDay(startDate) : NOT_GIVEN} />
+        <ValueRow label="End date" value={endDate ? formatDay(endDate) : NOT_GIVEN} />
+      </RowGroup>
+    </>
   );
 }
 
@@ -59,7 +65,7 @@ function Insurance({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
         {({ policy, cards }) => (
           <>
             {policy ? (
-              <PolicyRows vehicle={vehicle} policy={policy} />
+              <Policy vehicle={vehicle} policy={policy} />
             ) : (
               <EmptyState
                 icon={Umbrella}

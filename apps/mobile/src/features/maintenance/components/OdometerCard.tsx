@@ -34,7 +34,7 @@ export function OdometerCard({ vehicle, schedule }: { vehicle: OwnedVehicle; sch
         <Notice
           tone="caution"
           title="A record is above the odometer"
-          text={`The record of ${formatDay(tooHigh.date)} says ${formatMileage(odometerIn(unit, tooHigh), unit)}. Until it is fixed, the schedule counts it as done at the odometer's figure.`}
+          text={`The record of ${formatDay(tooHigh.date)} says ${formatMileage(odometerIn(unit, tooHigh), unit)}. Until you fix it, the schedule goes by the odometer.`}
           action={{
             label: 'Fix record',
             onPress: () => router.push(routes.record(vehicle.id, { recordId: tooHigh.id })),

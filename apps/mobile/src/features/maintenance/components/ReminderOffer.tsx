@@ -1,4 +1,4 @@
-import { Notice } from '@companion/ui';
+import { Notice, showToast } from '@companion/ui';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -14,7 +14,10 @@ export function ReminderOffer(): ReactNode {
   const permission = useReminderPermission().data;
   const ask = useMutation({
     mutationFn: askForNotifications,
-    onSuccess: (answer) => queries.setQueryData(PERMISSION_KEY, answer),
+    onSuccess(answer) {
+      queries.setQueryData(PERMISSION_KEY, answer);
+      if (answer === 'granted') showToast('Reminders are on');
+    },
   });
   if (ask.error) return <FailureNotice title="Couldn't turn on reminders" error={ask.error} onRetry={ask.mutate} />;
   if (permission === 'denied') {

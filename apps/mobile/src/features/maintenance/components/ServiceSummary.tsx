@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { addresses } from '../addresses';
-import { COUNTS_FROM_START, describeDue, gapHeadline, WHEN_LAST_DONE } from '../copy';
+import { describeDue, gapHeadline, WHEN_LAST_DONE } from '../copy';
 import { ItemActions } from './ItemActions';
 import { ItemProgress, StatePill } from './ItemProgress';
 
@@ -39,7 +39,7 @@ export function ServiceSummary({ vehicleId, item, schedule }: Props): ReactNode 
         <Text variant="small" tone="secondary">
           {item.state === 'overdue'
             ? "It counts as overdue until it has a record. If you can't find out, it is safest to have it done."
-            : `${describeDue(item)}. ${COUNTS_FROM_START}`}
+            : `${describeDue(item)}. Until it has a record, that is counted from zero on the odometer and the day you added the vehicle.`}
         </Text>
       </View>
       <View className="gap-2">

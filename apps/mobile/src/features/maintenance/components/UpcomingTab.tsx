@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import type { OwnedVehicle } from '@/shared/queries';
 import { addresses } from '../addresses';
-import { COUNTS_FROM_START, describeDue, describeInterval, SOURCE_NOTES, WHEN_LAST_DONE } from '../copy';
+import { describeDue, describeInterval, SOURCE_NOTES, WHEN_LAST_DONE } from '../copy';
 import { serviceIcon } from '../service-icons';
 import { ItemCard } from './ItemCard';
 import { OdometerCard } from './OdometerCard';
@@ -41,9 +41,6 @@ export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; sche
   return (
     <>
       <OdometerCard vehicle={vehicle} schedule={schedule} />
-      <Text variant="small" tone="secondary">
-        {SOURCE_NOTES[schedule.source]}
-      </Text>
       {attention.length > 0 && <SectionHeading title="Needs attention" />}
       {cards(attention)}
       {later.length > 0 && <SectionHeading title="Coming up" />}
@@ -51,7 +48,7 @@ export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; sche
       {attention.length + later.length > 0 && <ReminderOffer />}
       {unrecorded.length > 0 && (
         <>
-          <SectionHeading title="No record yet" detail={COUNTS_FROM_START} />
+          <SectionHeading title="No record yet" detail="Add when each was last done, and you'll know when it is due." />
           {rows(unrecorded)}
         </>
       )}
@@ -64,9 +61,12 @@ export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; sche
       <Button
         variant="secondary"
         icon={Plus}
-        label="Add a schedule item"
+        label="Track another service"
         onPress={() => router.push(addresses.interval(vehicle.id))}
       />
+      <Text variant="small" tone="secondary">
+        {SOURCE_NOTES[schedule.source]}
+      </Text>
     </>
   );
 }

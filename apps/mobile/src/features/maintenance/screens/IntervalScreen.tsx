@@ -6,15 +6,15 @@ import {
   type ScheduleItem,
   type ServiceInterval,
 } from '@companion/domain';
-import { Button, Chip, FlowShell, FormTextField, showToast, Text } from '@companion/ui';
+import { Button, Chip, FlowShell, FormTextField, SectionHeading, showToast } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { FailureNotice } from '@/shared/failures';
 import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
+import { SaveFooter } from '@/shared/SaveFooter';
 import { useLeaveGuard } from '@/shared/use-leave-guard';
 import { VehicleRoute } from '@/shared/VehicleRoute';
 import { ScheduleReady } from '../components/ScheduleReady';
@@ -62,23 +62,17 @@ function IntervalForm({ vehicle, schedule, item, onClose }: Props): ReactNode {
   const unit = vehicle.odometerUnit;
   const usual = item?.templateInterval && describeInterval(item.templateInterval, unit);
   const suggestions = known.filter((type) => !findItem(schedule, type) && !type.endsWith('repair'));
-  const footer = (
-    <>
-      <FailureNotice title="Couldn't save" error={adjust.error} />
-      <Button size="large" label="Save" busy={adjust.isPending || adjust.isSuccess} onPress={submit} />
-    </>
-  );
   return (
     <FlowShell
-      title={item ? serviceTypeLabel(item.serviceType) : 'New schedule item'}
+      title={item ? serviceTypeLabel(item.serviceType) : 'Track a service'}
       subtitle={vehicle.nickname}
       onClose={onClose}
-      footer={footer}
+      footer={<SaveFooter saving={{ ...adjust, isPending: adjust.isPending || adjust.isSuccess }} onSave={submit} />}
     >
       {!item && (
         <>
-          <FormTextField control={control} name="name" label="Service" placeholder="Differential fluid" />
-          <View className="flex-row flex-wrap gap-2">
+          <FormTextField control={control} name="name" label="Service" placeholder="Such as differential fluid" />
+          <View role="group" aria-label="Suggestions" className="flex-row flex-wrap gap-2">
             {suggestions
               .slice(0, MOST_SUGGESTIONS)
               .map(serviceTypeLabel)
@@ -92,7 +86,7 @@ function IntervalForm({ vehicle, schedule, item, onClose }: Props): ReactNode {
           </View>
         </>
       )}
-      <Text tone="secondary">How often is it due? Give one or both: whichever comes first counts.</Text>
+      <SectionHeading title="How often?" detail="Fill in one or both. It is due at whichever comes first." />
       <FormTextField tabular control={control} name="distance" label="Distance" inputMode="numeric" suffix={unit} />
       <FormTextField tabular control={control} name="months" label="Time" inputMode="numeric" suffix="months" />
       {usual && usual !== describeInterval(item.interval, unit) && (

@@ -1,6 +1,6 @@
 import type { VehicleSchedule } from '@companion/client';
 import { formatDay, formatMileage, serviceTypeLabel, type ScheduleItem } from '@companion/domain';
-import { askToConfirm, Button, EmptyState, ListRow, RowGroup, Screen, SwitchRow, Text } from '@companion/ui';
+import { askToConfirm, Button, EmptyState, ListRow, RowGroup, Screen, showToast, SwitchRow, Text } from '@companion/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
@@ -12,6 +12,7 @@ import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { VehicleRoute } from '@/shared/VehicleRoute';
 import { addresses } from '../addresses';
+import { EarlierServices } from '../components/EarlierServices';
 import { ScheduleReady } from '../components/ScheduleReady';
 import { ServiceSummary } from '../components/ServiceSummary';
 import { describeInterval, SOURCE_NOTES } from '../copy';
@@ -26,7 +27,7 @@ interface Props {
 }
 
 function intervalNote({ interval, templateInterval, unit }: ScheduleItem, schedule: VehicleSchedule): string {
-  if (!templateInterval) return 'You added this item.';
+  if (!templateInterval) return 'You added this service to the schedule.';
   const usual = describeInterval(templateInterval, unit);
   if (usual === describeInterval(interval, unit)) return SOURCE_NOTES[schedule.source];
   return `You changed this interval. The usual one is ${usual.toLowerCase()}.`;
@@ -35,11 +36,23 @@ function intervalNote({ interval, templateInterval, unit }: ScheduleItem, schedu
 function ServiceDetails({ vehicle, item, schedule, onRemoved }: Props): ReactNode {
   const { serviceType, lastDone, unit } = item;
   const adjust = useAdjustItem(vehicle);
+  const name = serviceTypeLabel(serviceType);
+
+  function track(enabled: boolean): void {
+    adjust.mutate(
+      { serviceType, enabled },
+      { onSuccess: () => showToast(`${name} switched ${enabled ? 'on' : 'off'}`) },
+    );
+  }
 
   async function remove(): Promise<void> {
-    const question = { title: 'Remove this item?', text: 'Its records stay in History.', confirmLabel: 'Remove' };
-    if (!(await askToConfirm({ ...question, destructive: true }))) return;
-    adjust.mutate({ serviceType, interval: null }, { onSuccess: onRemoved });
+    const question = { title: `Remove ${name} from the schedule?`, text: 'Its records stay in History.' };
+    if (!(await askToConfirm({ ...question, confirmLabel: 'Remove', destructive: true }))) return;
+    const onSuccess = (): void => {
+      onRemoved();
+      showToast(`${name} removed from the schedule`);
+    };
+    adjust.mutate({ serviceType, interval: null }, { onSuccess });
   }
 
   return (
@@ -60,17 +73,13 @@ function ServiceDetails({ vehicle, item, schedule, onRemoved }: Props): ReactNod
           detail={describeInterval(item.interval, unit)}
           onPress={() => router.push(addresses.interval(vehicle.id, serviceType))}
         />
-        <SwitchRow
-          icon={Bell}
-          title="Track this service"
-          value={item.enabled}
-          onChange={(enabled) => adjust.mutate({ serviceType, enabled })}
-        />
+        <SwitchRow icon={Bell} title="Track this service" value={item.enabled} onChange={track} />
       </RowGroup>
       <FailureNotice title="Couldn't save" error={adjust.error} />
       <Text variant="small" tone="secondary">
         {intervalNote(item, schedule)}
       </Text>
+      <EarlierServices vehicleId={vehicle.id} item={item} />
       {!item.templateInterval && (
         <Button variant="quiet" tone="danger" icon={Trash} label="Remove from schedule" onPress={remove} />
       )}
@@ -92,6 +101,7 @@ function Service({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
               icon={serviceIcon(serviceType)}
               tone="neutral"
               title="This isn't on the schedule"
+              text="It may have been removed on another phone."
               action={{ label: 'Open Maintenance', onPress: () => router.replace(routes.maintenance(vehicle.id)) }}
             />
           );

@@ -24,13 +24,15 @@ export function SyncRows(): ReactNode {
           detail={unsent > 0 ? `${counted(unsent, 'change')} not sent yet` : 'Waiting for the first sync'}
         />
       )}
-      <ListRow
-        icon={CloudAlert}
-        tone={notSynced > 0 ? 'caution' : 'neutral'}
-        title="Not synced"
-        value={notSynced > 0 ? String(notSynced) : 'None'}
-        onPress={() => router.push(routes.notSynced)}
-      />
+      {notSynced > 0 && (
+        <ListRow
+          icon={CloudAlert}
+          tone="caution"
+          title="Not synced"
+          detail={`${counted(notSynced, 'change')} to review`}
+          onPress={() => router.push(routes.notSynced)}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -27,12 +27,14 @@ function DriverForm({ opened }: { opened: Fields<'driver'> }): ReactNode {
   const save = handleSubmit((driver) => saving.mutate(changedFields(opened, driver), { onSuccess }));
   return (
     <FlowShell title={TITLE} onClose={() => goBack()} footer={<SaveFooter saving={saving} onSave={save} />}>
-      <Text tone="secondary">Roadside shows these for you to read out, and accident reports include them.</Text>
+      <Text tone="secondary">
+        Your name and phone appear on the Roadside screen, ready to read out, and in accident reports.
+      </Text>
       <FormTextField control={control} name="name" label="Name" autoComplete="name" autoCapitalize="words" />
       <FormTextField control={control} name="phone" label="Phone" autoComplete="tel" inputMode="tel" />
-      <SectionHeading title="Second roadside number" detail="Such as your motor club's or insurer's" />
-      <FormTextField optional control={control} name="ownRoadsideName" label="Who it reaches" autoCapitalize="words" />
-      <FormTextField optional control={control} name="ownRoadsideNumber" label="Number" inputMode="tel" />
+      <SectionHeading title="Second roadside number" detail="If you also have coverage from a motor club or insurer" />
+      <FormTextField optional control={control} name="ownRoadsideName" label="Provider" autoCapitalize="words" />
+      <FormTextField optional control={control} name="ownRoadsideNumber" label="Provider's phone" inputMode="tel" />
     </FlowShell>
   );
 }

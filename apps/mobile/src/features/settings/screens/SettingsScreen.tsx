@@ -30,13 +30,15 @@ export function SettingsScreen(): ReactNode {
   const signOut = useLeaveAccount({ title: 'Sign out?', confirmLabel: 'Sign out' });
   const deletion = useAccountDeletion();
   return (
-    <Screen underTabBar title="Settings" label="Your account">
+    <Screen underTabBar title="Settings">
       <Card variant="lead" className="flex-row items-center gap-4">
         <IconCircle icon={UserRound} size={56} />
         <View className="flex-1">
           <Text variant="heading">{details?.displayName ?? 'Signed in'}</Text>
           <Text selectable variant="small" tone="secondary">
-            {isGuest ? 'On this device only' : (details?.email ?? 'Details show once you have a signal')}
+            {isGuest
+              ? 'Your garage lasts until you sign out'
+              : (details?.email ?? 'Details show once you have a signal')}
           </Text>
         </View>
       </Card>
@@ -50,7 +52,7 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           icon={Globe}
           title="Owner website"
-          detail={sample ? 'A sample address' : undefined}
+          detail={sample ? 'Opens a sample page' : undefined}
           trailing={<Icon icon={ExternalLink} tone="faint" />}
           onPress={() => void visit(ownerWebsite)}
         />
@@ -61,7 +63,7 @@ export function SettingsScreen(): ReactNode {
         <Notice
           silent
           title="Sample mode"
-          text="VIN decoding is real. The roadside number, dealers, manuals and the sample VINs' recalls are made up."
+          text="Real VINs work here. The roadside number, dealers, manuals and the sample vehicles' recalls are made up."
         />
       )}
       <FailureNotice title="Couldn't sign out" error={signOut.error} />

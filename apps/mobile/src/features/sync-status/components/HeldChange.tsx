@@ -20,7 +20,9 @@ export function HeldChange({ item }: { item: NotSyncedItem }): ReactNode {
     <Card className="gap-3">
       <View>
         <Text variant="label">{formatInstant(item.refusedAt)}</Text>
-        <Text variant="heading">{item.action === 'delete' ? 'A deletion' : rules?.label}</Text>
+        <Text variant="heading">
+          {item.action === 'delete' ? `${rules?.label ?? 'Entry'} not deleted` : rules?.label}
+        </Text>
         <Text variant="small" weight="medium" tone="caution">
           {item.detail}
         </Text>
@@ -44,7 +46,7 @@ export function HeldChange({ item }: { item: NotSyncedItem }): ReactNode {
       <FailureNotice title="That didn't work" error={retry.error ?? discard.error} />
       <ButtonRow>
         <Button variant="secondary" label="Discard" onPress={() => discard.mutate()} />
-        {canRetry && <Button label="Retry" busy={retry.isPending} onPress={() => retry.mutate()} />}
+        {canRetry && <Button variant="tinted" label="Retry" busy={retry.isPending} onPress={() => retry.mutate()} />}
       </ButtonRow>
     </Card>
   );

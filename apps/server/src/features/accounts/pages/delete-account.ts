@@ -1,13 +1,13 @@
+import { html } from '@companion/domain';
 import { z } from 'zod';
 import { eraseAccount } from '../deletion.ts';
 import { countTryFrom } from '../rate-limits.ts';
 import { emailField, passwordField, type Field } from './fields.ts';
 import { serveForm, type PageTools } from './form.ts';
-import { html } from '@companion/domain';
 import { forgotPasswordLink } from './reset-password.ts';
 
 const understoodField: Field = {
-  label: 'I understand that this cannot be undone',
+  label: "I understand that this can't be undone",
   type: 'checkbox',
   rule: z.string().min(1, 'Check the box to go on.'),
 };
@@ -21,7 +21,7 @@ export function serveDeletionPage(tools: PageTools): void {
     fields: { email: emailField, password: passwordField, understood: understoodField },
     button: html`<button class="danger">Delete account</button>${forgotPasswordLink()}`,
     after: html`<p class="note">
-      We keep only your account's random id, so that each of your phones knows to erase its copy.
+      We keep only a random account number, so that each of your phones knows to erase its copy.
     </p>`,
     async submit({ email, password }) {
       await countTryFrom(context, 'passwordsPerAddress', request);

@@ -1,6 +1,5 @@
-import { textOfAtMost } from '@companion/domain';
+import { html, textOfAtMost, type Html } from '@companion/domain';
 import { z } from 'zod';
-import { html, type Html } from '@companion/domain';
 
 export interface Field {
   label: string;

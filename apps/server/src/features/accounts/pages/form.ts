@@ -1,10 +1,10 @@
+import { html, type Html } from '@companion/domain';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../../../feature.ts';
 import { problemOf } from '../../../http/problem.ts';
 import type { Passwords } from '../passwords.ts';
 import { renderField, type Field } from './fields.ts';
-import { html, type Html } from '@companion/domain';
 import { sendPage, type Page } from './layout.ts';
 
 export interface PageTools {

@@ -20,7 +20,7 @@ export async function serveAccountPages(pages: FastifyInstance, context: ServerC
   pages.setErrorHandler((error: FastifyError, request, reply) => {
     const { statusCode, headers, message } = problemOf(error, request);
     const page =
-      error instanceof DeadEnd ? error.page : { title: 'That did not work', lead: message, body: WEB_APP_LINK };
+      error instanceof DeadEnd ? error.page : { title: "That didn't work", lead: message, body: WEB_APP_LINK };
     return sendPage(reply.code(statusCode).headers(headers), context.profile, page);
   });
 

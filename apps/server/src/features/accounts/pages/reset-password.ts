@@ -1,4 +1,4 @@
-import { SIGN_IN_PAGE_PATH } from '@companion/domain';
+import { html, SIGN_IN_PAGE_PATH, type Html } from '@companion/domain';
 import { z } from 'zod';
 import { HttpProblem } from '../../../http/problem.ts';
 import { countTryFrom } from '../rate-limits.ts';
@@ -6,7 +6,6 @@ import { canSendResetLinks, RESET_LINK_MINUTES, RESET_PAGE_PATH } from '../reset
 import { addressWith, findAppReturn, type AppReturn } from './app-return.ts';
 import { emailField, newPasswordField } from './fields.ts';
 import { serveForm, type PageTools } from './form.ts';
-import { html, type Html } from '@companion/domain';
 import { DeadEnd, WEB_APP_LINK } from './layout.ts';
 
 const FORGOT_PAGE_PATH = '/auth/forgot-password';
@@ -37,7 +36,7 @@ export function serveResetPages(tools: PageTools): void {
       appReturn && html`<a class="outlined" href="${addressWith(SIGN_IN_PAGE_PATH, appReturn)}">Back to sign in</a>`;
     return {
       title: 'Reset password',
-      lead: 'We will email you a link to choose a new one.',
+      lead: "We'll email you a link to choose a new one.",
       fields: { email: emailField },
       button: html`<button class="primary">Send link</button>`,
       after: back,
@@ -45,7 +44,7 @@ export function serveResetPages(tools: PageTools): void {
         await countTryFrom(context, 'resetMailsPerAddress', request);
         await (await passwords()).requestReset(email);
         const [title, whereabouts] = context.settings.SMTP_URL
-          ? ['Check your email', 'is on its way. If it does not come, look in your spam folder']
+          ? ['Check your email', "is on its way. If it doesn't arrive, check your spam folder"]
           : ['Check the console', "is in the server's console, since this sample sends no email"];
         const lead = html`If <strong>${email}</strong> has an account, a link ${whereabouts}. It works for
           ${String(RESET_LINK_MINUTES)} minutes.`;

@@ -1,10 +1,9 @@
-import { SIGN_IN_PAGE_PATH } from '@companion/domain';
+import { html, SIGN_IN_PAGE_PATH, type Html } from '@companion/domain';
 import { admitGuest } from '../guests.ts';
 import { countTryFrom } from '../rate-limits.ts';
 import { addressWith, addressWithCode, requireAppReturn, type AppReturn } from './app-return.ts';
 import { emailField, nameField, newPasswordField, passwordField } from './fields.ts';
 import { serveForm, type PageTools } from './form.ts';
-import { html, type Html } from '@companion/domain';
 import { forgotPasswordLink } from './reset-password.ts';
 
 const CREATE_ACCOUNT_PATH = '/auth/create-account';
@@ -14,7 +13,7 @@ function guestOffer(appReturn: AppReturn): Html {
   return html`<form method="post" action="${addressWith(GUEST_PATH, appReturn)}">
       <button class="tinted">Continue as guest</button>
     </form>
-    <p class="note">A guest's garage lasts until sign-out.</p>`;
+    <p class="note">As a guest, your garage lasts until you sign out.</p>`;
 }
 
 export function serveSignInPages(tools: PageTools): void {
