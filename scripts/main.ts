@@ -1,4 +1,3 @@
-import { enableCompileCache } from 'node:module';
 import path from 'node:path';
 import { exportPhones } from './commands/export-phones.ts';
 import { servePhone } from './commands/phone.ts';
@@ -7,7 +6,7 @@ import { testOnPostgres } from './commands/test-postgres.ts';
 import { testEverything } from './commands/test.ts';
 import { Failure, run } from './launcher/run.js';
 import { buildWebApp, bundleServer, extractReferenceData, installPackages } from './setup.ts';
-import { binOf, CACHE, ROOT, SERVER_COMMAND } from './workspace.ts';
+import { binOf, ROOT, SERVER_COMMAND } from './workspace.ts';
 
 interface Command {
   needs: (() => Promise<void>)[];
@@ -56,7 +55,6 @@ try {
   const [name = '', ...args] = process.argv.slice(2);
   const command = Object.hasOwn(commands, name) && commands[name];
   if (!command) throw new Failure(`"${name}" is not a command. Choose from: ${Object.keys(commands).join(', ')}.`);
-  enableCompileCache(path.join(CACHE, 'compiled'));
   returnToCallersFolder();
   for (const step of command.needs) await step();
   await command.action?.(args);

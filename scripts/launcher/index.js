@@ -1,3 +1,4 @@
+import modules from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { installNode, NODE_MAJOR } from './downloads.js';
@@ -22,10 +23,15 @@ function stopWithNpm() {
  */
 export async function launch(entry, cache) {
   stopWithNpm();
+  // Compiling takes most of a command's start. Node goes without the cache if it cannot write there.
+  const NODE_COMPILE_CACHE = path.join(cache, 'compiled');
   try {
-    if (parseInt(process.versions.node) >= NODE_MAJOR) return void (await import(entry.href));
+    if (parseInt(process.versions.node) >= NODE_MAJOR) {
+      modules.enableCompileCache(NODE_COMPILE_CACHE);
+      return void (await import(entry.href));
+    }
     const node = await installNode(cache);
-    const env = { PATH: path.dirname(node) + path.delimiter + process.env.PATH };
+    const env = { PATH: path.dirname(node) + path.delimiter + process.env.PATH, NODE_COMPILE_CACHE };
     process.exitCode = (await run(node, [fileURLToPath(entry), ...process.argv.slice(2)], { env })).code;
   } catch (error) {
     Failure.report(error);

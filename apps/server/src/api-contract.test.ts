@@ -1,14 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createApi, httpTransport } from '@companion/client';
-import { CANNED_VINS, createStandIn, guestToken, testVehicle } from '@companion/client/testing';
+import { createApi } from '@companion/client';
+import { CANNED_VINS, guestToken, testVehicle } from '@companion/client/testing';
 import { sampleProfile } from '@companion/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { startTestServer } from './testing/index.ts';
-
-async function realBackend() {
-  const server = await startTestServer();
-  return { transport: httpTransport(await server.app.listen({ host: '127.0.0.1', port: 0 })), close: server.close };
-}
+import { contractBackends } from './testing/contract-backends.ts';
 
 const oilChange = { date: '2026-03-01', odometer: 30_100, odometerUnit: 'mi', serviceTypes: ['oil_change'] };
 const change = (action, entity, rowId, parentId, fields) => ({
@@ -20,10 +15,7 @@ const change = (action, entity, rowId, parentId, fields) => ({
   fields,
 });
 
-describe.each([
-  ['the server, through axios', realBackend],
-  ['the stand-in', createStandIn],
-])('%s', (_name, start) => {
+describe.each(contractBackends())('%s', (_name, start) => {
   let backend, api;
   const withToken = (token) => createApi(backend.transport, { token: () => token });
   const signIn = async () => withToken(await guestToken(backend.transport));

@@ -29,6 +29,6 @@ export async function buildServer(context: ServerContext): Promise<FastifyInstan
   app.get('/api/openapi.json', (_request, reply) =>
     reply.type('application/json').send((reference ??= JSON.stringify(openApiDocument()))),
   );
-  for (const feature of features) await feature.routes?.(app, context);
+  for (const feature of features) await feature.routes(app, context);
   return app;
 }

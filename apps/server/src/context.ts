@@ -1,10 +1,9 @@
 import { connect, engineOf } from './db/connect.ts';
 import { installationValue } from './db/installation.ts';
-import { migrate, type SchemaChanges } from './db/migrate.ts';
+import { migrate } from './db/migrate.ts';
+import { schema } from './db/schema.ts';
 import type { Db } from './db/tables.ts';
 import type { ServerContext } from './feature.ts';
-import { features } from './features.ts';
-import { importMigrations } from './imports/index.ts';
 import { OperatorError } from './operator-error.ts';
 import { readMakerProfile, type Settings } from './settings.ts';
 
@@ -24,12 +23,7 @@ export async function openContext(settings: Settings, now = (): Date => new Date
   const profile = readMakerProfile(settings);
   const db = await connect(settings);
   try {
-    const changes = Object.assign(
-      {},
-      importMigrations,
-      ...features.map((feature) => feature.migrations),
-    ) as SchemaChanges;
-    await migrate(db, engineOf(settings), changes);
+    await migrate(db, engineOf(settings), schema);
     await refuseOtherMode(db, profile.sample);
   } catch (error) {
     await db.destroy();

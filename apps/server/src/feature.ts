@@ -1,7 +1,5 @@
-import type { Endpoint, MakerProfile } from '@companion/domain';
-import type { Command } from 'commander';
+import type { MakerProfile } from '@companion/domain';
 import type { FastifyInstance } from 'fastify';
-import type { SchemaChanges } from './db/migrate.ts';
 import type { Db } from './db/tables.ts';
 import type { Settings } from './settings.ts';
 
@@ -12,20 +10,8 @@ export interface ServerContext {
   now: () => Date;
 }
 
-export interface CommandTools {
-  program: Command;
-  /** The `import` command, to which a feature adds its own kind of file. */
-  imports: Command;
-  /** Opens the database for one command's work, and closes it afterwards. */
-  withContext: (work: (context: ServerContext) => Promise<void>) => Promise<void>;
-}
-
-/** What one subject adds to the server. */
+/** What one subject adds to the running server. Its tables are listed in `db/schema.ts`, its commands in `cli/main.ts`. */
 export interface ServerFeature {
-  migrations?: SchemaChanges;
   /** Also the place for start-up work, and for `onClose` hooks that end it. */
-  routes?: (app: FastifyInstance, context: ServerContext) => void | Promise<void>;
-  /** For the API reference: calls that the app never makes, which take a dealer's key in place of a token. */
-  deskCalls?: Record<string, Endpoint>;
-  commands?: (tools: CommandTools) => void;
+  routes: (app: FastifyInstance, context: ServerContext) => void | Promise<void>;
 }

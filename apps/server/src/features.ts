@@ -1,6 +1,5 @@
 import type { ServerFeature } from './feature.ts';
 import { accountsFeature } from './features/accounts/index.ts';
-import { backupFeature } from './features/backup/index.ts';
 import { bookingsFeature } from './features/bookings/index.ts';
 import { dealersFeature } from './features/dealers/index.ts';
 import { makerFeature } from './features/maker/index.ts';
@@ -23,6 +22,5 @@ export const features: ServerFeature[] = [
   dealersFeature,
   bookingsFeature,
   manualsFeature,
-  backupFeature,
   webAppFeature,
 ];

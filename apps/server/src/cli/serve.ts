@@ -1,3 +1,4 @@
+import { flushCompileCache } from 'node:module';
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { buildServer } from '../app.ts';
@@ -43,6 +44,8 @@ export async function serve(context: ServerContext): Promise<void> {
     if (!context.profile.sample && !context.settings.SMTP_URL) {
       console.warn('SMTP_URL is not set, so owners cannot reset a forgotten password.');
     }
+    // Node saves what it has compiled only at a clean end, and the start after a crash is the one that must be quick.
+    flushCompileCache();
     await stopped;
   } finally {
     await drain(app);

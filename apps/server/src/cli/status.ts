@@ -1,7 +1,7 @@
 import { formatCount } from '@companion/domain';
 import { sqliteFileIn } from '../db/connect.ts';
 import type { ServerContext } from '../feature.ts';
-import { listLoaded, type LoadedData } from '../imports/index.ts';
+import { listLoaded, type LoadedData } from '../imports/dataset.ts';
 import type { Settings } from '../settings.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -26,7 +26,7 @@ function describeDatabase({ DATABASE_URL, DATA_DIR }: Settings): string {
 }
 
 /** `kinds` are all that can be imported, so that a missing one shows. */
-export async function describeStatus({ db, settings, profile, now }: ServerContext, kinds: string[]): Promise<string> {
+export async function printStatus({ db, settings, profile, now }: ServerContext, kinds: string[]): Promise<void> {
   const loaded = await listLoaded(db);
   const users = db.selectFrom('users').select((eb) => eb.fn.countAll<number>().as('count'));
   const lines: [string, string][] = [
@@ -40,5 +40,5 @@ export async function describeStatus({ db, settings, profile, now }: ServerConte
     }),
   ];
   const width = Math.max(...lines.map(([label]) => label.length));
-  return lines.map(([label, value]) => `${label.padEnd(width)}  ${value}`).join('\n');
+  for (const [label, value] of lines) console.log(`${label.padEnd(width)}  ${value}`);
 }

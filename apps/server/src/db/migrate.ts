@@ -13,22 +13,10 @@ export type SchemaChange = (db: Kysely<unknown>, types: { bytes: 'blob' | 'bytea
 /** By name, such as `0001-installation`. Names run in order across all features. */
 export type SchemaChanges = Record<string, SchemaChange>;
 
-const ownChanges: SchemaChanges = {
-  '0001-installation': (db) =>
-    db.schema
-      .createTable('installation')
-      .addColumn('key', 'text', (column) => column.primaryKey())
-      .addColumn('value', 'text', (column) => column.notNull())
-      .execute(),
-};
-
 export async function migrate(db: Db, engine: Engine, changes: SchemaChanges): Promise<void> {
   const types = { bytes: engine === 'sqlite' ? 'blob' : 'bytea' } as const;
   const migrations = Object.fromEntries(
-    Object.entries({ ...ownChanges, ...changes }).map(([name, change]) => [
-      name,
-      { up: (target: Kysely<unknown>) => change(target, types) },
-    ]),
+    Object.entries(changes).map(([name, change]) => [name, { up: (target: Kysely<unknown>) => change(target, types) }]),
   );
   // With foreign keys on, rebuilding a SQLite table would delete its child rows.
   if (engine === 'sqlite') await sql`pragma foreign_keys = off`.execute(db);

@@ -1,6 +1,6 @@
 import { bytesSchema, endpoints, noContentSchema, problemSchema, type Endpoint } from '@companion/domain';
 import { z } from 'zod';
-import { features } from '../features.ts';
+import { deskEndpoints } from '../features/bookings/desk-endpoints.ts';
 
 type JsonSchema = z.core.JSONSchema.BaseSchema;
 type Direction = 'input' | 'output';
@@ -13,14 +13,17 @@ export interface ApiCall {
 }
 
 export function listApiCalls(): ApiCall[] {
-  const deskCalls = features.flatMap((feature) => Object.entries(feature.deskCalls ?? {}));
   return [
     ...Object.entries<Endpoint>(endpoints).map(([name, endpoint]): ApiCall => ({
       name,
       endpoint,
       credential: endpoint.open ? null : 'token',
     })),
-    ...deskCalls.map(([name, endpoint]): ApiCall => ({ name: `desk.${name}`, endpoint, credential: 'deskKey' })),
+    ...Object.entries<Endpoint>(deskEndpoints).map(([name, endpoint]): ApiCall => ({
+      name: `desk.${name}`,
+      endpoint,
+      credential: 'deskKey',
+    })),
   ];
 }
 

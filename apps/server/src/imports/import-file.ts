@@ -12,7 +12,7 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 /** Folders, and the hidden files that archivers add. */
 const ZIP_CLUTTER = /\/$|(^|\/)(\.|__MACOSX)/;
 
-export type Log = (line: string) => void;
+type Log = (line: string) => void;
 
 /** An operator's file, plain or zipped, and the tally of what is wrong with it. */
 export class ImportFile {
@@ -22,7 +22,7 @@ export class ImportFile {
   badRows = 0;
   #lastProgress = performance.now();
 
-  constructor(path: string, log: Log) {
+  constructor(path: string, log: Log = console.error) {
     this.path = path;
     this.name = basename(path);
     this.log = log;

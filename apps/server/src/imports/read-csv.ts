@@ -1,10 +1,10 @@
 import { pipeline } from 'node:stream';
+import { CSV_SEPARATORS, nameKey } from '@companion/domain';
 import { CsvError, parse, type Info } from 'csv-parse';
 import type { z } from 'zod';
 import { OperatorError } from '../operator-error.ts';
 import type { ImportFile } from './import-file.ts';
 
-const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_LINES = 30;
 const MAX_ROW_BYTES = 1_000_000;
 
@@ -20,10 +20,6 @@ interface Header {
   line: number;
   cells: string[];
   places: [column: string, index: number][];
-}
-
-function headingKey(heading: string): string {
-  return heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** PostgreSQL refuses NUL in text, and the parser leaves the quotes on a cell that has a space after them. */
@@ -63,15 +59,15 @@ async function* records(
 async function findHeader(file: ImportFile, { row, aliases }: CsvLayout<z.ZodObject>): Promise<Header> {
   const columns = Object.entries<z.ZodType>(row.shape).map(([name, schema]) => ({
     name,
-    keys: [name, ...(aliases?.[name] ?? [])].map(headingKey),
+    keys: [name, ...(aliases?.[name] ?? [])].map(nameKey),
     required: !schema.safeParse(undefined).success,
   }));
   let fewestMissing = columns.filter(({ required }) => required);
-  for (const separator of SEPARATORS) {
+  for (const separator of CSV_SEPARATORS) {
     try {
       for await (const { line, cells } of records(file, separator)) {
         if (line > HEADER_WITHIN_LINES) break;
-        const headings = cells.map(headingKey);
+        const headings = cells.map(nameKey);
         const missing = columns.filter(({ keys, required }) => required && !keys.some((key) => headings.includes(key)));
         if (missing.length < fewestMissing.length) fewestMissing = missing;
         if (missing.length > 0) continue;

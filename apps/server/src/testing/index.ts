@@ -1,3 +1,4 @@
 export * from './clone-account.ts';
+export * from './scratch-installation.ts';
 export * from './sign-in-pages.ts';
 export * from './test-server.ts';

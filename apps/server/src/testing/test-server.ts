@@ -1,36 +1,17 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SIGN_IN_PAGE_PATH, type MakerProfile } from '@companion/domain';
 import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
-import pg from 'pg';
 import { buildServer } from '../app.ts';
 import { openContext } from '../context.ts';
+import { engineOf } from '../db/connect.ts';
 import type { ServerContext } from '../feature.ts';
 import { issueToken, openSession } from '../features/accounts/sessions.ts';
 import { openTokens } from '../features/accounts/tokens.ts';
 import { readSettings } from '../settings.ts';
+import { watchPlans, type PlanWatch } from './query-plans.ts';
+import { scratchInstallation, type ScratchInstallation } from './scratch-installation.ts';
 import { grantFromPage, newTestAccount, type TestAccount } from './sign-in-pages.ts';
-
-/** Settings for an empty database: SQLite in a temporary folder or, under `TEST_DATABASE_URL`, PostgreSQL. */
-export async function scratchInstallation(): Promise<{
-  environment: Record<string, string>;
-  remove: () => Promise<void>;
-}> {
-  const DATA_DIR = await mkdtemp(join(tmpdir(), 'companion-'));
-  const remove = (): Promise<void> => rm(DATA_DIR, { recursive: true, force: true });
-  if (!process.env.TEST_DATABASE_URL) return { environment: { DATA_DIR }, remove };
-
-  const address = new URL(process.env.TEST_DATABASE_URL);
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const admin = new pg.Client(address.href);
-  await admin.connect();
-  await admin.query(`create database ${name}`);
-  await admin.end();
-  address.pathname = name;
-  return { environment: { DATA_DIR, DATABASE_URL: address.href }, remove };
-}
 
 export interface TestOwner {
   token: string;
@@ -43,6 +24,8 @@ export interface TestServer {
   context: ServerContext;
   /** For running a command, or a second server, on the same database. */
   environment: Record<string, string>;
+  /** Watches the statements of the server's own work, and not those that a test makes through `context`. */
+  plans: PlanWatch;
   withToken(token: string): TestOwner;
   signInAsGuest(): Promise<TestOwner>;
   /** Through the real page, so it works in real mode too. */
@@ -50,6 +33,9 @@ export interface TestServer {
   signIn(account: Omit<TestAccount, 'name'>): Promise<TestOwner>;
   /** One more session for any account, a guest's too, without the cost of checking a password. */
   addSession(accountId: string): Promise<TestOwner>;
+  /** Fails if the server has read a large table whole, so every test of a call also guards its query plans. */
+  stop(): Promise<void>;
+  /** Stops, and deletes the data. */
   close(): Promise<void>;
 }
 
@@ -60,15 +46,23 @@ export interface TestServerOptions {
   now?: () => Date;
 }
 
-export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const scratch = await scratchInstallation();
+async function serveFrom(scratch: ScratchInstallation, options: TestServerOptions): Promise<TestServer> {
   const environment = { ...scratch.environment, ...options.environment };
   if (options.profile) {
     environment.MAKER_PROFILE = join(readSettings(environment).DATA_DIR, 'profile.json');
     await writeFile(environment.MAKER_PROFILE, JSON.stringify(options.profile));
   }
   const context = await openContext(readSettings(environment), options.now);
-  const app = await buildServer(context);
+  const plans = watchPlans(context.db, engineOf(context.settings));
+  const app = await buildServer({ ...context, db: plans.db });
+
+  let stopped: Promise<void> | undefined;
+  async function checkAndDisconnect(): Promise<void> {
+    const scans = await plans.findScans().finally(() => context.db.destroy());
+    if (scans.length > 0) throw new Error(`A statement lacks an index.\n${scans.join('\n')}`);
+  }
+  const stop = (): Promise<void> => (stopped ??= app.close().then(checkAndDisconnect));
+
   const withToken = (token: string): TestOwner => ({
     token,
     call: (method, path, body) =>
@@ -91,6 +85,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     app,
     context,
     environment,
+    plans,
     withToken,
     signInAsGuest: () => exchange({ guest: true }),
     signUp: async (account = newTestAccount()) => exchange(await grantFromPage(app, '/auth/create-account', account)),
@@ -99,10 +94,13 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       const sessionId = await openSession(context.db, accountId, context.now());
       return withToken(await issueToken(context, await openTokens(context), sessionId));
     },
-    async close() {
-      await app.close();
-      await context.db.destroy();
-      await scratch.remove();
-    },
+    stop,
+    close: () => stop().finally(scratch.remove),
   };
+}
+
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const scratch = await scratchInstallation();
+  // A server that fails to start is never closed by its test.
+  return serveFrom(scratch, options).catch((error: unknown) => scratch.remove().then(() => Promise.reject(error)));
 }

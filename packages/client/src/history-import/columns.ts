@@ -1,4 +1,4 @@
-import type { DistanceUnit } from '@companion/domain';
+import { nameKey, type DistanceUnit } from '@companion/domain';
 import { quoted, Unreadable } from './entries.ts';
 
 const DISTANCE = '(km|kms|kilomet(er|re)s|mi|miles)';
@@ -46,13 +46,10 @@ const PATTERNS = Object.entries(HEADINGS).flatMap(([column, ranked]) =>
   ranked.map((pattern) => ({ column: column as Column, pattern: new RegExp(`^(?:${pattern})$`) })),
 );
 
-/** Case, accents, punctuation and anything in brackets never matter. */
+/** Digits and anything in brackets never matter. */
 export function headingKey(heading: string): string {
-  return heading
-    .slice(0, 80)
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[([].*?[)\]]|[^a-z]/g, '');
+  const text = heading.slice(0, 80).normalize('NFKD');
+  return nameKey(text.replace(/[([].*?[)\]]|\d/g, '')).toLowerCase();
 }
 
 function columnOf(heading: string): Column | undefined {

@@ -1,4 +1,4 @@
-import { readCents, readWholeDistance } from '@companion/domain';
+import { DIGITS_LOST, readCents, readWholeDistance, withoutExponent } from '@companion/domain';
 import { quoted, Unreadable, type Entry } from './entries.ts';
 
 const NO_VALUE = /^(|[-–—?]+|n\/?a|none|null|unknown|\$ ?-)$/i;
@@ -7,30 +7,33 @@ const CURRENCY = /\b(usd|cad|eur|gbp)\b|\b(us|ca?)(?=\$)|[$€£]/gi;
 /** More decimals than any thousands group, as a formula leaves. */
 const LONG_FRACTION = /^(\d+[.,]\d{4,}|(0|\d{4,})[.,]\d{3})$/;
 
-function plainFigure(text: string, label: RegExp): string {
-  const figure = text.slice(0, 80).normalize('NFKC').replace(label, '').trim();
-  return LONG_FRACTION.test(figure) ? Number(figure.replace(',', '.')).toFixed(2) : figure;
+/** Null where a spreadsheet has rounded it to fewer than `decimals`. */
+function plainFigure(text: string, label: RegExp, decimals: number): string | null {
+  const typed = text.slice(0, 80).normalize('NFKC').replace(label, '').trim();
+  const figure = withoutExponent(typed, decimals);
+  if (figure === null) return null;
+  return figure !== typed || LONG_FRACTION.test(figure) ? Number(figure.replace(',', '.')).toFixed(2) : figure;
 }
 
 /** Null when the cell gives none. */
 export function readOdometerCell(text: string): number | null {
   if (NO_VALUE.test(text.trim())) return null;
-  const figure = plainFigure(text, /(kms?|kilomet(er|re)s|mi|miles)\.?$/i);
-  // A narrow spreadsheet column writes 41,237 as 4.12E+04, so an exponent counts only if no digit is lost.
-  const [, decimals = '', exponent] = /^\d\.(\d+)e\+?(\d+)$/i.exec(figure) ?? [];
-  const odometer = readWholeDistance(decimals.length >= Number(exponent) ? Number(figure).toFixed(2) : figure);
+  const figure = plainFigure(text, /(kms?|kilomet(er|re)s|mi|miles)\.?$/i, 0);
+  if (figure === null) throw new Unreadable(`The odometer is ${quoted(text)}. ${DIGITS_LOST}`);
+  const odometer = readWholeDistance(figure);
   if (odometer === null) throw new Unreadable(`The odometer ${quoted(text)} is not a number such as 41,200.`);
   return odometer;
 }
 
 /** Reads an entry's costs as their sum in cents, or null if it has none. */
 export function costReader(entries: Entry[]): (entry: Entry) => number | null {
-  const figures = entries.flatMap(({ costs }) => costs.map((cost) => plainFigure(cost, CURRENCY)));
+  const figures = entries.flatMap(({ costs }) => costs.map((cost) => plainFigure(cost, CURRENCY, 2) ?? ''));
   const decimalMarks = new Set(figures.map((figure) => /([.,])\d\d$/.exec(figure)?.[1]));
 
   function toCents(text: string): number {
     if (FREE.test(text)) return 0;
-    const figure = plainFigure(text, CURRENCY);
+    const figure = plainFigure(text, CURRENCY, 2);
+    if (figure === null) throw new Unreadable(`The cost is ${quoted(text)}. ${DIGITS_LOST}`);
     const cents = readCents(figure);
     if (cents === null) throw new Unreadable(`The cost ${quoted(text)} is not an amount such as 64.99.`);
     const groupMark = /^\d+([.,])\d{3}$/.exec(figure)?.[1];

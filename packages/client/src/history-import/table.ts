@@ -1,8 +1,7 @@
-import { formatCount } from '@companion/domain';
+import { CSV_SEPARATORS, formatCount } from '@companion/domain';
 import Papa from 'papaparse';
 import { Unreadable } from './entries.ts';
 
-const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 40;
 const MAX_ROWS = 100_000;
 
@@ -39,7 +38,7 @@ function parseRows(text: string, delimiter: string, firstLine: number, most: num
 
 /** The table under the first row that `isHeader` accepts, with whichever separator gives such a row. */
 export function findTable(text: string, isHeader: (cells: string[]) => boolean, firstLine = 1): Table | undefined {
-  for (const separator of SEPARATORS) {
+  for (const separator of CSV_SEPARATORS) {
     const header = parseRows(text, separator, firstLine, HEADER_WITHIN_ROWS).find(({ cells }) => isHeader(cells));
     if (!header) continue;
     const rows = parseRows(text, separator, firstLine, MAX_ROWS + 1);

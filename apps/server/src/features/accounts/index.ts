@@ -1,11 +1,9 @@
 import type { ServerFeature } from '../../feature.ts';
-import { accountMigrations } from './tables.ts';
 
 export { repeatDeletions } from './deletion.ts';
 export { endAllSessions } from './sessions.ts';
 
 export const accountsFeature: ServerFeature = {
-  migrations: accountMigrations,
   async routes(app, context): Promise<void> {
     // Loaded here, so that the operator's other commands start without them.
     const [{ serveAccountCalls }, { serveAccountPages }, { sweepRegularly }] = await Promise.all([

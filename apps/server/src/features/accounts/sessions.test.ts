@@ -106,6 +106,7 @@ test('a database fault is a 500, so the app keeps its token', async () => {
   const server = await serverForTest();
   const guest = await server.signInAsGuest();
   await sql`alter table sessions rename to elsewhere`.execute(server.context.db);
+  onTestFinished(() => sql`alter table elsewhere rename to sessions`.execute(server.context.db));
   const log = vi.spyOn(console, 'error').mockImplementation(() => undefined);
   onTestFinished(() => log.mockRestore());
   expect(await statusOf(guest)).toBe(500);

@@ -85,4 +85,14 @@ async function createAccountTables(db: Kysely<unknown>): Promise<void> {
   }
 }
 
-export const accountMigrations: SchemaChanges = { '0002-accounts': createAccountTables };
+/** For the sweep, which otherwise reads these tables whole. */
+async function indexExpiries(db: Kysely<unknown>): Promise<void> {
+  for (const table of ['signInCodes', 'resetLinks', 'rateCounts']) {
+    await db.schema.createIndex(`${table}_by_expiresAt`).on(table).column('expiresAt').execute();
+  }
+}
+
+export const accountMigrations: SchemaChanges = {
+  '0002-accounts': createAccountTables,
+  '0009-expiry-indexes': indexExpiries,
+};

@@ -12,7 +12,7 @@ import { scratchInstallation, startTestServer } from '../../testing/index.ts';
 import { realProfile, serverForTest } from '../../testing/server-for-test.ts';
 import { COMMAND, spawnServer } from '../sync/testing/server-process.ts';
 import { newChange, OIL_CHANGE, PHOTO } from '../sync/testing/sync-server.ts';
-import { restoreBackup, takeBackup } from './index.ts';
+import { restoreBackup, takeBackup } from './backups.ts';
 
 const companion = (env, ...args) => promisify(execFile)(process.execPath, [COMMAND, ...args], { env });
 const fileIn = (server, name) => join(server.context.settings.DATA_DIR, name);
@@ -120,7 +120,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)('between the engines', () => {
     const { owner, synced, photoId } = await ownerWithPhoto(server);
     const environment = { ...server.environment, DATABASE_URL: empty.environment.DATABASE_URL };
     await expect(companion(environment, 'move-to-postgres')).rejects.toThrow('Stop the server first');
-    await server.context.db.destroy();
+    await server.stop();
     await companion(environment, 'move-to-postgres');
 
     const api = createApi((await spawnServer(environment)).transport, { token: () => owner.token });

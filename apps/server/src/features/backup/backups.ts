@@ -3,6 +3,7 @@ import { chmod, copyFile, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promi
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
+import { openContext } from '../../context.ts';
 import { engineOf, sqliteFileIn } from '../../db/connect.ts';
 import { refuseIfInUse } from '../../db/in-use.ts';
 import type { Db } from '../../db/tables.ts';
@@ -29,8 +30,6 @@ async function withSqlite<Result>(
   DATA_DIR: string,
   work: (sqlite: Db) => Promise<Result>,
 ): Promise<Result> {
-  // Loaded on use, because it reads the list of features that this one is in.
-  const { openContext } = await import('../../context.ts');
   const { db } = await openContext({ ...settings, DATA_DIR, DATABASE_URL: undefined }, now);
   try {
     return await work(db);

@@ -1,23 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { createApi, httpTransport } from '@companion/client';
-import { createStandIn, guestToken, testVehicle } from '@companion/client/testing';
+import { createApi } from '@companion/client';
+import { guestToken, testVehicle } from '@companion/client/testing';
 import { MAX_UPCOMING_BOOKINGS, ONE_HOUR_RULE } from '@companion/domain';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { startTestServer } from '../../testing/index.ts';
+import { contractBackends } from '../../testing/contract-backends.ts';
 
 const HOUR = 3_600_000;
 let time;
 const now = () => new Date(time);
 
-async function realBackend() {
-  const server = await startTestServer({ now });
-  return { transport: httpTransport(await server.app.listen({ host: '127.0.0.1', port: 0 })), close: server.close };
-}
-
-describe.each([
-  ['the server, through axios', realBackend],
-  ['the stand-in', () => createStandIn(now)],
-])('%s', (_name, start) => {
+describe.each(contractBackends(now))('%s', (_name, start) => {
   let backend, owner, dealer, slots;
 
   async function newOwner() {

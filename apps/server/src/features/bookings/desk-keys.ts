@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Db } from '../../db/tables.ts';
-import type { CommandTools, ServerContext } from '../../feature.ts';
+import type { ServerContext } from '../../feature.ts';
 import { HttpProblem } from '../../http/problem.ts';
 import { OperatorError } from '../../operator-error.ts';
 import { findDealer } from '../dealers/index.ts';
@@ -44,28 +44,4 @@ export async function issueDeskKey(context: ServerContext, dealerId: string): Pr
 export async function revokeDeskKey(db: Db, dealerId: string): Promise<void> {
   const { numDeletedRows } = await db.deleteFrom('deskKeys').where('dealerId', '=', dealerId).executeTakeFirstOrThrow();
   if (numDeletedRows === 0n) throw new OperatorError(`The dealer "${dealerId}" has no key.`);
-}
-
-export function addDeskKeyCommands({ program, withContext }: CommandTools): void {
-  const keys = program.command('desk-key').description("manage the keys to dealers' service desks");
-  keys
-    .command('issue')
-    .description('print a new key for a dealer, and end its earlier one')
-    .argument('<dealer>', "the dealer's id")
-    .action((dealerId: string) =>
-      withContext(async (context) => {
-        console.log(await issueDeskKey(context, dealerId));
-        console.error(`Give this key to ${dealerId}. It is not stored, and cannot be shown again.`);
-      }),
-    );
-  keys
-    .command('revoke')
-    .description("end a dealer's key at once")
-    .argument('<dealer>', "the dealer's id")
-    .action((dealerId: string) =>
-      withContext(async ({ db }) => {
-        await revokeDeskKey(db, dealerId);
-        console.log(`Revoked the key of ${dealerId}.`);
-      }),
-    );
 }

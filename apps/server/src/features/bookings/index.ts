@@ -2,18 +2,12 @@ import { endpoints } from '@companion/domain';
 import type { ServerFeature } from '../../feature.ts';
 import { serveEndpoint } from '../../http/serve-endpoint.ts';
 import { beforeErasing } from '../sync/index.ts';
-import { deskEndpoints } from './desk-endpoints.ts';
-import { addDeskKeyCommands } from './desk-keys.ts';
 import { serveDesk } from './desk.ts';
 import { cancelWhereAllowed } from './diary.ts';
 import { cancelBooking, listBookings, listSlots, requestBooking } from './owner-bookings.ts';
 import { playSampleDesk } from './sample-desk.ts';
-import { bookingMigrations } from './tables.ts';
 
 export const bookingsFeature: ServerFeature = {
-  migrations: bookingMigrations,
-  deskCalls: deskEndpoints,
-  commands: addDeskKeyCommands,
   async routes(app, context): Promise<void> {
     beforeErasing(context, async (writer, { entity, id }) => {
       if (entity === 'vehicle') await cancelWhereAllowed(writer, id, context.now());

@@ -1,22 +1,14 @@
-import { createApi, httpTransport } from '@companion/client';
-import { createStandIn, guestToken } from '@companion/client/testing';
+import { createApi } from '@companion/client';
+import { guestToken } from '@companion/client/testing';
 import { isOpenAt, kmBetween, nearestFirst } from '@companion/domain';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { startTestServer } from '../../testing/index.ts';
+import { contractBackends } from '../../testing/contract-backends.ts';
 
 // 7:30 PM on a Wednesday in Phoenix, when only some dealers are open.
 const now = () => new Date('2027-01-07T02:30:00Z');
 const PHOENIX = { lat: 33.4557, lng: -112.0686 };
 
-async function realBackend() {
-  const server = await startTestServer({ now });
-  return { transport: httpTransport(await server.app.listen({ host: '127.0.0.1', port: 0 })), close: server.close };
-}
-
-describe.each([
-  ['the server, through axios', realBackend],
-  ['the stand-in', () => createStandIn(now)],
-])('%s', (_name, start) => {
+describe.each(contractBackends(now))('%s', (_name, start) => {
   let backend, api;
   const search = (query) => api.searchDealers({ query });
 

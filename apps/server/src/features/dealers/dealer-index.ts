@@ -1,17 +1,8 @@
-import { isOpenAt, type Coordinates, type Dealer, type DealerQuery } from '@companion/domain';
+import { isOpenAt, type Coordinates, type DealerQuery } from '@companion/domain';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
+import type { DealerListing, NetworkDealer } from './listing.ts';
 import { zoneClock } from './zone-clock.ts';
-
-export const DEFAULT_SLOT_CAPACITY = 2;
-
-export interface NetworkDealer extends Dealer {
-  /** How many bookings one slot takes. */
-  slotCapacity: number;
-}
-
-/** A dealer without its clock, which depends on the date. */
-export type DealerListing = Omit<NetworkDealer, 'clock'>;
 
 type Filters = Pick<DealerQuery, 'certified' | 'openNow'>;
 

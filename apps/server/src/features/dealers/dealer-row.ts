@@ -1,6 +1,6 @@
 import { dealerIdSchema, phoneNumberSchema, textOfAtMost, WEEKDAYS, type Weekday } from '@companion/domain';
 import { z } from 'zod';
-import { optionalCell, yesNoCell, type CsvLayout } from '../../imports/index.ts';
+import { numberCell, optionalCell, yesNoCell, type CsvLayout } from '../../imports/index.ts';
 
 const words = textOfAtMost(200)
   .min(1, 'It is empty.')
@@ -21,11 +21,13 @@ const phoneCell = phoneNumberSchema
 
 function degreesCell(limit: number): z.ZodType<number, string> {
   const message = `Write decimal degrees from -${limit} to ${limit}.`;
-  return z
+  const degreesSchema = z
     .string()
     .regex(/^[-−+]?\d+(?:[.,]\d+)?°?$/, message)
     .transform((text) => parseFloat(text.replace('−', '-').replace(',', '.')))
     .refine((degrees) => Math.abs(degrees) <= limit, message);
+  // Three decimals are about 100 meters.
+  return numberCell(degreesSchema, 3);
 }
 
 const zoneNames = new Map<string, string | undefined>();
@@ -66,18 +68,18 @@ const hoursHeadings = WEEKDAYS.flatMap((day): [HoursColumn, string[]][] => {
 });
 
 const rowSchema = z.object({
-  id: words.pipe(dealerIdSchema),
+  id: numberCell(words.pipe(dealerIdSchema)),
   name: words,
   address: words,
   city: words,
   state: words,
-  zip: zipCell,
-  phone: phoneCell,
+  zip: numberCell(zipCell),
+  phone: numberCell(phoneCell),
   lat: optionalCell(degreesCell(90)).default(null),
   lng: optionalCell(degreesCell(180)).default(null),
   timeZone: optionalCell(zoneCell).default(null),
   certifiedRepair: optionalCell(yesNoCell).default(null),
-  slotCapacity: optionalCell(capacityCell).default(null),
+  slotCapacity: optionalCell(numberCell(capacityCell)).default(null),
   ...(Object.fromEntries(hoursHeadings.map(([column]) => [column, hoursCell])) as Record<
     HoursColumn,
     typeof hoursCell

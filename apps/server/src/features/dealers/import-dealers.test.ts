@@ -57,6 +57,10 @@ it.each([
   [{ zip: '2134' }, { address: '1 Main St, Boston, MA 02134' }],
   [{ zip: '21341234' }, { address: '1 Main St, Boston, MA 02134' }],
   [{ zip: '2134-1234' }, { address: '1 Main St, Boston, MA 02134' }],
+  [
+    { zip: '2.134E+03', phone: '6.175550101E+09', lat: '4.235720E+01', lng: '-7,113010E+01', capacity: '4.00E+00' },
+    { address: '1 Main St, Boston, MA 02134', phone: '617-555-0101', lat: 42.3572, lng: -71.1301, slotCapacity: 4 },
+  ],
   [{ zip: '901' }, { timeZone: 'America/Puerto_Rico' }],
   [{ zip: '9011234' }, { timeZone: 'America/Puerto_Rico' }],
   [
@@ -117,3 +121,11 @@ it('has no sample dealer in real mode', async () => {
   expect((await searchDealers(real.context, { zip: '02134', limit: 20 })).dealers).toEqual([]);
   expect(await findDealer(real.context, 'sample-021a')).toBeNull();
 });
+
+it.each([{ id: '1.23E+11' }, { zip: '6.06E+08' }, { phone: '6.18E+09' }, { lat: '4.24E+01', lng: '-71.1301' }])(
+  'says that a spreadsheet has shortened %j',
+  async (cells) => {
+    await expect(load(csv(cells))).rejects.toThrow('1 bad row');
+    expect(log).toEqual([expect.stringMatching(`^Line 2: ${Object.keys(cells)[0]} .*digits may be lost`)]);
+  },
+);

@@ -2,8 +2,8 @@ import { formatCount, kmBetween, weekOf, type Coordinates, type WeekHours } from
 import type { ServerContext } from '../../feature.ts';
 import { findLoaded, readCsv, replaceDataset, type ImportFile } from '../../imports/index.ts';
 import { OperatorError } from '../../operator-error.ts';
-import { DEFAULT_SLOT_CAPACITY, type DealerListing } from './dealer-index.ts';
 import { dealerLayout, type DealerRow } from './dealer-row.ts';
+import { DEFAULT_SLOT_CAPACITY, type DealerListing } from './listing.ts';
 import { joinHours, readDayHours } from './read-hours.ts';
 import { dealerDataset, type DealerFacts } from './tables.ts';
 import { zips } from './zips.ts';

@@ -2,18 +2,13 @@ import { endpoints, LEFT_NETWORK_MESSAGE } from '@companion/domain';
 import type { ServerFeature } from '../../feature.ts';
 import { HttpProblem } from '../../http/problem.ts';
 import { serveEndpoint } from '../../http/serve-endpoint.ts';
-import { addDealerCommands } from './commands.ts';
 import { findDealer, searchDealers } from './network.ts';
-import { dealerMigrations } from './tables.ts';
 import { zips } from './zips.ts';
 
-export { openingPeriods } from '@companion/domain';
-export type { NetworkDealer } from './dealer-index.ts';
+export type { NetworkDealer } from './listing.ts';
 export { findDealer };
 
 export const dealersFeature: ServerFeature = {
-  migrations: dealerMigrations,
-  commands: addDealerCommands,
   routes(app, context): void {
     // A missing extract should stop the start, not the first owner.
     zips();

@@ -1,8 +1,9 @@
 import { unknownZipMessage, type Coordinates, type DealerQuery, type DealerSearch } from '@companion/domain';
 import type { ServerContext } from '../../feature.ts';
 import { HttpProblem } from '../../http/problem.ts';
-import { findLoaded } from '../../imports/index.ts';
-import { DealerIndex, type DealerListing, type NetworkDealer } from './dealer-index.ts';
+import { findLoaded } from '../../imports/dataset.ts';
+import { DealerIndex } from './dealer-index.ts';
+import type { DealerListing, NetworkDealer } from './listing.ts';
 import { sampleDealers } from './samples.ts';
 import { dealerDataset } from './tables.ts';
 import { zips } from './zips.ts';

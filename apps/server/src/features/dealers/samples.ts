@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 import { weekOf, type WeekHours } from '@companion/domain';
-import { DEFAULT_SLOT_CAPACITY, type DealerListing } from './dealer-index.ts';
+import { DEFAULT_SLOT_CAPACITY, type DealerListing } from './listing.ts';
 import { zips } from './zips.ts';
 
 const TRADES = ['Motors', 'Auto Center', 'Motor Company', 'Autoplex', 'Auto Group'];

@@ -1,20 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createApi, httpTransport } from '@companion/client';
-import { createStandIn, guestToken } from '@companion/client/testing';
+import { createApi } from '@companion/client';
+import { guestToken } from '@companion/client/testing';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { startTestServer } from '../../testing/index.ts';
+import { contractBackends } from '../../testing/contract-backends.ts';
 
 const vehicle = { id: randomUUID(), vin: '1C4RJFBGXGC300123', nickname: 'Car', odometer: 1, odometerUnit: 'mi' };
 
-async function overHttp() {
-  const { app, close } = await startTestServer();
-  return { close, transport: httpTransport(await app.listen({ host: '127.0.0.1', port: 0 })) };
-}
-
-describe.each([
-  ['the server', overHttp],
-  ['the stand-in', createStandIn],
-])('%s', (_name, start) => {
+describe.each(contractBackends())('%s', (_name, start) => {
   let backend, api, manuals;
   const read = (query, id = manuals[1].id) => api.readManual({ params: { id }, query });
   async function newGuest() {

@@ -3,7 +3,7 @@ import { formatCount } from '@companion/domain';
 import type { ServerContext } from '../../feature.ts';
 import { readCsv, replaceDataset, type ImportFile } from '../../imports/index.ts';
 import { OperatorError } from '../../operator-error.ts';
-import { EVERY_MODEL, exactModelKey, findMake, modelsOf } from '../vin/index.ts';
+import { exactModelKey, isKnownModel } from '../vin/index.ts';
 import { manualFile, type ManualRow } from './manual-file.ts';
 import { pdfFault, storePdf, type StoredPdf } from './pdf-file.ts';
 import { manualLibrary } from './tables.ts';
@@ -23,28 +23,18 @@ export interface ManualImport {
 async function checkRows(file: ImportFile, makes: readonly string[]): Promise<Map<string, CheckedRow[]>> {
   const byPath = new Map<string, CheckedRow[]>();
   let count = 0;
-  for await (const { line, row } of readCsv(file, manualFile)) {
+  for await (const { line, row } of readCsv(file, manualFile(makes))) {
     if (++count > MAX_ROWS) throw new OperatorError(`It has over ${formatCount(MAX_ROWS)} rows.`);
-    const make = findMake(row.make, makes);
     const path = resolve(dirname(file.path), row.file);
     const rows = byPath.get(path) ?? [];
     const fault = rows.length > 0 ? undefined : await pdfFault(path);
-    if (!make) file.reject(line, `make ${JSON.stringify(row.make.slice(0, 60))}: Write one of: ${makes.join(', ')}.`);
-    else if (fault) file.reject(line, `file ${JSON.stringify(row.file.slice(0, 200))}: ${fault}`);
+    if (fault) file.reject(line, `file ${JSON.stringify(row.file.slice(0, 200))}: ${fault}`);
     else {
-      rows.push({ ...row, make, line });
+      rows.push({ ...row, line });
       byPath.set(path, rows);
     }
   }
   return byPath;
-}
-
-function unknownModelsIn(rows: CheckedRow[]): string[] {
-  const unknown = [...Map.groupBy(rows, ({ make }) => make)].flatMap(([make, ofMake]) => {
-    const known = new Set([EVERY_MODEL, ...modelsOf(make).map(({ model }) => exactModelKey(make, model))]);
-    return ofMake.flatMap(({ model }) => (known.has(exactModelKey(make, model)) ? [] : `${make} ${model}`));
-  });
-  return [...new Set(unknown)];
 }
 
 export async function importManuals(context: ServerContext, file: ImportFile): Promise<ManualImport> {
@@ -64,5 +54,6 @@ export async function importManuals(context: ServerContext, file: ImportFile): P
     }
     return { rowCount: rows.length, asOf: null, facts: null };
   });
-  return { rowCount: rows.length, pdfs, unknownModels: unknownModelsIn(rows) };
+  const unknown = rows.flatMap(({ make, model }) => (isKnownModel(make, model) ? [] : `${make} ${model}`));
+  return { rowCount: rows.length, pdfs, unknownModels: [...new Set(unknown)] };
 }

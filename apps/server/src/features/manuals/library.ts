@@ -1,7 +1,7 @@
 import { manualUrl, type Manual, type OwnerRow } from '@companion/domain';
 import type { Db } from '../../db/tables.ts';
 import type { ServerContext } from '../../feature.ts';
-import { findLoaded } from '../../imports/index.ts';
+import { findLoaded } from '../../imports/dataset.ts';
 import { EVERY_MODEL, exactModelKey } from '../vin/index.ts';
 import type { SampleManual } from './samples.ts';
 import { manualLibrary, PIECE_BYTES } from './tables.ts';

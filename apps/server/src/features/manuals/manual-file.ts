@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { modelCell, yearsCell } from '../../imports/index.ts';
+import { modelCell, YEARS_HEADINGS, yearsCell, type CsvLayout } from '../../imports/index.ts';
+import { makeCell } from '../vin/index.ts';
 
 const columns = z.object({
-  make: z.string(),
+  make: z.string() as z.ZodType<string, string>,
   model: modelCell,
   years: yearsCell,
   title: z
@@ -18,11 +19,13 @@ const columns = z.object({
 });
 export type ManualRow = z.output<typeof columns>;
 
-export const manualFile = {
-  row: columns,
-  aliases: {
-    years: ['year', 'model year', 'model years'],
-    title: ['name', 'manual'],
-    file: ['pdf', 'path', 'pdf path', 'pdf file', 'file name', 'file path'],
-  },
-};
+export function manualFile(makes: readonly string[]): CsvLayout<typeof columns> {
+  return {
+    row: columns.extend({ make: makeCell(makes) }),
+    aliases: {
+      years: YEARS_HEADINGS,
+      title: ['name', 'manual'],
+      file: ['pdf', 'path', 'pdf path', 'pdf file', 'file name', 'file path'],
+    },
+  };
+}

@@ -11,7 +11,7 @@ declare module '../../db/tables.ts' {
       generation: number;
       /** As the maker profile spells it. */
       make: string;
-      /** A `exactModelKey`. */
+      /** An `exactModelKey`. */
       model: string;
       firstYear: number;
       lastYear: number;

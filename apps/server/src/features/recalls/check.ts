@@ -1,7 +1,7 @@
 import { localDay, type OwnerRow, type Recall, type RecallCheck } from '@companion/domain';
 import type { Db, Tables } from '../../db/tables.ts';
 import type { ServerContext } from '../../feature.ts';
-import { findLoaded } from '../../imports/index.ts';
+import { findLoaded } from '../../imports/dataset.ts';
 import { findMake } from '../vin/index.ts';
 import { findCampaigns, type Campaign } from './campaigns.ts';
 import { sampleRecallsOf } from './samples.ts';

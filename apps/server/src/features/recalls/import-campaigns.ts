@@ -1,8 +1,8 @@
-import { localDay, type CalendarDay, type MakerProfile } from '@companion/domain';
+import { localDay, nameKey, type CalendarDay, type MakerProfile } from '@companion/domain';
 import type { ServerContext } from '../../feature.ts';
 import { replaceDataset, type AddRow, type ImportFile, type LoadedData } from '../../imports/index.ts';
 import { OperatorError } from '../../operator-error.ts';
-import { findMake, makeAsSold, modelsOf, nameKey } from '../vin/index.ts';
+import { findMake, makeAsSold, modelsOf } from '../vin/index.ts';
 import { campaignKey } from './campaign-key.ts';
 import { readFlatDate, readFlatFile, type FlatRecord } from './flat-file.ts';
 import { canPlace } from './model-names.ts';

@@ -1,4 +1,5 @@
-import { modelsOf, nameKey } from '../vin/index.ts';
+import { nameKey } from '@companion/domain';
+import { modelsOf } from '../vin/index.ts';
 
 /** A vehicle, as a campaign or the VIN data names it. */
 export interface NamedVehicle {

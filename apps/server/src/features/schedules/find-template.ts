@@ -1,6 +1,6 @@
 import { GENERAL_SCHEDULE, type OwnerRow, type ScheduleTemplate } from '@companion/domain';
 import type { Db } from '../../db/tables.ts';
-import { findLoaded } from '../../imports/index.ts';
+import { findLoaded } from '../../imports/dataset.ts';
 import { EVERY_MODEL, exactModelKey } from '../vin/index.ts';
 import { scheduleList } from './tables.ts';
 

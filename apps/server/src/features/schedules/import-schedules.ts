@@ -2,7 +2,7 @@ import { formatCount, SERVICE_TYPE_LABELS, serviceKey } from '@companion/domain'
 import type { ServerContext } from '../../feature.ts';
 import { readCsv, replaceDataset, type ImportFile } from '../../imports/index.ts';
 import { OperatorError } from '../../operator-error.ts';
-import { EVERY_MODEL, exactModelKey, findMake, modelsOf } from '../vin/index.ts';
+import { exactModelKey, isKnownModel } from '../vin/index.ts';
 import { scheduleFile } from './schedule-file.ts';
 import { scheduleList } from './tables.ts';
 
@@ -40,22 +40,14 @@ function conflictFinder(): (vehicle: string, serviceType: string, span: Span) =>
 }
 
 export async function importSchedules(context: ServerContext, file: ImportFile): Promise<ScheduleImport> {
-  const { makes } = context.profile;
-  const keysOf = (make: string): string[] => modelsOf(make).map(({ model }) => exactModelKey(make, model));
-  const knownModels = new Map(makes.map((make) => [make, new Set([EVERY_MODEL, ...keysOf(make)])]));
   const findConflict = conflictFinder();
   const unknownModels = new Set<string>();
   const unknownServices = new Set<string>();
 
   const { rowCount } = await replaceDataset(context, scheduleList, file, async (add) => {
     let count = 0;
-    for await (const { line, row } of readCsv(file, scheduleFile)) {
-      const { years, ...item } = row;
-      const make = findMake(row.make, makes);
-      if (!make) {
-        file.reject(line, `make ${JSON.stringify(row.make.slice(0, 60))}: Write one of: ${makes.join(', ')}.`);
-        continue;
-      }
+    for await (const { line, row } of readCsv(file, scheduleFile(context.profile.makes))) {
+      const { make, years, ...item } = row;
       const model = exactModelKey(make, row.model);
       const conflict = findConflict(`${make} ${model}`, row.serviceType, { line, ...years });
       if (conflict) {
@@ -63,7 +55,7 @@ export async function importSchedules(context: ServerContext, file: ImportFile):
         continue;
       }
       if (++count > MAX_ROWS) throw new OperatorError(`It has over ${formatCount(MAX_ROWS)} rows.`);
-      if (!knownModels.get(make)?.has(model)) unknownModels.add(`${make} ${row.model}`);
+      if (!isKnownModel(make, row.model)) unknownModels.add(`${make} ${row.model}`);
       if (!Object.hasOwn(SERVICE_TYPE_LABELS, row.serviceType)) unknownServices.add(row.serviceType);
       await add('schedule_items', { ...item, ...years, make, model, line });
     }

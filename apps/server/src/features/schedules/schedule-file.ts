@@ -7,7 +7,8 @@ import {
   serviceTypeSchema,
 } from '@companion/domain';
 import { z } from 'zod';
-import { modelCell, optionalCell, yearsCell } from '../../imports/index.ts';
+import { modelCell, numberCell, optionalCell, YEARS_HEADINGS, yearsCell, type CsvLayout } from '../../imports/index.ts';
+import { makeCell } from '../vin/index.ts';
 
 const SHORTEST_INTERVAL_MILES = 100;
 
@@ -18,24 +19,28 @@ function intervalCell(unit: RegExp, least: number, most: number): z.ZodType<numb
     const figure = text.replace(unit, '').replace(/[.,]0{1,2}$/, '');
     return /[.,]\d{0,2}$/.test(figure) ? null : readWholeDistance(figure);
   };
-  return optionalCell(z.string().transform(whole).pipe(z.number(range).min(least, range).max(most, range)));
+  return optionalCell(numberCell(z.string().transform(whole).pipe(z.number(range).min(least, range).max(most, range))));
 }
 
-export const scheduleFile = {
-  row: z
-    .object({
-      make: z.string(),
-      model: modelCell,
-      years: yearsCell,
-      serviceType: serviceTypeSchema.transform((name) => serviceTypeNamed(name.replace(/\s+/g, ' '), [])),
-      intervalMiles: intervalCell(/\s*(mi|miles)$/i, SHORTEST_INTERVAL_MILES, MAX_ODOMETER),
-      intervalMonths: intervalCell(/\s*(mo|months?)$/i, 1, MAX_INTERVAL_MONTHS),
-    })
-    .refine((row) => row.intervalMiles !== null || row.intervalMonths !== null, 'It needs miles, months or both.'),
-  aliases: {
-    years: ['year', 'model year', 'model years'],
-    serviceType: ['service', 'item'],
-    intervalMiles: ['miles', 'every miles'],
-    intervalMonths: ['months', 'every months'],
-  },
-};
+const columns = z.object({
+  make: z.string() as z.ZodType<string, string>,
+  model: modelCell,
+  years: yearsCell,
+  serviceType: serviceTypeSchema.transform((name) => serviceTypeNamed(name.replace(/\s+/g, ' '), [])),
+  intervalMiles: intervalCell(/\s*(mi|miles)$/i, SHORTEST_INTERVAL_MILES, MAX_ODOMETER),
+  intervalMonths: intervalCell(/\s*(mo|months?)$/i, 1, MAX_INTERVAL_MONTHS),
+});
+
+export function scheduleFile(makes: readonly string[]): CsvLayout<typeof columns> {
+  return {
+    row: columns
+      .extend({ make: makeCell(makes) })
+      .refine((row) => row.intervalMiles !== null || row.intervalMonths !== null, 'It needs miles, months or both.'),
+    aliases: {
+      years: YEARS_HEADINGS,
+      serviceType: ['service', 'item'],
+      intervalMiles: ['miles', 'every miles'],
+      intervalMonths: ['months', 'every months'],
+    },
+  };
+}

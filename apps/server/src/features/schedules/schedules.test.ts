@@ -95,3 +95,11 @@ it('names each bad row, and keeps the schedules loaded before', async () => {
   ]);
   expect((await template('Jeep', 'Compass', 2016)).items).toMatchObject([{ intervalMiles: 9_000 }]);
 });
+
+it('reads an exponent that keeps every digit, and says so where one may not', async () => {
+  await load(HEADER, 'Jeep,Compass,2.016E+03,oil_change,1.0500E+04,1.20E+01');
+  const { items } = await template('Jeep', 'Compass', 2016);
+  expect(items).toEqual([{ serviceType: 'oil_change', intervalMiles: 10_500, intervalMonths: 12 }]);
+  await expect(load(HEADER, 'Jeep,Compass,2016,oil_change,1.05E+04,12')).rejects.toThrow('1 bad row');
+  expect(log).toEqual([expect.stringMatching(/^Line 2: intervalMiles "1.05E\+04": .*digits may be lost/)]);
+});

@@ -1,14 +1,12 @@
 import type { ServerFeature } from '../../feature.ts';
 import { fileRoutes } from './file-routes.ts';
 import { rowRoutes } from './row-routes.ts';
-import { syncMigrations } from './tables.ts';
 
 export { AccountRows } from './account-rows.ts';
 export { beforeErasing, writeAccount, type AccountWriter } from './account-writer.ts';
 export { currentEpoch, stampFields, startEpoch } from './epochs.ts';
 
 export const syncFeature: ServerFeature = {
-  migrations: syncMigrations,
   routes(app, context): void {
     rowRoutes(app, context);
     fileRoutes(app, context);

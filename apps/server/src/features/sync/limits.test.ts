@@ -84,13 +84,7 @@ it('cuts pages by size, and still delivers every row', async () => {
 });
 
 async function queriesOf(work) {
-  const { db } = server.context;
-  const queries = [];
-  server.context.db = db.withPlugin({
-    transformQuery: ({ node, queryId }) => (queries.push(db.getExecutor().compileQuery(node, queryId)), node),
-    transformResult: async ({ result }) => result,
-  });
-  await work().finally(() => (server.context.db = db));
+  const queries = await server.plans.statementsDuring(work);
   return queries.filter((query) => /^(select|delete).* from "(owner|changeR)/.test(query.sql));
 }
 

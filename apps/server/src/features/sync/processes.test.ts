@@ -21,7 +21,7 @@ it('loses no acknowledged edit, and no part of a batch, in 50 kills during write
   // This process keeps no connection, so each start must recover the database by itself.
   const { server, accountId, apiOf } = await installation();
   const vehicle = await server.transportFor(accountId)('addVehicle', { body: testVehicle() }, null);
-  await server.context.db.destroy();
+  await server.stop();
   const acknowledged = [];
   const cutOff = [];
   for (let kill = 0; kill < 50; kill++) {

@@ -5,7 +5,8 @@ import { decodeVin } from './decode.ts';
 import { vpic } from './vpic.ts';
 
 export { decodeVin };
-export { EVERY_MODEL, exactModelKey, findMake, makeAsSold, modelsOf, nameKey } from './names.ts';
+export { isKnownModel, makeCell } from './file-names.ts';
+export { EVERY_MODEL, exactModelKey, findMake, makeAsSold, modelsOf } from './names.ts';
 
 export const vinFeature: ServerFeature = {
   routes(app, { profile, now }) {

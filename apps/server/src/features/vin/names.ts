@@ -1,3 +1,4 @@
+import { nameKey } from '@companion/domain';
 import { vpic, type Description, type ModelYears } from './vpic.ts';
 
 const FIRST_RAM_YEAR = 2011;
@@ -33,14 +34,6 @@ export function modelsOf(make: string): ModelYears[] {
   const models = vpic().modelsOf(nameKey(make));
   if (nameKey(make) === 'RAM') models.push({ model: 'Dakota', from: FIRST_RAM_YEAR, to: FIRST_RAM_YEAR + 1 });
   return models.map((years) => ({ ...years, model: BADGES[years.model] ?? years.model }));
-}
-
-/** A name without its case and punctuation, so that "Mercedes Benz" is "MERCEDES-BENZ" and "Citroën" is "Citroen". */
-export function nameKey(name: string): string {
-  return name
-    .normalize('NFD')
-    .toUpperCase()
-    .replace(/[^A-Z0-9]/g, '');
 }
 
 /** The make as `makes` spells it, if it is among them. */

@@ -4,7 +4,7 @@ import { problemFailure, type Transport } from '@companion/client';
 import { bytesSchema, endpoints, type Endpoint, type RowChange, type SyncedRow } from '@companion/domain';
 import { startTestServer, type TestServer } from '../../../testing/index.ts';
 import { realProfile } from '../../../testing/server-for-test.ts';
-import { restoreBackup, takeBackup } from '../../backup/index.ts';
+import { restoreBackup, takeBackup } from '../../backup/backups.ts';
 
 export const OIL_CHANGE = {
   date: '2026-03-01',
