@@ -44,7 +44,7 @@ function Panel({ title, subtitle, footer, onClose, hideClose, children }: Props)
       className="max-w-column rounded-t-sheet border-outline bg-page w-full shrink self-center border border-b-0"
     >
       <View className="px-gutter flex-row items-start gap-3 pb-1 pt-5">
-        <View className="flex-1 pt-2">{!cramped && heading} </View>
+        <View className="flex-1 pt-2">{!cramped && heading}</View>
         {!hideClose && <RoundButton icon={X} label="Close" onPress={onClose} />}
       </View>
       <ScrollBody bottomSpace={footer ? 20 : bottomSpace}>
