@@ -1,6 +1,8 @@
-import { STATUS_CODES } from 'node:http';
 import type { Problem } from '@companion/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+// An import would also load Node's HTTP client, which takes a tenth of the server's start.
+const { STATUS_CODES } = process.getBuiltinModule('node:http');
 
 /** Refuses a request. The message reaches the owner, so write it for them. */
 export class HttpProblem extends Error {

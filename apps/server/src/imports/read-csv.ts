@@ -24,6 +24,7 @@ interface Header {
 
 /** PostgreSQL refuses NUL in text, and the parser leaves the quotes on a cell that has a space after them. */
 function tidyCell(cell: string): string {
+  if (!/[\0"]/.test(cell)) return cell.trim();
   return cell
     .replaceAll('\0', '')
     .replace(/^"(.*)" +$/s, '$1')

@@ -15,11 +15,19 @@ export type AddRow = <Table extends GenerationTable>(
   row: Omit<Insertable<Tables[Table]>, 'generation'>,
 ) => Promise<void>;
 
-/** The server freezes while it waits for SQLite's one write lock, so the lock is left free for as long as it was held. */
+let lockFreeUntil = 0;
+
+/**
+ * The server freezes while it waits for SQLite's one write lock, so the lock is left free for as long as it was held.
+ * Reading the next rows counts toward that time.
+ */
 async function writeBriefly<Result>({ settings }: ServerContext, write: () => Promise<Result>): Promise<Result> {
+  const wait = lockFreeUntil - performance.now();
+  if (wait > 0 && engineOf(settings) === 'sqlite') await pause(wait);
   const started = performance.now();
   const result = await write();
-  if (engineOf(settings) === 'sqlite') await pause(performance.now() - started);
+  const ended = performance.now();
+  lockFreeUntil = ended + (ended - started);
   return result;
 }
 

@@ -11,7 +11,7 @@ const READS_A_WHOLE_PART = [
   // It has one row for each account.
   /"syncCounters"/,
   /^delete from "users"/,
-  /^select "(listing|id)" from "dealers"/,
+  /^select "listing" from "dealers" where "generation" = \?$/,
   // The index gives the order, so these stop at their limit.
   /^select .* order by "\w+" desc limit \?$/,
 ];

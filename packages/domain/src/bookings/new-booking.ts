@@ -15,7 +15,10 @@ export const MAX_UPCOMING_BOOKINGS = 10;
 export interface BookingSurroundings {
   /** Some row of the account has the wanted id, or had it. */
   isIdUsed: boolean;
+  /** At least those that are upcoming, and the one with the wanted id. */
   vehicleBookings: OwnerRow<'booking'>[];
+  /** Past ones too. */
+  vehicleBookingCount: number;
   vehicleRecalls: Recall[];
   dealer: Dealer | null;
   isSlotFull: boolean;
@@ -57,7 +60,7 @@ export function judgeBooking(wanted: NewBooking, around: BookingSurroundings, no
   if (upcoming.length >= MAX_UPCOMING_BOOKINGS) {
     return refused(409, `A vehicle can have ${MAX_UPCOMING_BOOKINGS} upcoming bookings. Cancel one first.`);
   }
-  if (vehicleBookings.length >= bookingEntity.maxPerParent) return refused(409, limitRefusal(bookingEntity).detail);
+  if (around.vehicleBookingCount >= bookingEntity.maxPerParent) return refused(409, limitRefusal(bookingEntity).detail);
   if (around.isSlotFull) return refused(409, 'That time was just taken. Choose another.');
 
   const made = { ...wanted, dealer, recall, sampleDesk, status: 'requested', createdAt: now.toISOString() };

@@ -39,16 +39,21 @@ export async function changeStatus(
   if (row?.fields) await writer.put({ ...row, fields: bookingEntity.schema.parse({ ...row.fields, status }) });
 }
 
-/** For a vehicle that is being deleted. A booking that is too near stays in the diary, and the app says to call. */
-export async function cancelWhereAllowed(writer: AccountWriter, vehicleId: string, now: Date): Promise<void> {
-  const entries = await writer.db
+/** The vehicle's bookings that hold a place after `now`. */
+export function upcomingEntries({ db, accountId }: AccountWriter, vehicleId: string, now: Date): Promise<DiaryEntry[]> {
+  return db
     .selectFrom('diary')
     .selectAll()
-    .where('accountId', '=', writer.accountId)
+    .where('accountId', '=', accountId)
     .where('slotStart', '>', now.toISOString())
     .where('vehicleId', '=', vehicleId)
+    .where('status', 'in', PENDING_STATUSES)
     .execute();
-  for (const entry of entries) {
+}
+
+/** For a vehicle that is being deleted. A booking that is too near stays in the diary, and the app says to call. */
+export async function cancelWhereAllowed(writer: AccountWriter, vehicleId: string, now: Date): Promise<void> {
+  for (const entry of await upcomingEntries(writer, vehicleId, now)) {
     if (!statusRefusal(entry, 'cancelled', now)) await changeStatus(writer, entry, 'cancelled', now);
   }
 }

@@ -20,7 +20,7 @@ import { checkRecalls } from '../recalls/index.ts';
 import { writeAccount } from '../sync/index.ts';
 import { requireVehicle } from '../vehicles/index.ts';
 import { hasDeskKey } from './desk-keys.ts';
-import { changeStatus, findEntry, readFullness } from './diary.ts';
+import { changeStatus, findEntry, readFullness, upcomingEntries } from './diary.ts';
 
 export async function listSlots(context: ServerContext, dealerId: string): Promise<FreeSlots> {
   const dealer = await findDealer(context, dealerId);
@@ -49,10 +49,13 @@ export function requestBooking(
     const dealer = await findDealer(context, dealerId);
     if (dealer) await lockSlot(context, dealerId, slotStart);
     const now = context.now();
+    const upcomingIds = (await upcomingEntries(writer, vehicleId, now)).map(({ bookingId }) => bookingId);
+    const bookings = await writer.getMany('booking', [id, ...upcomingIds]);
     const around = {
       dealer,
       isIdUsed: (await writer.find(id)) !== undefined,
-      vehicleBookings: await writer.list('booking', vehicleId),
+      vehicleBookings: bookings.filter(({ parentId }) => parentId === vehicleId),
+      vehicleBookingCount: await writer.count('booking', vehicleId),
       vehicleRecalls: wanted.recallId === null ? [] : (await checkRecalls(context, vehicle)).recalls,
       isSlotFull: dealer !== null && (await readFullness(db, dealer, now))(slotStart),
       sampleDesk: dealer !== null && context.profile.sample && !(await hasDeskKey(db, dealerId)),

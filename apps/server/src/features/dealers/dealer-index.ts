@@ -12,7 +12,7 @@ interface Selection {
   tree: KDBush;
 }
 
-function withClock(listing: DealerListing, now: Date): NetworkDealer {
+export function withClock(listing: DealerListing, now: Date): NetworkDealer {
   return { ...listing, clock: zoneClock(listing.timeZone, now) };
 }
 
@@ -20,6 +20,8 @@ function withClock(listing: DealerListing, now: Date): NetworkDealer {
 export class DealerIndex {
   readonly #byId: Map<string, DealerListing>;
   readonly #selections = new Map<string, Selection>();
+  /** Dealers that open and close together, so that one of them answers for all. */
+  #sameTimes?: DealerListing[][];
 
   constructor(listings: DealerListing[]) {
     this.#byId = new Map(listings.map((listing) => [listing.id, listing]));
@@ -46,14 +48,19 @@ export class DealerIndex {
     const known = this.#selections.get(key);
     if (known?.minute === minute) return known;
 
-    const listings = [...this.#byId.values()].filter(
-      ({ certifiedRepair, hours, timeZone }) =>
-        (!certified || certifiedRepair) && (!openNow || isOpenAt({ hours, clock: zoneClock(timeZone, now) }, now)),
-    );
+    const candidates = openNow ? this.#openAt(now) : [...this.#byId.values()];
+    const listings = candidates.filter(({ certifiedRepair }) => !certified || certifiedRepair);
     const tree = new KDBush(listings.length);
     for (const { lng, lat } of listings) tree.add(lng, lat);
     const selection = { minute, listings, tree: tree.finish() };
     this.#selections.set(key, selection);
     return selection;
+  }
+
+  #openAt(now: Date): DealerListing[] {
+    this.#sameTimes ??= [
+      ...Map.groupBy(this.#byId.values(), ({ timeZone, hours }) => JSON.stringify([timeZone, hours])).values(),
+    ];
+    return this.#sameTimes.filter(([first]) => isOpenAt(withClock(first!, now), now)).flat();
   }
 }

@@ -1,6 +1,7 @@
 import { dealerIdSchema, phoneNumberSchema, textOfAtMost, WEEKDAYS, type Weekday } from '@companion/domain';
 import { z } from 'zod';
 import { numberCell, optionalCell, yesNoCell, type CsvLayout } from '../../imports/index.ts';
+import { remember } from '../../remember.ts';
 
 const words = textOfAtMost(200)
   .min(1, 'It is empty.')
@@ -30,23 +31,19 @@ function degreesCell(limit: number): z.ZodType<number, string> {
   return numberCell(degreesSchema, 3);
 }
 
-const zoneNames = new Map<string, string | undefined>();
-
 /** "EST" is a real zone that never changes its clocks, which is not what a list means by it. */
 function readZone(name: string): string | undefined {
-  if (!zoneNames.has(name)) {
-    try {
-      zoneNames.set(name, new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions().timeZone);
-    } catch {
-      return undefined;
-    }
+  try {
+    const { timeZone } = new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions();
+    return name.includes('/') ? timeZone : undefined;
+  } catch {
+    return undefined;
   }
-  return name.includes('/') ? zoneNames.get(name) : undefined;
 }
 
 const zoneCell = z
   .string()
-  .transform(readZone)
+  .transform(remember(readZone))
   .pipe(z.string('Write a zone such as America/Chicago, or leave it empty to go by the ZIP code.'));
 
 const capacityCell = z

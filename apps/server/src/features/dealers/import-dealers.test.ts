@@ -129,3 +129,8 @@ it.each([{ id: '1.23E+11' }, { zip: '6.06E+08' }, { phone: '6.18E+09' }, { lat: 
     expect(log).toEqual([expect.stringMatching(`^Line 2: ${Object.keys(cells)[0]} .*digits may be lost`)]);
   },
 );
+
+it('finds no dealer for an id that a database would refuse', async () => {
+  await load(csv({}));
+  expect(await findDealer(server.context, 'A1\0')).toBeNull();
+});

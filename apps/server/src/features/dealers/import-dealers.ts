@@ -2,6 +2,7 @@ import { formatCount, kmBetween, weekOf, type Coordinates, type WeekHours } from
 import type { ServerContext } from '../../feature.ts';
 import { findLoaded, readCsv, replaceDataset, type ImportFile } from '../../imports/index.ts';
 import { OperatorError } from '../../operator-error.ts';
+import { remember } from '../../remember.ts';
 import { dealerLayout, type DealerRow } from './dealer-row.ts';
 import { DEFAULT_SLOT_CAPACITY, type DealerListing } from './listing.ts';
 import { joinHours, readDayHours } from './read-hours.ts';
@@ -13,11 +14,13 @@ const MAX_DEALERS = 200_000;
 /** Wider than any ZIP area, and narrower than a lost minus sign or swapped columns. */
 const MAX_KM_FROM_ZIP = 500;
 
+const shiftsOf = remember(readDayHours);
+
 function readWeek(row: DealerRow): WeekHours | null {
   const week = weekOf((day) => {
     const text = row[day] || joinHours(row[`${day}Open`], row[`${day}Close`]);
     try {
-      return readDayHours(text);
+      return shiftsOf(text);
     } catch (error) {
       throw new OperatorError(`${day} ${JSON.stringify(text)}: ${(error as Error).message}`);
     }

@@ -3,7 +3,7 @@ import type { Dataset } from '../../imports/index.ts';
 
 declare module '../../db/tables.ts' {
   interface Tables {
-    /** `listing` is a `DealerListing` as JSON. A list is only ever read whole, into the index. */
+    /** `listing` is a `DealerListing` as JSON. */
     dealers: { generation: number; id: string; listing: string };
   }
 }

@@ -1,8 +1,7 @@
 import { join } from 'node:path';
 import type { Coordinates } from '@companion/domain';
-import Sqlite from 'better-sqlite3';
+import { openReference } from '../../db/reference.ts';
 import { REFERENCE_DIR } from '../../folders.ts';
-import { OperatorError } from '../../operator-error.ts';
 
 export const ZIPS_PATH = join(REFERENCE_DIR, 'zips.sqlite');
 
@@ -21,12 +20,7 @@ export interface Zips {
 }
 
 function open(): Zips {
-  let db: Sqlite.Database;
-  try {
-    db = new Sqlite(ZIPS_PATH, { readonly: true });
-  } catch {
-    throw new OperatorError(`The ZIP data is missing from ${ZIPS_PATH}. Run "npm run setup".`);
-  }
+  const db = openReference(ZIPS_PATH, 'ZIP');
   const byCode = db.prepare<[string], ZipArea>('select * from zip where zip = ?');
   const byPosition = db.prepare<Coordinates, ZipArea>(`
     select * from zip where lat between :lat - 0.5 and :lat + 0.5 and lng between :lng - 0.5 and :lng + 0.5

@@ -1,4 +1,5 @@
 import { nameKey } from '@companion/domain';
+import { remember } from '../../remember.ts';
 import { modelsOf } from '../vin/index.ts';
 
 /** A vehicle, as a campaign or the VIN data names it. */
@@ -89,14 +90,9 @@ function modelsMeant({ make, model, year }: NamedVehicle, models: Model[]): Mode
   return models.filter(({ key }) => isOneTypoApart(name.key, key));
 }
 
-const catalogs = new Map<string, Model[]>();
-
-function catalogOf(make: string): Model[] {
-  const models =
-    catalogs.get(make) ?? modelsOf(make).map(({ model, ...years }) => ({ ...readName(make, model), ...years }));
-  catalogs.set(make, models);
-  return models;
-}
+const catalogOf = remember((make): Model[] =>
+  modelsOf(make).map(({ model, ...years }) => ({ ...readName(make, model), ...years })),
+);
 
 /** A campaign may be filed under a sister make, as with DODGE PROMASTER. */
 function sisterModelsMeant(campaign: NamedVehicle, sister: string): Model[] {

@@ -22,8 +22,12 @@ export class AccountRows {
   }
 
   async get<Name extends EntityName>(entity: Name, id: string): Promise<OwnerRow<Name> | null> {
-    const [row] = await this.byIds([id]);
-    return row?.fields && row.entity === entity ? toOwnerRow(entity, row) : null;
+    return (await this.getMany(entity, [id]))[0] ?? null;
+  }
+
+  async getMany<Name extends EntityName>(entity: Name, ids: string[]): Promise<OwnerRow<Name>[]> {
+    const rows = await this.byIds(ids);
+    return rows.flatMap((row) => (row.fields && row.entity === entity ? [toOwnerRow(entity, row)] : []));
   }
 
   async list<Name extends EntityName>(entity: Name, parentId: string | null): Promise<OwnerRow<Name>[]> {

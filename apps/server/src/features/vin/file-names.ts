@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { remember } from '../../remember.ts';
 import { EVERY_MODEL, exactModelKey, findMake, modelsOf } from './names.ts';
 
 /** A cell of an operator's file that gives the make as `makes` spells it. */
@@ -9,12 +10,10 @@ export function makeCell(makes: readonly string[]): z.ZodType<string, string> {
     .pipe(z.string(`Write one of: ${makes.join(', ')}.`));
 }
 
-const knownKeys = new Map<string, Set<string>>();
+const modelKeysOf = remember((make) => new Set(modelsOf(make).map(({ model }) => exactModelKey(make, model))));
 
 /** Whether the VIN data has the model that a file names. If not, the name may be misspelled. */
 export function isKnownModel(make: string, model: string): boolean {
-  const keys =
-    knownKeys.get(make) ?? new Set([EVERY_MODEL, ...modelsOf(make).map((known) => exactModelKey(make, known.model))]);
-  knownKeys.set(make, keys);
-  return keys.has(exactModelKey(make, model));
+  const key = exactModelKey(make, model);
+  return key === EVERY_MODEL || modelKeysOf(make).has(key);
 }

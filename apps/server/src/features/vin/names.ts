@@ -1,8 +1,11 @@
 import { nameKey } from '@companion/domain';
+import { remember } from '../../remember.ts';
 import { vpic, type Description, type ModelYears } from './vpic.ts';
 
 const FIRST_RAM_YEAR = 2011;
 const PLATFORM_CODES = /^D[A-Z]\d\b/;
+
+const makeKey = remember(nameKey);
 
 const BADGES: Record<string, string> = {
   'Giulia (952)': 'Giulia',
@@ -26,7 +29,7 @@ export function asSold(found: Description, year: number): Description {
 
 /** The make that a vehicle was sold under, where a government list says Dodge for a Ram. */
 export function makeAsSold(make: string, model: string, year: number): string {
-  return nameKey(make) === 'DODGE' && year >= FIRST_RAM_YEAR && /^(RAM|DAKOTA)/.test(nameKey(model)) ? 'Ram' : make;
+  return makeKey(make) === 'DODGE' && year >= FIRST_RAM_YEAR && /^(RAM|DAKOTA)/.test(nameKey(model)) ? 'Ram' : make;
 }
 
 /** The models that decoding can give for a make, with their first and last model years. */
@@ -38,8 +41,8 @@ export function modelsOf(make: string): ModelYears[] {
 
 /** The make as `makes` spells it, if it is among them. */
 export function findMake(name: string, makes: readonly string[]): string | undefined {
-  const key = nameKey(name);
-  return makes.find((make) => nameKey(make) === key);
+  const key = makeKey(name);
+  return makes.find((make) => makeKey(make) === key);
 }
 
 export const EVERY_MODEL = '';

@@ -1,5 +1,4 @@
-import Sqlite from 'better-sqlite3';
-import { OperatorError } from '../../operator-error.ts';
+import { openReference } from '../../db/reference.ts';
 import { ELEMENT, EXTRACT_PATH, OPEN_ENDED } from './extract-file.ts';
 
 /** A prefix that goes unused for longer is taken to be retired. */
@@ -58,14 +57,7 @@ const PATTERNS_OF_YEAR = `
 const PRECEDENCE = '(year_from << 32) - rank';
 
 function open(): Vpic {
-  let db: Sqlite.Database;
-  try {
-    db = new Sqlite(EXTRACT_PATH, { readonly: true });
-  } catch {
-    throw new OperatorError(`The VIN data is missing from ${EXTRACT_PATH}. Run "npm run setup".`);
-  }
-  // Nothing writes to the file, so one lock can serve every query.
-  db.pragma('locking_mode = exclusive');
+  const db = openReference(EXTRACT_PATH, 'VIN');
   const prefix = db.prepare<[string], Prefix>('select wmi, position_seven as positionSeven from prefix where wmi = ?');
   const coverage = db.prepare('select 1 from prefix_schema where wmi = ? and ? between year_from and year_to + ?');
   const model = db.prepare<object, { make: string; model: string | null; schema: number }>(

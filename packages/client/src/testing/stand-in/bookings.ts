@@ -44,9 +44,11 @@ export const bookingCalls: StandInCalls<typeof bookingEndpoints> = {
   },
   requestBooking({ world, account, body }) {
     const { id, vehicleId, dealerId, slotStart } = body;
+    const vehicleBookings = account.list('booking', vehicleId);
     const around = {
       isIdUsed: account.rows.has(id),
-      vehicleBookings: account.list('booking', vehicleId),
+      vehicleBookings,
+      vehicleBookingCount: vehicleBookings.length,
       vehicleRecalls: recallCalls.checkRecalls({ world, account, params: { id: vehicleId } }).recalls,
       dealer: dealerNetwork(world).get(dealerId) ?? null,
       isSlotFull: isFull(world, dealerId, slotStart),
