@@ -1,5 +1,5 @@
 import { formatMileage } from '@companion/domain';
-import { Text, Touchable, useColors } from '@companion/ui';
+import { Text, Touchable, useColors, useCramped } from '@companion/ui';
 import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
@@ -9,15 +9,13 @@ import { layOutPlot, PIN_SPACING, type PlotLayout } from './plot-layout';
 
 const WIDTH_UNTIL_MEASURED = 348;
 
-function Backdrop({
-  layout,
-  width,
-  selectedId,
-}: {
+interface BackdropProps {
   layout: PlotLayout;
   width: number;
   selectedId: string | null;
-}): ReactNode {
+}
+
+function Backdrop({ layout, width, selectedId }: BackdropProps): ReactNode {
   const colors = useColors();
   const { origin, ring, pins } = layout;
   const centre = { cx: origin.x, cy: origin.y };
@@ -54,6 +52,7 @@ function Backdrop({
 /** The dealers by distance and direction, north up, for when there are no map tiles. */
 export function PinPlot({ onSelect, ...map }: PinMapProps): ReactNode {
   const [width, setWidth] = useState(WIDTH_UNTIL_MEASURED);
+  const cramped = useCramped();
   const layout = layOutPlot(map, width);
   return (
     <View
@@ -64,11 +63,13 @@ export function PinPlot({ onSelect, ...map }: PinMapProps): ReactNode {
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
     >
       <Backdrop layout={layout} width={width} selectedId={map.selectedId} />
-      <View className="absolute left-4 top-2">
-        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
-          {`North is up · Rings every ${formatMileage(layout.ring.distance, map.unit)}`}
-        </Text>
-      </View>
+      {!cramped && (
+        <View className="absolute left-4 top-2">
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
+            {`North is up · Rings every ${formatMileage(layout.ring.distance, map.unit)}`}
+          </Text>
+        </View>
+      )}
       {layout.pins.map(({ pin, number, x, y }) => (
         <Touchable
           key={pin.id}

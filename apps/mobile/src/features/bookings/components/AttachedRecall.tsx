@@ -1,4 +1,4 @@
-import { Card, Pill, RoundButton, Text } from '@companion/ui';
+import { Card, Pill, RoundButton, Text, useCramped } from '@companion/ui';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,11 +12,12 @@ interface Props {
 
 export function AttachedRecall({ vehicleId, recallId, onRemove }: Props): ReactNode {
   const recall = useSavedRecalls(vehicleId).data?.value.recalls.find(({ id }) => id === recallId);
+  const cramped = useCramped();
   const caution = recall && bookingCaution(recall);
   return (
     <Card className="gap-2">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-0.5">
+      <View className={cramped ? 'items-start gap-2' : 'flex-row items-center gap-3'}>
+        <View className="max-w-full shrink grow gap-0.5">
           <Text variant="label">Recall attached</Text>
           <Text weight="semibold">{recall?.title ?? "Its details aren't on this phone"}</Text>
         </View>

@@ -1,5 +1,5 @@
 import { isUpcoming, wallClock } from '@companion/domain';
-import { Button, Card, Icon, Pill, RoundButton, Text, type Glyph } from '@companion/ui';
+import { Button, Card, Icon, Pill, RoundButton, Text, useCramped, type Glyph } from '@companion/ui';
 import { router } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
@@ -37,6 +37,7 @@ function Fact({ icon, text }: { icon: Glyph; text: string }): ReactNode {
 export function BookingCard({ booking, vehicle, now }: Props): ReactNode {
   const { dealer, recall, comment, sampleDesk } = booking;
   const { note, ...status } = describeStatus(booking, now);
+  const cramped = useCramped();
   const start = new Date(booking.slotStart);
   const year = wallClock(dealer.clock, start).year();
   const remark = sampleDesk ? 'This is a sample booking. No real dealer expects you.' : note;
@@ -65,8 +66,8 @@ export function BookingCard({ booking, vehicle, now }: Props): ReactNode {
         {recall && <Fact icon={ShieldAlert} text={`Recall ${recall.campaignCode}: ${recall.title}`} />}
         {comment ? <Fact icon={NotebookText} text={comment} /> : null}
       </View>
-      <Card variant="inset" className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <Card variant="inset" className={cramped ? 'gap-2' : 'flex-row items-center gap-3'}>
+        <View className="shrink grow">
           <Text weight="medium">{dealer.name}</Text>
           <Text selectable variant="small" tone="secondary">
             {dealer.address}

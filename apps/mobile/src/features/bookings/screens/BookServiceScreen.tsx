@@ -1,6 +1,6 @@
 import { isFailure } from '@companion/client';
 import { formatSlot, isUpcoming } from '@companion/domain';
-import { Button, FlowShell, FormTextField, ListRow, Notice, RowGroup, Text } from '@companion/ui';
+import { Button, FlowShell, FormTextField, ListRow, Notice, RowGroup, Text, useCramped } from '@companion/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -46,6 +46,7 @@ function BookService({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const services = useController({ control, name: 'serviceTypes' }).field;
   const slot = useController({ control, name: 'slotStart' }).field;
   const online = useOnline();
+  const cramped = useCramped();
   const missing = (errors.dealerId ?? errors.serviceTypes ?? errors.slotStart)?.message;
 
   const footer = (
@@ -60,7 +61,7 @@ function BookService({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       <Button
         size="large"
         label={isFailure(failure, 'timeout', 'offline', 'server') ? 'Retry' : 'Request booking'}
-        detail={slot.value && free.data ? formatSlot(free.data.clock, slot.value) : undefined}
+        detail={slot.value && free.data && !cramped ? formatSlot(free.data.clock, slot.value) : undefined}
         busy={isSending}
         onPress={submit}
       />

@@ -1,5 +1,5 @@
 import { openingStatus, type Dealer } from '@companion/domain';
-import { classes, Pill, spoken, Text, Touchable } from '@companion/ui';
+import { classes, Pill, spoken, Text, Touchable, useCramped } from '@companion/ui';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
@@ -20,16 +20,21 @@ interface Props {
 
 export function DealerRow({ dealer, number, distance, now, selected, chosenLabel, onPress }: Props): ReactNode {
   const status = openingStatus(dealer, now);
+  const cramped = useCramped();
   const certified = dealer.certifiedRepair ? 'Certified repair' : undefined;
   return (
     <Touchable
       label={spoken(`${number}`, dealer.name, distance, dealer.address, openingWords(status), chosenLabel, certified)}
       aria-current={selected}
       onPress={onPress}
-      className={classes('flex-row items-start gap-3 rounded-control px-2 py-3', selected && 'bg-inset')}
+      className={classes(
+        'items-start rounded-control px-2 py-3',
+        cramped ? 'gap-1' : 'flex-row gap-3',
+        selected && 'bg-inset',
+      )}
     >
       <PinBadge number={number} selected={selected} />
-      <View className="flex-1 gap-0.5">
+      <View className="shrink grow gap-0.5 self-stretch">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text weight="semibold" className="shrink grow basis-32">
             {dealer.name}

@@ -39,7 +39,7 @@ function Locator({ vehicleId, mode: openedIn }: Params): ReactNode {
           tone="action"
           icon={MapPin}
           title="No preferred dealer yet"
-          text="Choose one below. Bookings start with it, and its number stays on this phone."
+          text="Choose one below to book service faster and keep its number at hand."
         />
       )}
       <Segments label="Which dealers" options={MODES} value={mode} onChange={setMode} />

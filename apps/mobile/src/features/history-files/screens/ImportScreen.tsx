@@ -56,11 +56,17 @@ function Import({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   }
 
   const hasWork = plan && plan.records.length + plan.unanswered.length > 0;
+  const choose = {
+    icon: FolderOpen,
+    label: file ? 'Choose another file' : 'Choose a CSV file',
+    busy: choosing.isPending,
+    onPress: () => choosing.mutate(),
+  };
   const footer = (
     <>
       <FailureNotice title="Couldn't open that file" error={choosing.error} />
       <FailureNotice title="Nothing was imported" error={saving.error} />
-      {hasWork && (
+      {hasWork ? (
         <Button
           size="large"
           label={importLabel(plan)}
@@ -68,15 +74,9 @@ function Import({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
           busy={saving.isPending}
           onPress={() => save(plan)}
         />
+      ) : (
+        <Button size="large" {...choose} />
       )}
-      <Button
-        size={hasWork ? 'regular' : 'large'}
-        variant={hasWork ? 'quiet' : 'primary'}
-        icon={FolderOpen}
-        label={file ? 'Choose another file' : 'Choose a CSV file'}
-        busy={choosing.isPending}
-        onPress={() => choosing.mutate()}
-      />
     </>
   );
   return (
@@ -90,6 +90,7 @@ function Import({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
               <Problems problems={plan.problems} />
               <RecordList records={plan.records} onOpen={setOpenLine} />
               <Remarks remarks={file.sheet.remarks} />
+              {hasWork && <Button variant="secondary" {...choose} />}
             </>
           ) : (
             <Sources />

@@ -1,6 +1,6 @@
 import type { VehicleSchedule } from '@companion/client';
 import { serviceTypeLabel, type ScheduleItem } from '@companion/domain';
-import { Card, IconCircle, spoken, Text, Touchable } from '@companion/ui';
+import { Card, IconCircle, spoken, Text, Touchable, useCramped } from '@companion/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,6 +20,7 @@ interface Props {
 export function ItemCard({ vehicleId, item, schedule }: Props): ReactNode {
   const { serviceType, state } = item;
   const [name, gap] = [serviceTypeLabel(serviceType), gapHeadline(item)];
+  const cramped = useCramped();
   const forecast = describeForecast(item, schedule.pace, schedule.today);
   return (
     <Card className="gap-4">
@@ -29,7 +30,9 @@ export function ItemCard({ vehicleId, item, schedule }: Props): ReactNode {
         className="gap-3"
       >
         <View className="flex-row items-center gap-3">
-          <IconCircle icon={serviceIcon(serviceType)} tone={state === 'ok' ? 'action' : STATE_LOOKS[state].tone} />
+          {!cramped && (
+            <IconCircle icon={serviceIcon(serviceType)} tone={state === 'ok' ? 'action' : STATE_LOOKS[state].tone} />
+          )}
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <View className="shrink">
               <Text weight="semibold">{name}</Text>

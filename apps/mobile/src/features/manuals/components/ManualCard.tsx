@@ -1,5 +1,5 @@
 import { formatDay, formatFileSize, localDay } from '@companion/domain';
-import { askToConfirm, Button, ButtonRow, Card, IconCircle, Pill, ProgressBar, Text } from '@companion/ui';
+import { askToConfirm, Button, ButtonRow, Card, IconCircle, Pill, ProgressBar, Text, useCramped } from '@companion/ui';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
@@ -30,6 +30,7 @@ export function ManualCard({ manual }: { manual: SavedManual }): ReactNode {
   const transfer = useDownload(manual);
   const removal = useRemoveDownload(manual);
   const running = transfer?.state === 'running' ? transfer : undefined;
+  const cramped = useCramped();
   const size = formatFileSize(sizeBytes);
 
   const open = (): void => router.push({ pathname: '/vehicle/[id]/manual', params: { id: vehicleId, manualId: id } });
@@ -50,7 +51,7 @@ export function ManualCard({ manual }: { manual: SavedManual }): ReactNode {
   return (
     <Card className="gap-4">
       <View className="flex-row gap-3">
-        <IconCircle icon={BookOpen} size={48} />
+        {!cramped && <IconCircle icon={BookOpen} size={48} />}
         <View className="flex-1">
           <Text variant="heading">{title}</Text>
           <Text tabular variant="small" tone="secondary">

@@ -32,7 +32,7 @@ function DriverForm({ opened }: { opened: Fields<'driver'> }): ReactNode {
       </Text>
       <FormTextField control={control} name="name" label="Name" autoComplete="name" autoCapitalize="words" />
       <FormTextField control={control} name="phone" label="Phone" autoComplete="tel" inputMode="tel" />
-      <SectionHeading title="Second roadside number" detail="If you also have coverage from a motor club or insurer" />
+      <SectionHeading title="Second roadside number" detail="Such as your motor club's or insurer's" />
       <FormTextField optional control={control} name="ownRoadsideName" label="Provider" autoCapitalize="words" />
       <FormTextField optional control={control} name="ownRoadsideNumber" label="Provider's phone" inputMode="tel" />
     </FlowShell>

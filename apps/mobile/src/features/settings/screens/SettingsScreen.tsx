@@ -1,4 +1,16 @@
-import { Button, Card, Icon, IconCircle, ListRow, Notice, RowGroup, Screen, showToast, Text } from '@companion/ui';
+import {
+  Button,
+  Card,
+  Icon,
+  IconCircle,
+  ListRow,
+  Notice,
+  RowGroup,
+  Screen,
+  showToast,
+  Text,
+  useCramped,
+} from '@companion/ui';
 import { router } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
@@ -26,13 +38,14 @@ export function SettingsScreen(): ReactNode {
   const { ownerWebsite, sample } = useMakerProfile();
   const details = useAccountDetails().data;
   const driver = useDriver().data;
+  const cramped = useCramped();
   const isGuest = details?.email === null;
   const signOut = useLeaveAccount({ title: 'Sign out?', confirmLabel: 'Sign out' });
   const deletion = useAccountDeletion();
   return (
     <Screen underTabBar title="Settings">
       <Card variant="lead" className="flex-row items-center gap-4">
-        <IconCircle icon={UserRound} size={56} />
+        {!cramped && <IconCircle icon={UserRound} size={56} />}
         <View className="flex-1">
           <Text variant="heading">{details?.displayName ?? 'Signed in'}</Text>
           <Text selectable variant="small" tone="secondary">

@@ -19,7 +19,7 @@ body {
 main { display: grid; gap: 20px; max-width: 440px; margin: auto; padding: clamp(20px, 10vw - 20px, 10vh) 20px 32px; }
 main, form, section, header { grid-template-columns: minmax(0, 1fr); }
 header { display: grid; gap: 4px; }
-h1 { font-size: 2rem; line-height: 1.25; font-weight: 700; letter-spacing: -0.02em; }
+h1 { font-size: min(2rem, 13vw); line-height: 1.25; font-weight: 700; letter-spacing: -0.02em; }
 header p, .note { color: var(--secondary); }
 strong { color: var(--ink); font-weight: 600; }
 .brand { display: flex; flex-wrap: wrap; align-items: center; gap: 12px; margin-bottom: 16px; font-weight: 600; }
@@ -39,8 +39,13 @@ label { display: block; font-size: 0.875rem; line-height: 1.43; font-weight: 600
 .field > input[readonly] { border-color: transparent; background: var(--inset); color: var(--secondary); }
 .field > input[aria-invalid] { border-color: var(--danger); outline-color: var(--danger); }
 .field > input:focus-visible { outline-offset: -1px; }
-.check { display: flex; align-items: center; gap: 12px; min-height: 48px; font-weight: 500; }
-.check input { flex: none; width: 24px; height: 24px; accent-color: var(--danger); }
+.check { display: flex; align-items: center; margin-left: -12px; font-weight: 500; }
+.check input { appearance: none; flex: none; display: grid; place-content: center; width: 48px; height: 48px; border-radius: 16px; }
+.check input::before {
+  content: ''; width: 20px; height: 20px; border: 2px solid var(--field-outline); border-radius: 8px;
+  color: var(--on-action); font: 700 16px/20px system-ui; text-align: center;
+}
+.check input:checked::before { content: '✓'; border-color: var(--danger); background: var(--danger); }
 .note, .error, .alert { font-size: 0.875rem; line-height: 1.43; }
 .error, .alert { color: var(--danger); font-weight: 500; }
 .alert { padding: 12px 16px; border-radius: 16px; background: var(--danger-tint); }
