@@ -1,7 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { seedBooking, travelTo } from './support/bookings.ts';
 import { blockApi, expect, restoreApi, screenshot, test } from './support/index.ts';
-import { button, callApi, field, seedSampleVehicle, seedVehicle, shown, signInAsGuest } from './support/owner.ts';
+import {
+  button,
+  callApi,
+  field,
+  seedRow,
+  seedSampleVehicle,
+  seedVehicle,
+  shown,
+  signInAsGuest,
+} from './support/owner.ts';
 
 test.use({ ownServer: true, timezoneId: 'Pacific/Honolulu' });
 test.beforeEach(({ page }) => signInAsGuest(page));
@@ -81,9 +90,18 @@ test("the desk's answers reach the list, and completing adds a record but leaves
   expect(await callApi(page, 'GET', `/vehicles/${id}/recalls`)).toMatchObject({ recalls });
 });
 
-test('a declined booking stays on top, and leads to a new one', async ({ page, server }) => {
+test('a request shows in Maintenance, and once declined it stays on top and leads to a new one', async ({
+  page,
+  server,
+}) => {
   const nickname = 'The long-suffering family car that goes everywhere';
-  const booking = await seedBooking(page, server, await seedVehicle(page, { nickname }));
+  const id = await seedVehicle(page, { nickname });
+  const booking = await seedBooking(page, server, id);
+  const serviceTypes = ['oil_change', 'transmission_fluid'];
+  await seedRow(page, 'record', id, { date: '2020-01-06', odometer: 20_000, odometerUnit: 'mi', serviceTypes });
+  await page.goto(`/vehicle/${id}/maintenance`);
+  await expect(button(page, 'See booking: Oil change')).toBeVisible();
+  await screenshot(page, 'maintenance-booked');
   await booking.answer('decline');
   await page.goto('/bookings');
   await expect(shown(page, 'Upcoming')).toBeVisible();

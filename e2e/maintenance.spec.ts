@@ -108,6 +108,19 @@ test('a used car is asked for its records, and is never thousands of miles overd
   await dateField(page).fill(daysAgo(40));
   await button(page, 'Save').click();
   await expect(shown(page, /Due at 99,000 mi/)).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Update odometer').click();
+  await field(page, 'Odometer').fill('90,000');
+  await button(page, 'Save').click();
+  await button(page, 'Yes, use 90,000 mi').click();
+  await expect(button(page, 'Fix record')).toBeVisible();
+  await expect(field(page, 'Odometer')).toBeHidden();
+  await screenshot(page, 'maintenance-record-too-high');
+  await button(page, 'Fix record').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'Delete this record?')).toBeVisible();
+  await screenshot(page, 'record-delete');
 });
 
 test('History totals, searches and filters', async ({ page }) => {

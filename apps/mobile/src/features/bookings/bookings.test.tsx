@@ -1,7 +1,7 @@
 import { timeoutFailure } from '@companion/client';
 import { CANNED_DEALERS } from '@companion/client/testing';
 import { expect, jest, test } from '@jest/globals';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press, restartApp } from '@/testing/app';
 import { putBooking } from '@/testing/bookings';
 import { phone } from '@/testing/phone';
@@ -98,4 +98,19 @@ test('ten times the bookings are not ten times the renders', async () => {
     await screen.findByText(count === 25 ? 'Requested' : 'Declined');
   });
   expect(growth).toBeLessThan(4);
+});
+
+test('a service that is booked says so in Maintenance, until the booking is declined', async () => {
+  const id = await ownerWithVehicle();
+  const bookingId = putBooking(id, 'confirmed', DAY);
+  await launchApp(`/vehicle/${id}/service?serviceType=oil_change`);
+  await screen.findByText(/^Confirmed · /);
+  await press('See booking: Oil change');
+  await screen.findByText('Upcoming');
+
+  putBooking(id, 'declined', DAY, bookingId);
+  await restartApp(`/vehicle/${id}/service?serviceType=oil_change`);
+  await screen.findByText('Track this service');
+  await waitFor(() => expect(screen.queryByText(/^Confirmed · /)).toBeNull());
+  expect(screen.getByRole('button', { name: 'Book: Oil change' })).toBeOnTheScreen();
 });

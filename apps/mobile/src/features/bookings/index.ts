@@ -1,4 +1,4 @@
 export { BookingsBackground, removeAccountEvents } from './calendar-events';
 export { BookingsScreen } from './screens/BookingsScreen';
 export { BookServiceScreen } from './screens/BookServiceScreen';
-export { useBookingNoteOnDelete, useBookingStatus } from './status';
+export { useBookingNoteOnDelete, useBookingStatus, useServiceBooking } from './status';

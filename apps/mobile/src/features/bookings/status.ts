@@ -1,3 +1,4 @@
+import { isUpcoming, serviceKey } from '@companion/domain';
 import { useOnline } from '@/shared/app-state';
 import type { OwnedVehicle } from '@/shared/queries';
 import type { StatusLine } from '@/shared/status-line';
@@ -14,4 +15,13 @@ export function useBookingStatus(vehicle: OwnedVehicle): StatusLine | undefined 
 /** For the question before deleting a vehicle: what becomes of its upcoming bookings. */
 export function useBookingNoteOnDelete(vehicle: OwnedVehicle): string | undefined {
   return noteOnDelete(useSavedBookings(vehicle.id).data ?? [], useNow(), useOnline());
+}
+
+/** The vehicle's next booking that includes this service, if it has one. */
+export function useServiceBooking(vehicleId: string, serviceType: string): StatusLine | undefined {
+  const now = useNow();
+  const booked = useSavedBookings(vehicleId).data?.find(
+    (booking) => isUpcoming(booking, now) && booking.serviceTypes.map(serviceKey).includes(serviceKey(serviceType)),
+  );
+  return booked && bookingLine([booked], now);
 }
