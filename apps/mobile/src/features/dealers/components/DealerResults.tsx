@@ -1,5 +1,5 @@
 import { formatNearness, kmBetween, type Dealer, type DistanceUnit } from '@companion/domain';
-import { Button, Divider, Pill, Text, useAnnouncement } from '@companion/ui';
+import { Button, Divider, Pill, Text, useAnnouncement, useCramped } from '@companion/ui';
 import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAP_OVERLAP, PinMap } from '@/device/map';
@@ -34,6 +34,7 @@ export function DealerResults({ found, title, unit, now, callFirst, ...choice }:
   // The dealer itself, so that its sheet stays open even if it drops off the list at closing time.
   const [selected, setSelected] = useState<Dealer | null>(null);
   const [detailsOpen, setDetailsOpen] = useState(false);
+  const cramped = useCramped();
   useAnnouncement(title);
 
   const dealers = showsAll ? found.dealers : found.dealers.slice(0, ROWS_AT_FIRST);
@@ -60,7 +61,7 @@ export function DealerResults({ found, title, unit, now, callFirst, ...choice }:
         {dealers.map((dealer, index) => (
           <Fragment key={dealer.id}>
             {index > 0 && (
-              <View className="ml-13 mr-2">
+              <View className={cramped ? 'mx-2' : 'ml-13 mr-2'}>
                 <Divider />
               </View>
             )}

@@ -36,7 +36,7 @@ export function DealerRow({ dealer, number, distance, now, selected, chosenLabel
       <PinBadge number={number} selected={selected} />
       <View className="shrink grow gap-0.5 self-stretch">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text weight="semibold" className="shrink grow basis-32">
+          <Text weight="semibold" className={classes('shrink grow', cramped ? 'basis-full' : 'basis-32')}>
             {dealer.name}
           </Text>
           <Text tabular variant="small" weight="semibold" tone="secondary">
