@@ -5,10 +5,17 @@ import { button, seedVehicle, shown, signInAsGuest } from './support/owner.ts';
 const inViewer = (page: Page, selector: string): Locator => page.frameLocator('iframe').locator(selector);
 const pageText = (page: Page, number: number): Locator => inViewer(page, `[data-page-number="${number}"] .textLayer`);
 
-async function openManuals(page: Page): Promise<void> {
+async function openManualsOffline(page: Page): Promise<void> {
   await signInAsGuest(page);
   await seedVehicle(page);
+  await blockApi(page);
   await button(page, /^Manuals/).click();
+  await expect(shown(page, "Couldn't load the manuals")).toBeVisible();
+}
+
+async function reconnect(page: Page): Promise<void> {
+  await restoreApi(page);
+  await button(page, 'Retry').click();
 }
 
 /** Each page's text is followed by 200 KB of padding, as pictures would follow it. */
@@ -38,7 +45,9 @@ function longPdf(pageCount: number): string {
 test('a sample manual is downloaded, read offline and removed', async ({ page }) => {
   const refused: string[] = [];
   page.on('console', (message) => /Content Security Policy/i.test(message.text()) && refused.push(message.text()));
-  await openManuals(page);
+  await openManualsOffline(page);
+  await screenshot(page, 'manuals-never-loaded');
+  await reconnect(page);
   await button(page, "Download Owner's manual").click();
   await expect(shown(page, 'Available offline')).toBeVisible();
   await screenshot(page, 'manuals-list');
@@ -82,7 +91,8 @@ test.describe('imported manuals', () => {
     await server.companion('import', 'manuals', await server.saveFile('manuals.csv', list));
     let fetched = 0;
     page.on('request', (request) => (fetched += Number(new URL(request.url()).searchParams.get('length'))));
-    await openManuals(page);
+    await openManualsOffline(page);
+    await reconnect(page);
     await expect(shown(page, 'PDF · 20 MB')).toBeVisible();
 
     await button(page, 'Read Handbook').click();

@@ -46,9 +46,12 @@ export function describeDue({ dueOdometer, dueDate, unit }: ScheduleItem): strin
 
 const DAYS_PER_MONTH = 30.44;
 const MOST_DAYS_SPELLED_OUT = 60;
+const MOST_MONTHS_SPELLED_OUT = 24;
 
 function describeDays(days: number): string {
-  return days > MOST_DAYS_SPELLED_OUT ? counted(Math.round(days / DAYS_PER_MONTH), 'month') : counted(days, 'day');
+  if (days <= MOST_DAYS_SPELLED_OUT) return counted(days, 'day');
+  const months = Math.round(days / DAYS_PER_MONTH);
+  return months <= MOST_MONTHS_SPELLED_OUT ? counted(months, 'month') : counted(Math.floor(months / 12), 'year');
 }
 
 /** Reads on from the service's name: "in 300 mi", "due now", "12 days overdue". */

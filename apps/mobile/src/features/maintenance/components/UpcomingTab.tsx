@@ -48,7 +48,7 @@ export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; sche
       {attention.length + later.length > 0 && <ReminderOffer />}
       {unrecorded.length > 0 && (
         <>
-          <SectionHeading title="No record yet" detail="Add when each was last done, and you'll know when it is due." />
+          <SectionHeading title="No record yet" detail="These are estimates until you add when each was last done." />
           {rows(unrecorded)}
         </>
       )}

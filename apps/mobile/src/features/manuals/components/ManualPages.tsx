@@ -68,7 +68,7 @@ export function ManualPages({ manual }: { manual: SavedManual }): ReactNode {
     <Cover>
       <ErrorState
         title={FAILED}
-        text="The viewer stopped, or the file is damaged. If Retry doesn't help, ask your dealer for a copy."
+        text="Try again. If it still won't open, the file is damaged, and your dealer can get you a copy."
         onRetry={() => setHasFailed(false)}
       />
     </Cover>
