@@ -71,7 +71,7 @@ export function readSpreadsheet(table: Table): HistorySheet {
       sheet.problems.push({ line: row.line, message: fault });
       continue;
     }
-    const isOverruled = overrulesCategory(all('service').join('\n').slice(0, 4_000));
+    const isOverruled = one('category') !== '' && overrulesCategory(all('service').join('\n').slice(0, 4_000));
     sheet.entries.push({
       line: row.line,
       date: one('date'),

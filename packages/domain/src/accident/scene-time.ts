@@ -1,7 +1,4 @@
-import dayjs from 'dayjs';
-import utc from 'dayjs/plugin/utc.js';
-
-dayjs.extend(utc);
+import { inUtc } from '../basics/utc.ts';
 
 export interface SceneTime {
   occurredAt: string;
@@ -15,7 +12,7 @@ export function sceneTime(instant: Date): SceneTime {
 
 /** "Mar 1, 2026 at 9:40 PM", on the clock at the scene. */
 export function formatSceneTime({ occurredAt, minutesEastOfUtc }: SceneTime): string {
-  return dayjs.utc(occurredAt).add(minutesEastOfUtc, 'minute').format('MMM D, YYYY [at] h:mm A');
+  return inUtc(occurredAt).add(minutesEastOfUtc, 'minute').format('MMM D, YYYY [at] h:mm A');
 }
 
 /** The same, followed by "(UTC−5)". */

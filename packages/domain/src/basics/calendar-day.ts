@@ -1,8 +1,6 @@
 import dayjs from 'dayjs';
-import utc from 'dayjs/plugin/utc.js';
 import { z } from 'zod';
-
-dayjs.extend(utc);
+import { inUtc } from './utc.ts';
 
 /** A day on the calendar, as YYYY-MM-DD. It is never an instant, so no time zone can shift it, and it sorts as text. */
 export type CalendarDay = string;
@@ -22,20 +20,20 @@ export function localDay(instant: Date | string): CalendarDay {
 
 /** A month with too few days gives its last one. */
 export function addMonths(day: CalendarDay, months: number): CalendarDay {
-  return dayjs.utc(day).add(months, 'month').format(DAY_FORMAT);
+  return inUtc(day).add(months, 'month').format(DAY_FORMAT);
 }
 
 export function addDays(day: CalendarDay, days: number): CalendarDay {
-  return dayjs.utc(day).add(days, 'day').format(DAY_FORMAT);
+  return inUtc(day).add(days, 'day').format(DAY_FORMAT);
 }
 
 /** Negative when `to` comes first. */
 export function daysBetween(from: CalendarDay, to: CalendarDay): number {
-  return dayjs.utc(to).diff(dayjs.utc(from), 'day');
+  return inUtc(to).diff(inUtc(from), 'day');
 }
 
 export function formatDay(day: CalendarDay): string {
-  return dayjs.utc(day).format('MMM D, YYYY');
+  return inUtc(day).format('MMM D, YYYY');
 }
 
 /** An instant as this device's wall clock shows it. */

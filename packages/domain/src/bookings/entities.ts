@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { instantSchema } from '../basics/calendar-day.ts';
 import { textOfAtMost } from '../basics/fields.ts';
 import { dealerIdSchema, dealerSchema } from '../dealers/dealer.ts';
-import { serviceTypeSchema } from '../maintenance/service-types.ts';
+import { serviceListSchema } from '../maintenance/service-types.ts';
 import { recallSchema } from '../recalls/endpoints.ts';
 import { defineEntity } from '../sync/define-entity.ts';
 
@@ -17,7 +17,7 @@ export const bookingEntity = defineEntity({
     /** A copy, like `recall`, so that the booking reads right offline and after the dealer list changes. */
     dealer: dealerSchema.pick({ name: true, address: true, phone: true, timeZone: true, clock: true, sample: true }),
     slotStart: instantSchema,
-    serviceTypes: z.array(serviceTypeSchema).min(1, 'Choose at least one service.').max(30, 'Choose 30 or fewer.'),
+    serviceTypes: serviceListSchema,
     recallId: z.string().max(200).nullable().default(null),
     recall: recallSchema.pick({ campaignCode: true, title: true }).nullable().default(null),
     comment: textOfAtMost(1_000).default(''),

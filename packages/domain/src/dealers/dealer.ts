@@ -12,7 +12,7 @@ const shiftSchema = z.object({ opens: clockTimeSchema, closes: clockTimeSchema }
 export type Shift = z.infer<typeof shiftSchema>;
 
 /** Each day's shifts, in order. A day with none is closed. */
-export const weekHoursSchema = z.record(z.enum(WEEKDAYS), z.array(shiftSchema));
+const weekHoursSchema = z.record(z.enum(WEEKDAYS), z.array(shiftSchema));
 export type WeekHours = z.infer<typeof weekHoursSchema>;
 
 /** A time zone worked out in advance by the server, because a phone's JavaScript engine may know none. */

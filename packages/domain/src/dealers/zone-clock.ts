@@ -1,9 +1,7 @@
-import dayjs, { type Dayjs } from 'dayjs';
-import utc from 'dayjs/plugin/utc.js';
+import type { Dayjs } from 'dayjs';
 import type { CalendarDay } from '../basics/calendar-day.ts';
+import { inUtc } from '../basics/utc.ts';
 import type { ZoneClock } from './dealer.ts';
-
-dayjs.extend(utc);
 
 export const MINUTE_MS = 60_000;
 
@@ -31,7 +29,7 @@ export function instantOfWallTime({ offsets }: ZoneClock, wallTime: number): Dat
 
 /** For formatting only: its fields read as the zone's wall clock. */
 export function wallClock(clock: ZoneClock, instant: Date): Dayjs {
-  return dayjs.utc(wallTimeAt(clock, instant));
+  return inUtc(wallTimeAt(clock, instant));
 }
 
 export function dayInZone(clock: ZoneClock, instant: Date): CalendarDay {
@@ -46,7 +44,7 @@ export function foreignZoneLabel(clock: ZoneClock, instant: Date): string | null
 
 /** "7 AM" or "7:30 AM", for a time such as 07:30. */
 export function formatClockTime(time: string): string {
-  return dayjs.utc(`1970-01-01T${time}`).format('h:mm A').replace(':00', '');
+  return inUtc(`1970-01-01T${time}`).format('h:mm A').replace(':00', '');
 }
 
 /** "6 PM" on the zone's clock, or "6 PM MST" when this device's differs. */

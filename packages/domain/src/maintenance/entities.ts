@@ -4,7 +4,7 @@ import { distanceUnitSchema } from '../basics/distance.ts';
 import { photoFields, textOfAtMost } from '../basics/fields.ts';
 import { defineEntity } from '../sync/define-entity.ts';
 import { MAX_ODOMETER, odometerSchema } from '../vehicles/odometer.ts';
-import { serviceTypeSchema } from './service-types.ts';
+import { serviceListSchema, serviceTypeSchema } from './service-types.ts';
 
 export const recordEntity = defineEntity({
   label: 'Maintenance record',
@@ -13,7 +13,7 @@ export const recordEntity = defineEntity({
     date: calendarDaySchema,
     odometer: odometerSchema,
     odometerUnit: distanceUnitSchema,
-    serviceTypes: z.array(serviceTypeSchema).min(1, 'Choose at least one service.').max(30, 'Choose 30 or fewer.'),
+    serviceTypes: serviceListSchema,
     notes: textOfAtMost(1_000).default(''),
     /** 0 is free, as a recall repair is; null is not recorded. */
     costCents: z.int().min(0).max(99_999_999, 'Enter a cost under $1,000,000.').nullable().default(null),

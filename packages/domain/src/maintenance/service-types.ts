@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { textOfAtMost } from '../basics/fields.ts';
 
 /** The fixed ids. Any other service type is the owner's own name for it. */
@@ -26,6 +27,11 @@ export type FixedServiceType = keyof typeof SERVICE_TYPE_LABELS;
 export const MAX_SERVICE_NAME = 60;
 
 export const serviceTypeSchema = textOfAtMost(MAX_SERVICE_NAME).trim().min(1, 'Name the service.');
+
+export const serviceListSchema = z
+  .array(serviceTypeSchema)
+  .min(1, 'Choose at least one service.')
+  .max(30, 'Choose 30 or fewer.');
 
 const labels = new Map<string, string>(Object.entries(SERVICE_TYPE_LABELS));
 

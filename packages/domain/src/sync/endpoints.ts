@@ -12,7 +12,7 @@ const fieldValuesSchema = z.record(z.string(), z.unknown());
 export type FieldValues = z.infer<typeof fieldValuesSchema>;
 
 /** The envelope only. A change with bad content gets its own refusal, so that it cannot block the queue. */
-export const rowChangeSchema = z.object({
+const rowChangeSchema = z.object({
   id: rowIdSchema,
   action: z.enum(['create', 'update', 'delete']),
   entity: z.string().regex(/^\w{1,40}$/),
@@ -22,7 +22,7 @@ export const rowChangeSchema = z.object({
 });
 export type RowChange = z.infer<typeof rowChangeSchema>;
 
-export const syncedRowSchema = z.object({
+const syncedRowSchema = z.object({
   id: z.string(),
   entity: z.string(),
   parentId: z.string().nullable(),
@@ -35,7 +35,7 @@ export const syncedRowSchema = z.object({
 });
 export type SyncedRow = z.infer<typeof syncedRowSchema>;
 
-export const refusalSchema = z.object({
+const refusalSchema = z.object({
   reason: z.enum(['invalid', 'readOnly', 'deleted', 'missing', 'limit']),
   detail: z.string(),
 });
@@ -43,7 +43,7 @@ export type Refusal = z.infer<typeof refusalSchema>;
 
 const epochSchema = z.string().max(64);
 
-export const syncRequestSchema = z.object({
+const syncRequestSchema = z.object({
   /** Null before the first reply. */
   epoch: epochSchema.nullable().default(null),
   cursor: z.int().min(0).default(0),
@@ -51,7 +51,7 @@ export const syncRequestSchema = z.object({
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
-export const syncReplySchema = z.object({
+const syncReplySchema = z.object({
   epoch: z.string(),
   /** The server went back to a backup. This reply holds nothing else, and the phone must offer its rows first. */
   restored: z.boolean(),
@@ -65,13 +65,13 @@ export const syncReplySchema = z.object({
 export type SyncReply = z.infer<typeof syncReplySchema>;
 
 /** A row that the server had before a restore, as one phone knows it. */
-export const offeredRowSchema = rowChangeSchema.pick({ id: true, entity: true, parentId: true }).extend({
+const offeredRowSchema = rowChangeSchema.pick({ id: true, entity: true, parentId: true }).extend({
   fields: fieldValuesSchema.nullable(),
   stamps: z.string().max(10_000).default('{}'),
 });
 export type OfferedRow = z.infer<typeof offeredRowSchema>;
 
-export const offerOutcomeSchema = z.object({
+const offerOutcomeSchema = z.object({
   rowId: z.string(),
   /** Why the server neither has the row nor takes it. */
   refusal: refusalSchema.optional(),

@@ -23,7 +23,7 @@ function nounOf(rules: EntityRules | undefined): string {
   return rules?.label.toLowerCase() ?? 'item';
 }
 
-export function ownerMayWrite(rules: EntityRules, field: string): boolean {
+function ownerMayWrite(rules: EntityRules, field: string): boolean {
   return Object.hasOwn(rules.schema.shape, field) && !rules.serverFields?.includes(field);
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { calendarDaySchema, instantSchema } from '../basics/calendar-day.ts';
 import { distanceUnitSchema } from '../basics/distance.ts';
 import { rowIdSchema, textOfAtMost } from '../basics/fields.ts';
+import { dealerIdSchema } from '../dealers/dealer.ts';
 import { defineEntity } from '../sync/define-entity.ts';
 import { odometerSchema } from './odometer.ts';
 
@@ -20,7 +21,7 @@ export const vehicleEntity = defineEntity({
     odometerUnit: distanceUnitSchema,
     plate: textOfAtMost(15).default(''),
     color: textOfAtMost(30).default(''),
-    preferredDealerId: z.string().min(1).max(64).nullable().default(null),
+    preferredDealerId: dealerIdSchema.nullable().default(null),
     createdAt: instantSchema,
   }),
   serverFields: ['vin', 'year', 'make', 'model', 'modelFromOwner', 'createdAt'],

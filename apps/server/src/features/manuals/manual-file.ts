@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { modelCell, YEARS_HEADINGS, yearsCell, type CsvLayout } from '../../imports/index.ts';
-import { makeCell } from '../vin/index.ts';
+import { makeCell, type WithMake } from '../vin/index.ts';
 
-const columns = z.object({
-  make: z.string() as z.ZodType<string, string>,
+const cells = {
   model: modelCell,
   years: yearsCell,
   title: z
@@ -16,12 +15,12 @@ const columns = z.object({
     .string()
     .min(1, "Write the PDF's path.")
     .transform((path) => path.replaceAll('\\', '/')),
-});
-export type ManualRow = z.output<typeof columns>;
+};
+export type ManualRow = z.output<WithMake<typeof cells>>;
 
-export function manualFile(makes: readonly string[]): CsvLayout<typeof columns> {
+export function manualFile(makes: readonly string[]): CsvLayout<WithMake<typeof cells>> {
   return {
-    row: columns.extend({ make: makeCell(makes) }),
+    row: z.object({ make: makeCell(makes), ...cells }),
     aliases: {
       years: YEARS_HEADINGS,
       title: ['name', 'manual'],

@@ -1,22 +1,14 @@
 import type { ColumnDefinitionBuilder } from 'kysely';
 import type { SchemaChanges } from '../../db/migrate.ts';
 import type { Dataset } from '../../imports/index.ts';
+import type { ModelRow } from '../vin/index.ts';
 
 /** Small, because an import writes and deletes 500 rows at a time. */
 export const PIECE_BYTES = 16 * 1024;
 
 declare module '../../db/tables.ts' {
   interface Tables {
-    manuals: {
-      generation: number;
-      /** As the maker profile spells it. */
-      make: string;
-      /** An `exactModelKey`. */
-      model: string;
-      firstYear: number;
-      lastYear: number;
-      /** The row's place in its file, which is the order that owners see. */
-      line: number;
+    manuals: ModelRow & {
       title: string;
       /** Numbers the PDFs of one import. Rows that name the same PDF share its pieces. */
       pdf: number;

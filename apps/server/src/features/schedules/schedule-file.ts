@@ -8,7 +8,7 @@ import {
 } from '@companion/domain';
 import { z } from 'zod';
 import { modelCell, numberCell, optionalCell, YEARS_HEADINGS, yearsCell, type CsvLayout } from '../../imports/index.ts';
-import { makeCell } from '../vin/index.ts';
+import { makeCell, type WithMake } from '../vin/index.ts';
 
 const SHORTEST_INTERVAL_MILES = 100;
 
@@ -22,19 +22,18 @@ function intervalCell(unit: RegExp, least: number, most: number): z.ZodType<numb
   return optionalCell(numberCell(z.string().transform(whole).pipe(z.number(range).min(least, range).max(most, range))));
 }
 
-const columns = z.object({
-  make: z.string() as z.ZodType<string, string>,
+const cells = {
   model: modelCell,
   years: yearsCell,
   serviceType: serviceTypeSchema.transform((name) => serviceTypeNamed(name.replace(/\s+/g, ' '), [])),
   intervalMiles: intervalCell(/\s*(mi|miles)$/i, SHORTEST_INTERVAL_MILES, MAX_ODOMETER),
   intervalMonths: intervalCell(/\s*(mo|months?)$/i, 1, MAX_INTERVAL_MONTHS),
-});
+};
 
-export function scheduleFile(makes: readonly string[]): CsvLayout<typeof columns> {
+export function scheduleFile(makes: readonly string[]): CsvLayout<WithMake<typeof cells>> {
   return {
-    row: columns
-      .extend({ make: makeCell(makes) })
+    row: z
+      .object({ make: makeCell(makes), ...cells })
       .refine((row) => row.intervalMiles !== null || row.intervalMonths !== null, 'It needs miles, months or both.'),
     aliases: {
       years: YEARS_HEADINGS,

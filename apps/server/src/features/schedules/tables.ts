@@ -1,19 +1,11 @@
 import type { Kysely } from 'kysely';
 import type { SchemaChanges } from '../../db/migrate.ts';
 import type { Dataset } from '../../imports/index.ts';
+import type { ModelRow } from '../vin/index.ts';
 
 declare module '../../db/tables.ts' {
   interface Tables {
-    schedule_items: {
-      generation: number;
-      /** As the maker profile spells it. */
-      make: string;
-      /** An `exactModelKey`. */
-      model: string;
-      firstYear: number;
-      lastYear: number;
-      /** The row's place in its file, which is the order that owners see. */
-      line: number;
+    schedule_items: ModelRow & {
       serviceType: string;
       intervalMiles: number | null;
       intervalMonths: number | null;

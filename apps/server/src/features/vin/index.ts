@@ -5,7 +5,7 @@ import { decodeVin } from './decode.ts';
 import { vpic } from './vpic.ts';
 
 export { decodeVin };
-export { isKnownModel, makeCell } from './file-names.ts';
+export { isKnownModel, makeCell, type ModelRow, type WithMake } from './file-names.ts';
 export { EVERY_MODEL, exactModelKey, findMake, makeAsSold, modelsOf } from './names.ts';
 
 export const vinFeature: ServerFeature = {

@@ -26,7 +26,7 @@ import { sql } from 'kysely';
 import { Referee } from './referee.ts';
 import { newChange, OIL_CHANGE, PHOTO, type SyncServer } from './sync-server.ts';
 
-export const OWNER_ACTS = ['create', 'update', 'remove', 'driver', 'invalid', 'retry'] as const;
+const OWNER_ACTS = ['create', 'update', 'remove', 'driver', 'invalid', 'retry'] as const;
 export const FAULTS = ['lostRequest', 'lostReply', 'repeated', 'late', 'tooLarge', 'editMeanwhile', 'killed'] as const;
 export type Fault = (typeof FAULTS)[number] | 'none';
 

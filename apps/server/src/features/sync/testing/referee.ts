@@ -5,7 +5,7 @@ import type { OfferOutcome, RowChange, SyncedRow, SyncReply } from '@companion/d
 type Row = Omit<SyncedRow, 'version'>;
 
 /** Every edit writes a text of its own, so a value names the edit that it came from. */
-export const isMark = (value: unknown): value is string => typeof value === 'string' && value.startsWith('#');
+const isMark = (value: unknown): value is string => typeof value === 'string' && value.startsWith('#');
 
 interface Edit {
   phone: number;
