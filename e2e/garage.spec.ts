@@ -1,5 +1,5 @@
 import { blockApi, expect, screenshot, test } from './support/index.ts';
-import { button, field, seedRow, seedVehicle, shown, signInAsGuest } from './support/owner.ts';
+import { button, field, JEEP_VIN, seedRow, seedVehicle, shown, signInAsGuest } from './support/owner.ts';
 
 test('Sign-in leads to the Garage and its quick actions', async ({ page }) => {
   await page.goto('/');
@@ -34,6 +34,7 @@ test('the odometer is updated offline, with a question for a lower figure', asyn
   await screenshot(page, 'odometer');
   await button(page, 'Save').click();
   await expect(shown(page, 'That is 700 mi lower than the latest reading, 29,700 mi.')).toBeVisible();
+  await screenshot(page, 'odometer-question');
   await button(page, 'Yes, use 29,000 mi').click();
   await expect(shown(page, 'Odometer saved')).toBeVisible();
   await page.reload();
@@ -71,6 +72,10 @@ for (const [choice, result] of [
     await expect(shown(page, '30,100 mi')).toBeVisible();
     await button(page, 'Edit vehicle').click();
     await page.getByRole('radio', { name: 'Kilometers' }).click();
+    if (choice.startsWith('Convert')) {
+      await expect(shown(page, 'Switch to kilometers?')).toBeVisible();
+      await screenshot(page, 'unit-question');
+    }
     await button(page, new RegExp(`^${choice}`)).click();
     await expect(page.getByRole('radio', { name: 'Kilometers' })).toBeChecked();
     await button(page, 'Save').click();
@@ -89,5 +94,54 @@ test("the database opens although the page was closed while SQLite's storage was
   });
   await signInAsGuest(page);
   await seedVehicle(page);
+  await expect(shown(page, '29,700 mi')).toBeVisible();
+});
+
+test('a VIN cannot be looked up offline, and stays typed for Retry', async ({ page }) => {
+  await signInAsGuest(page);
+  await button(page, 'Scan VIN').click();
+  await blockApi(page);
+  await field(page, 'VIN').fill(JEEP_VIN);
+  await expect(shown(page, "Couldn't look up this VIN")).toBeVisible();
+  await screenshot(page, 'add-vehicle-offline');
+  await expect(field(page, 'VIN')).toHaveValue(JEEP_VIN);
+});
+
+test('an unknown address and a missing vehicle both lead back to the Garage', async ({ page }) => {
+  await signInAsGuest(page);
+  for (const [name, address] of Object.entries({ 'not-found': '/no-such-page', 'vehicle-gone': '/vehicle/gone' })) {
+    await page.goto(address);
+    await expect(button(page, 'Open Garage')).toBeVisible();
+    await screenshot(page, name);
+    await button(page, 'Open Garage').click();
+    await expect(button(page, 'Scan VIN')).toBeVisible();
+  }
+});
+
+test('an expired sign-in keeps each vehicle and its help in view', async ({ page }) => {
+  await signInAsGuest(page);
+  await seedVehicle(page);
+  await page.route('**/api/sync', (route) =>
+    route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer expired' } }),
+  );
+  await page.goto('/');
+  await expect(shown(page, /^Sign in again/)).toBeVisible();
+  await expect(button(page, 'Accident for Daily')).toBeVisible();
+  await screenshot(page, 'sign-in-again');
+});
+
+test('a screen that throws gives way to the roadside number and Retry', async ({ page }) => {
+  await signInAsGuest(page);
+  await seedVehicle(page);
+  await page.evaluate(() => {
+    const working = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: null });
+    window.mend = () => void Object.defineProperty(Intl.NumberFormat.prototype, 'format', working);
+  });
+  await button(page, 'Back').click();
+  await expect(button(page, /^Call roadside assistance/)).toBeVisible();
+  await page.evaluate(() => window.mend());
+  await screenshot(page, 'crash');
+  await button(page, 'Retry').click();
   await expect(shown(page, '29,700 mi')).toBeVisible();
 });

@@ -19,7 +19,8 @@ test('a clear vehicle says so with its time, offline too', async ({ page }) => {
   await blockApi(page);
   await page.reload();
   await expect(shown(page, 'Showing the last check')).toBeVisible();
-  await expect(shown(page, /^Checked .* Recall data as of/)).toBeVisible();
+  await expect(shown(page, /^Checked .*\sRecall data as of/)).toBeVisible();
+  await screenshot(page, 'recalls-offline');
   await restoreApi(page);
   await button(page, 'Retry').click();
   await expect(page.getByText('Showing the last check')).toHaveCount(0);
@@ -37,4 +38,15 @@ test('do not drive leads the Hub and the Garage card, and offers a tow', async (
   await screenshot(page, 'garage-do-not-drive');
   await button(page, 'Get a tow').click();
   await expect(page.getByRole('radio', { name: 'Tow' })).toBeChecked();
+});
+
+test('a first check that fails says so, and Retry brings the list', async ({ page }) => {
+  await page.route('**/recalls', (route) => route.abort());
+  await seedSampleVehicle(page, 'Do not drive');
+  await button(page, /^Recalls.*Not checked yet/).click();
+  await expect(shown(page, "Couldn't check recalls")).toBeVisible();
+  await screenshot(page, 'recalls-failed');
+  await page.unroute('**/recalls');
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('heading', { name: '2 open recalls' })).toBeVisible();
 });

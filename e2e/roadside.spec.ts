@@ -36,8 +36,11 @@ test.describe('with a position', () => {
     await button(page, 'Add reference').click();
     await field(page, 'Reference number').fill('RA-7731');
     await field(page, 'Arrives in').fill('45');
+    await screenshot(page, 'roadside-notes');
     await button(page, 'Save').click();
     await expect(button(page, /Reference RA-7731[^]*Expected/)).toBeVisible();
+    await button(page, /Reference RA-7731/).scrollIntoViewIfNeeded();
+    await screenshot(page, 'roadside-requests');
     const synced = async () => (await callApi(page, 'POST', '/sync', {})).rows.map((row) => row.fields);
     await expect
       .poll(synced)
@@ -65,6 +68,7 @@ test('a second tab, which cannot open the database, says so and still dials', as
   const dialled = await watchDialer(tab);
   await tab.goto('/');
   await expect(shown(tab, 'The app is open in another tab')).toBeVisible();
+  await screenshot(tab, 'garage-second-tab');
   await button(tab, 'Roadside').click();
   await button(tab, /^Call roadside assistance/).click();
   await expect.poll(dialled).toEqual(['tel:18005550199']);

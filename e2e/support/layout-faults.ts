@@ -58,7 +58,7 @@ export function findLayoutFaults(): string[] {
 
   /** Bars and toasts float over the body on purpose, so only words of one layer can be said to overlap. */
   function layerOf(node: Element | null): Element | null {
-    if (!node || node.matches('[aria-live]') || scrolls(getComputedStyle(node).overflowY)) return node;
+    if (!node || node.matches('[data-testid=toasts]') || scrolls(getComputedStyle(node).overflowY)) return node;
     return layerOf(node.parentElement);
   }
 

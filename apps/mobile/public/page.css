@@ -32,4 +32,13 @@ body :focus-visible {
 /* A field's frame draws its own ring. */
 body :is(input, textarea):focus-visible {
   outline: none;
+  /* Room for its label and its error when it is scrolled into view. */
+  scroll-margin-block: 40px;
+}
+
+/* Heard, and not seen. */
+.announcements {
+  position: fixed;
+  top: 0;
+  clip-path: inset(50%);
 }

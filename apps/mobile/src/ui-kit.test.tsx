@@ -1,7 +1,20 @@
-import { askToChoose, askToConfirm, Button, FormTextField, KitProvider, Sheet, showToast, Text } from '@companion/ui';
+import {
+  askToChoose,
+  askToConfirm,
+  Button,
+  ErrorState,
+  FlowShell,
+  FormTextField,
+  KitProvider,
+  Notice,
+  Sheet,
+  showToast,
+  Text,
+  TextField,
+} from '@companion/ui';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform, ScrollView, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 const wrapper = ({ children }) => (
@@ -12,9 +25,10 @@ const wrapper = ({ children }) => (
 const modals = () => screen.container.queryAll((node) => node.type === 'Modal');
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const announced = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([message]) => message);
 const DELETE = { title: 'Delete it?', confirmLabel: 'Delete' };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers().clearAllMocks());
 afterEach(() => jest.useRealTimers());
 
 async function show(element) {
@@ -76,7 +90,7 @@ test('a toast is announced and then goes away', async () => {
   await show(<Text>Page</Text>);
   await act(() => showToast('Saved'));
   expect(screen.getByText('Saved')).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Saved');
+  expect(announced()).toEqual(['Saved']);
   await pass(10_000);
   expect(screen.queryByText('Saved')).toBeNull();
 });
@@ -102,6 +116,66 @@ test("a form's error is shown and announced, and the typed text stays", async ()
   await fireEvent.changeText(screen.getByLabelText('Name'), 'A');
   await press('Save');
   expect(await screen.findByRole('alert')).toHaveTextContent('Too short.');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Too short.');
+  expect(announced()).toEqual(['Too short.']);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('A');
+});
+
+test('failures and warnings are announced in turn, and standing advice is not', async () => {
+  await show(
+    <>
+      <Notice tone="danger" title="Not saved" text="The disk is full." />
+      <Notice tone="caution" text="You're offline." />
+      <Notice silent text="A tip." />
+      <ErrorState title="Not opened" text="Try again." />
+    </>,
+  );
+  expect(announced()).toEqual(['Not saved, The disk is full.', "You're offline.", 'Not opened, Try again.']);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(expect.any(String), {
+    queue: true,
+  });
+});
+
+describe('the keyboard', () => {
+  const form = (
+    <FlowShell title="Form" onClose={jest.fn()} footer={<Button label="Save" onPress={jest.fn()} />}>
+      <TextField label="Name" />
+    </FlowShell>
+  );
+  const layOut = (node, height) =>
+    fireEvent(node, 'layout', { persist() {}, nativeEvent: { layout: { y: 0, height } } });
+  afterEach(() => jest.restoreAllMocks());
+
+  test("lifts the page, less the home bar's space, which may slide under it", async () => {
+    await show(form);
+    const [page] = screen.container.queryAll(
+      ({ props }) => props.onLayout && JSON.stringify(props.style)?.includes('"paddingBottom":0'),
+    );
+    await layOut(page, 844);
+    const shown = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    await act(() => DeviceEventEmitter.emit(shown, { endCoordinates: { screenY: 508, height: 336 } }));
+    expect(page).toHaveStyle({ paddingBottom: 336 - 34 });
+  });
+
+  test('never covers the focused field, whether the body shrinks or the focus moves', async () => {
+    await show(form);
+    let top = 500;
+    const measureLayout = (_content, report) => report(0, top, 350, 52);
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({ measureLayout });
+    ScrollView.prototype.getInnerViewRef.mockReturnValue({});
+    const [body] = screen.container.queryAll(({ props }) => props.onScroll);
+    await layOut(body, 640);
+    await layOut(body, 300);
+    await fireEvent.scroll(body, { nativeEvent: { contentOffset: { y: 292 } } });
+    top = 100;
+    await fireEvent(screen.getByLabelText('Name'), 'focus');
+    expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ y: 292 }], [{ y: 60 }]]);
+  });
+
+  test('is put away before a question opens', async () => {
+    await show(form);
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    await ask(() => askToConfirm(DELETE));
+    expect(dismiss).toHaveBeenCalled();
+  });
 });

@@ -7,8 +7,10 @@ import { AppearanceProvider } from './theme/appearance.tsx';
 export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   return (
     <AppearanceProvider>
-      <View className="bg-page flex-1">
-        <View className="max-w-column w-full flex-1 self-center">{children}</View>
+      <View className="bg-page web:bg-inset flex-1">
+        <View className="max-w-column web:bg-page web:outline web:outline-1 web:outline-outline w-full flex-1 self-center">
+          {children}
+        </View>
         <OverlayOutlet />
       </View>
     </AppearanceProvider>

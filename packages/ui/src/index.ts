@@ -1,3 +1,4 @@
+export { Bullets } from './content/Bullets.tsx';
 export { Card, Divider } from './content/Card.tsx';
 export { Icon, IconCircle, type Glyph } from './content/Icon.tsx';
 export { ListRow, RowGroup, ValueRow } from './content/ListRow.tsx';

@@ -12,7 +12,7 @@ export function explain(error: unknown): string {
   return /^[A-Z][^\n:]*[.!]$/.test(message) ? message : 'Something went wrong on this phone. Try again.';
 }
 
-interface NoticeProps {
+interface FailureProps {
   /** What failed: "Couldn't save". */
   title: string;
   error: unknown;
@@ -20,7 +20,7 @@ interface NoticeProps {
 }
 
 /** For a failure beside content that stays, such as a form. It shows nothing while there is no error. */
-export function FailureNotice({ title, error, onRetry }: NoticeProps): ReactNode {
+export function FailureNotice({ title, error, onRetry }: FailureProps): ReactNode {
   if (!error) return null;
   const offline = isFailure(error, 'offline');
   return (
@@ -34,6 +34,11 @@ export function FailureNotice({ title, error, onRetry }: NoticeProps): ReactNode
   );
 }
 
+/** For a failure that leaves nothing else to show. */
+export function FailureState({ error, ...state }: FailureProps): ReactNode {
+  return <ErrorState icon={isFailure(error, 'offline') ? WifiOff : undefined} text={explain(error)} {...state} />;
+}
+
 interface LoadedProps<Data> {
   query: UseQueryResult<Data>;
   /** Completes "Opening …" and "Couldn't open …". */
@@ -45,12 +50,5 @@ interface LoadedProps<Data> {
 export function Loaded<Data>({ query, what, children }: LoadedProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   if (!query.isError) return <LoadingState label={`Opening ${what}…`} />;
-  return (
-    <ErrorState
-      icon={isFailure(query.error, 'offline') ? WifiOff : undefined}
-      title={`Couldn't open ${what}`}
-      text={explain(query.error)}
-      onRetry={() => void query.refetch()}
-    />
-  );
+  return <FailureState title={`Couldn't open ${what}`} error={query.error} onRetry={() => void query.refetch()} />;
 }

@@ -32,16 +32,16 @@ type Props = {
 };
 
 export function Notice({ tone = 'neutral', icon, title, text, action, silent, children }: Props): ReactNode {
-  useAnnouncement(silent ? undefined : spoken(title, text));
   const cramped = useCramped();
-  const role = tone === 'danger' ? 'alert' : 'status';
+  const role = tone === 'danger' && !silent ? 'alert' : undefined;
+  useAnnouncement(silent ? undefined : spoken(title, text), role);
   return (
     <Card tone={tone} className="gap-3">
       <View className={cramped ? 'gap-2' : 'flex-row gap-3'}>
         <View className={title ? 'pt-0.5' : undefined}>
           <Icon icon={icon ?? TONE_ICONS[tone]} tone={tone} />
         </View>
-        <View accessible role={silent ? undefined : role} className="shrink grow gap-0.5">
+        <View accessible role={role} className="shrink grow gap-0.5">
           {title ? (
             <Text weight="semibold" tone={tone === 'neutral' ? 'ink' : tone}>
               {title}

@@ -2,6 +2,7 @@ import { headingScaleLimits } from '@companion/config/tokens.ts';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { classes } from '../theme/classes.ts';
+import { scaleLimitStyle } from '../theme/text-width';
 import type { InkTone } from '../theme/tones.ts';
 
 const WEIGHTS = { regular: 'font-normal', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
@@ -50,6 +51,7 @@ export function Text(props: Props): ReactNode {
   const preset = VARIANTS[variant];
   const scaleLimit = SCALE_LIMITS[variant];
   const headingLevel = level ?? (scaleLimit && !tabular ? 2 : 0);
+  const ownLimit = rest.maxFontSizeMultiplier ? scaleLimitStyle(rest.maxFontSizeMultiplier) : undefined;
   const color = COLORS[tone ?? (variant === 'label' ? 'faint' : 'ink')];
   return (
     <NativeText
@@ -57,7 +59,7 @@ export function Text(props: Props): ReactNode {
       {...(excerpt && { numberOfLines: excerpt, dataSet: { excerpt } })}
       maxFontSizeMultiplier={scaleLimit}
       className={classes('min-w-0 font-sans', preset.size, WEIGHTS[weight ?? preset.weight], color, className)}
-      style={tabular ? [TABULAR, style] : style}
+      style={tabular || ownLimit ? [tabular && TABULAR, ownLimit, style] : style}
       {...rest}
     />
   );

@@ -47,7 +47,7 @@ export function EmptyState({ icon, tone, title, text, action, children }: EmptyP
 type ErrorProps = { title: string; text: string; icon?: Glyph; onRetry?: () => void; children?: ReactNode };
 
 export function ErrorState({ icon = TriangleAlert, onRetry, ...rest }: ErrorProps): ReactNode {
-  useAnnouncement(spoken(rest.title, rest.text));
+  useAnnouncement(spoken(rest.title, rest.text), 'alert');
   const retry = onRetry && { label: 'Retry', icon: RotateCw, onPress: onRetry };
   return (
     <View role="alert" className="grow">

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announce, announceAlert } from './announce';
 
-/** Speaks a message on phones when it appears or changes. Browsers do the same from the element's role. */
-export function useAnnouncement(message: string | undefined): void {
+/** Speaks a message when it appears or changes. Pass `alert` if its element has that role, or it is said twice. */
+export function useAnnouncement(message: string | undefined, role?: 'alert'): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) (role ? announceAlert : announce)(message);
+  }, [message, role]);
 }
 
 /** Joins the lines of a control or message into what a screen reader says. */

@@ -75,7 +75,7 @@ export function Button(props: Props): ReactNode {
           {label}
         </Text>
         {detail ? (
-          <Text tabular variant={call ? 'body' : 'small'} tone={ink} className={classes(!call && 'text-center')}>
+          <Text variant={call ? 'body' : 'small'} tone={ink} className={classes(!call && 'text-center')}>
             {detail}
           </Text>
         ) : null}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../content/Icon.tsx';
 import { Text } from '../content/Text.tsx';
 import { useAnnouncement } from '../content/use-announcement.ts';
-import { useColors } from '../theme/appearance.tsx';
+import { useColors, useCramped } from '../theme/appearance.tsx';
 import { classes } from '../theme/classes.ts';
 
 export type FieldWording = {
@@ -25,7 +25,8 @@ type LabelledProps = FieldWording & { messageId?: string; className?: string; ch
 export function Labelled(props: LabelledProps): ReactNode {
   const { label, hideLabel, optional, hint, error, counter, messageId } = props;
   const aside = counter ?? (optional ? 'Optional' : undefined);
-  useAnnouncement(error);
+  const cramped = useCramped();
+  useAnnouncement(error, 'alert');
   return (
     <View className={classes('gap-1.5', props.className)}>
       {!hideLabel && (
@@ -43,9 +44,11 @@ export function Labelled(props: LabelledProps): ReactNode {
       {props.children}
       {error ? (
         <View className="flex-row gap-1.5">
-          <View className="pt-0.5">
-            <Icon icon={CircleAlert} tone="danger" size={16} />
-          </View>
+          {!cramped && (
+            <View className="pt-0.5">
+              <Icon icon={CircleAlert} tone="danger" size={16} />
+            </View>
+          )}
           <Text id={messageId} role="alert" variant="small" tone="danger" className="flex-1">
             {error}
           </Text>

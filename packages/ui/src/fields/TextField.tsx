@@ -1,8 +1,9 @@
-import { useId, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { useContext, useId, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type Glyph } from '../content/Icon.tsx';
 import { Text } from '../content/Text.tsx';
 import { spoken } from '../content/use-announcement.ts';
+import { RevealFieldContext } from '../layout/ScrollBody.tsx';
 import { useColors } from '../theme/appearance.tsx';
 import { classes } from '../theme/classes.ts';
 import { FieldFrame, type FieldWording } from './FieldFrame.tsx';
@@ -25,6 +26,7 @@ export function TextField(props: TextFieldOptions): ReactNode {
   const { icon, suffix, trailing, tabular, onFocus, onBlur, ...input } = rest;
   const [focused, setFocused] = useState(false);
   const colors = useColors();
+  const revealField = useContext(RevealFieldContext);
   const messageId = useId();
   const message = error || hint;
   return (
@@ -54,6 +56,7 @@ export function TextField(props: TextFieldOptions): ReactNode {
         style={tabular ? { fontVariant: ['tabular-nums'] } : undefined}
         onFocus={(event) => {
           setFocused(true);
+          revealField?.();
           onFocus?.(event);
         }}
         onBlur={(event) => {

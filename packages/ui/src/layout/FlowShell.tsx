@@ -22,23 +22,24 @@ type Props = Omit<PageOptions, 'underTabBar'> & {
 export function FlowShell({ title, subtitle, onClose, onBack, progress, ...page }: Props): ReactNode {
   const close = <RoundButton icon={X} label="Close" onPress={onClose} />;
   const cramped = useCramped();
+  const align = cramped ? undefined : 'text-center';
   const heading = (
-    <Text variant="heading" level={1} className={cramped ? undefined : 'text-center'}>
-      {title}
-    </Text>
+    <View>
+      <Text variant="heading" level={1} className={align}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" tone="secondary" className={align}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
   );
   const header = (
     <View className="px-gutter gap-3 py-3">
       <View className="flex-row items-center gap-2">
         {onBack ? <RoundButton icon={ArrowLeft} label="Back" onPress={onBack} /> : close}
-        <View className="flex-1">
-          {!cramped && heading}
-          {subtitle ? (
-            <Text variant="caption" tone="secondary" excerpt={1} className="text-center">
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
+        <View className="flex-1">{!cramped && heading}</View>
         {onBack ? close : <View className="w-12" />}
       </View>
       {progress && (

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCramped } from '../theme/appearance.tsx';
-import { AboveKeyboard, ScrollBody, StickyFooter, type PullToRefresh } from './ScrollBody.tsx';
+import { AboveKeyboard } from './AboveKeyboard.tsx';
+import { ScrollBody, type PullToRefresh } from './ScrollBody.tsx';
+import { StickyFooter } from './StickyFooter.tsx';
 import { useTabBarSpace } from './TabBar.tsx';
 
+const SHORT_WINDOW = 680;
+
 export type PageOptions = PullToRefresh & {
-  /** Stays in view under the header, such as tabs or a search box. */
+  /** Stays in view under the header where there is room, such as tabs. */
   pinned?: ReactNode;
   /** Stays in view at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -45,14 +49,15 @@ export function Page(props: Props): ReactNode {
         {pinned}
       </View>
     ) : null;
-  // Large text would otherwise leave the body a slit between what stays at the top and the footer.
-  const leadScrolls = useCramped() && scroll;
+  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  // Large text or the keyboard would otherwise leave the body a slit between what stays at the top and the footer.
+  const leadScrolls = (useCramped() || isShort) && scroll;
   return (
     <View testID={testID} className="bg-page flex-1" style={{ paddingLeft: left, paddingRight: right }}>
       <AboveKeyboard>
         <View style={{ paddingTop: top }}>{header}</View>
         {lead && !leadScrolls && <View className="px-gutter pb-2 pt-1">{lead}</View>}
-        <View className="flex-1">
+        <View className="min-h-[25%] flex-1">
           {scroll ? (
             <ScrollBody
               key={bodyKey}

@@ -7,6 +7,9 @@ import { useCramped } from '../theme/appearance.tsx';
 import { Page, useBottomSpace, type PageOptions } from './Page.tsx';
 import { GUTTER } from './ScrollBody.tsx';
 
+/** A title with more letters than this, such as a nickname, is set smaller. */
+const LONG_TITLE = 18;
+
 type Props = PageOptions & {
   /** Leave it out for a screen with no header. */
   title?: string;
@@ -18,8 +21,9 @@ type Props = PageOptions & {
 
 export function Screen({ title, label, onBack, trailing, ...page }: Props): ReactNode {
   const cramped = useCramped() && onBack !== undefined;
+  const titleVariant = !onBack ? 'display' : (title?.length ?? 0) > LONG_TITLE ? 'heading' : 'title';
   const heading = (
-    <Text variant={onBack ? 'title' : 'display'} level={1}>
+    <Text variant={titleVariant} weight="bold" level={1}>
       {title}
     </Text>
   );

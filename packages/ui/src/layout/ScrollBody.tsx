@@ -1,11 +1,13 @@
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { useColors } from '../theme/appearance.tsx';
 import { classes } from '../theme/classes.ts';
 import { revealFocusedField } from './reveal-field';
 
 export const GUTTER = 20;
+
+/** A field calls it on gaining the focus, since a keyboard that is already open changes no layout. */
+export const RevealFieldContext = createContext<(() => void) | null>(null);
 
 export type PullToRefresh = { onRefresh?: () => void; refreshing?: boolean };
 
@@ -16,7 +18,11 @@ export function ScrollBody({ bottomSpace, onRefresh, refreshing = false, childre
   const colors = useColors();
   const body = useRef<ComponentRef<typeof ScrollView>>(null);
   const offset = useRef(0);
+  const height = useRef(0);
   const [scrolled, setScrolled] = useState(false);
+  const revealField = useCallback(() => {
+    if (body.current && height.current > 0) revealFocusedField(body.current, offset.current, height.current);
+  }, []);
   return (
     <View className={classes('shrink grow border-t', scrolled ? 'border-outline' : 'border-transparent')}>
       <ScrollView
@@ -29,7 +35,9 @@ export function ScrollBody({ bottomSpace, onRefresh, refreshing = false, childre
           setScrolled(offset.current > 4);
         }}
         onLayout={({ nativeEvent }) => {
-          if (body.current) revealFocusedField(body.current, offset.current, nativeEvent.layout.height);
+          const isShorter = nativeEvent.layout.height < height.current;
+          height.current = nativeEvent.layout.height;
+          if (isShorter) revealField();
         }}
         refreshControl={
           onRefresh && (
@@ -50,27 +58,8 @@ export function ScrollBody({ bottomSpace, onRefresh, refreshing = false, childre
           paddingBottom: bottomSpace,
         }}
       >
-        {children}
+        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
       </ScrollView>
-    </View>
-  );
-}
-
-/** Fills the window, less the keyboard. Edge-to-edge Android no longer resizes the window, so it is padded like iOS. */
-export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
-  // The keyboard covers the home bar, so the space kept for that may slide under it.
-  const homeBar = useSafeAreaInsets().bottom;
-  return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={{ flex: 1 }}>
-      {children}
-    </KeyboardAvoidingView>
-  );
-}
-
-export function StickyFooter({ bottomSpace, children }: { bottomSpace: number; children: ReactNode }): ReactNode {
-  return (
-    <View className="border-outline px-gutter gap-2 border-t pt-3" style={{ paddingBottom: bottomSpace }}>
-      {children}
     </View>
   );
 }

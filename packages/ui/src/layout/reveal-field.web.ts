@@ -1,2 +1,3 @@
-/** Browsers keep the focused field in view themselves. */
-export function revealFocusedField(): void {}
+export function revealFocusedField(body: HTMLElement): void {
+  body.querySelector('input:focus, textarea:focus')?.scrollIntoView({ block: 'nearest' });
+}

@@ -1,10 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DetailLine, Text } from '../content/Text.tsx';
 import { RoundButton } from '../controls/Button.tsx';
-import { AboveKeyboard, ScrollBody, StickyFooter } from '../layout/ScrollBody.tsx';
+import { AboveKeyboard } from '../layout/AboveKeyboard.tsx';
+import { ScrollBody } from '../layout/ScrollBody.tsx';
+import { StickyFooter } from '../layout/StickyFooter.tsx';
 import { useCramped, useReducedMotion } from '../theme/appearance.tsx';
 import { Reveal } from './Reveal';
 import { createTopmostHook } from './topmost.ts';
@@ -31,6 +33,7 @@ type Props = SheetOptions & {
 
 function Panel({ title, subtitle, footer, onClose, hideClose, children }: Props): ReactNode {
   const bottomSpace = useSafeAreaInsets().bottom + 20;
+  const { height } = useWindowDimensions();
   const cramped = useCramped();
   const heading = (
     <>
@@ -51,7 +54,12 @@ function Panel({ title, subtitle, footer, onClose, hideClose, children }: Props)
         {cramped && <View>{heading}</View>}
         {children}
       </ScrollBody>
-      {footer ? <StickyFooter bottomSpace={bottomSpace}>{footer}</StickyFooter> : null}
+      {/* The wrapper makes the body give way first. */}
+      {footer ? (
+        <View style={{ maxHeight: height / 2 }}>
+          <StickyFooter bottomSpace={bottomSpace}>{footer}</StickyFooter>
+        </View>
+      ) : null}
     </View>
   );
 }

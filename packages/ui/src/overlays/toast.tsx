@@ -1,14 +1,15 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { announce } from '../content/announce';
 import { IconCircle } from '../content/Icon.tsx';
 import { TONE_ICONS } from '../content/Notice.tsx';
 import { Text } from '../content/Text.tsx';
 import { Button, type ButtonAction } from '../controls/Button.tsx';
 import { useCramped } from '../theme/appearance.tsx';
 import { classes } from '../theme/classes.ts';
-import { FLOATING_SHADOW, type Tone } from '../theme/tones.ts';
+import { FLOATING_SHADOW, TONES, type Tone } from '../theme/tones.ts';
 
 type Toast = { text: string; tone: Tone; action?: ButtonAction };
 
@@ -17,7 +18,7 @@ const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 /** Says briefly that something happened. A failure that needs the owner's action belongs in a `Notice`. */
 export function showToast(text: string, { tone = 'good', action }: Partial<Omit<Toast, 'text'>> = {}): void {
   useToast.setState({ toast: { text, tone, action } });
-  AccessibilityInfo.announceForAccessibility(text);
+  announce(text);
 }
 
 export function hideToast(): void {
@@ -43,15 +44,16 @@ export function ToastArea({ active }: { active: boolean }): ReactNode {
   const action = toast?.action;
   return (
     <View
-      // Phones are told by `showToast`; Android would say it twice.
-      aria-live={Platform.OS === 'web' ? 'polite' : undefined}
+      testID="toasts"
       className="max-w-column absolute w-full self-center px-3"
       style={{ top: top + 8, pointerEvents: action ? 'auto' : 'none' }}
     >
       {toast && (
         <View
           className={classes(
-            'rounded-card border-outline bg-card min-h-16 justify-center gap-3 border px-4 py-2',
+            'rounded-card min-h-16 justify-center gap-3 border px-4 py-2',
+            TONES[toast.tone].tint,
+            TONES[toast.tone].outline,
             !cramped && 'flex-row items-center',
           )}
           style={FLOATING_SHADOW}
@@ -62,7 +64,7 @@ export function ToastArea({ active }: { active: boolean }): ReactNode {
           </Text>
           {action && (
             <Button
-              variant="tinted"
+              variant="secondary"
               label={action.label}
               onPress={() => {
                 hideToast();

@@ -1,5 +1,6 @@
 import { durations } from '@companion/config/tokens.ts';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 /** A sheet's slide out, plus time for the system to take its window down. */
 export const LEAVING_MS = durations.quick + 60;
@@ -24,6 +25,8 @@ export function usePresence(open: boolean, onClosed?: () => void): boolean {
 
   useEffect(() => {
     if (!open) return;
+    // A new window is not told of a keyboard that is already up, and would open behind it.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
     const timer = whenNoSheetIsLeaving(() => setPhase('shown'));
     return () => {
       clearTimeout(timer);

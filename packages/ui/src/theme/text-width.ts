@@ -8,3 +8,8 @@ export function textWidth(pixels: number): number {
 export function textScale(): number {
   return PixelRatio.getFontScale();
 }
+
+/** Phones obey `maxFontSizeMultiplier` by themselves. */
+export function scaleLimitStyle(_limit: number): object | undefined {
+  return undefined;
+}

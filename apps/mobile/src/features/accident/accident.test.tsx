@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { LocalStore } from '@companion/client';
 import { addTestVehicle } from '@companion/client/testing';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press, restartApp, signedIn } from '@/testing/app';
 import { phone } from '@/testing/phone';
@@ -22,7 +22,7 @@ test('opening the flow dials nothing and leaves no draft', async () => {
   await screen.findByText('42.33143, -83.04575');
   await press('Close');
   await press(/^Daily/);
-  await screen.findByText('Record what happened');
+  await screen.findByText('Make a report');
   expect(phone.dialer.dialled).toEqual([]);
 });
 
@@ -167,4 +167,24 @@ test('photos that a full disk refused are saved by Retry', async () => {
   await screen.findByText('This phone is out of space.');
   await press('Retry');
   await screen.findByText('2 of 20 photos');
+});
+
+test('a caption is synced as one change, and survives the end of the app in mid-word', async () => {
+  await openFlow();
+  await press('Photos', 'tab');
+  phone.photos.picked = [{ width: 800, height: 600 }];
+  await press('Choose photos: The whole scene');
+  await press('The whole scene: open photo 1');
+  const photos = () => [...phone.backend.world.owner.rows.values()].filter(({ entity }) => entity === 'accidentPhoto');
+  await waitFor(() => expect(photos()).toHaveLength(1));
+  const caption = await screen.findByLabelText('Caption');
+  const edits = jest.spyOn(LocalStore.prototype, 'edit');
+  const keeps = jest.spyOn(LocalStore.prototype, 'keep');
+  for (const text of ['N', 'No', 'Nor', 'Nort']) await fireEvent.changeText(caption, text);
+  await waitFor(() => expect(JSON.stringify(keeps.mock.calls)).toContain('Nort'));
+  await Promise.all(keeps.mock.results.map(({ value }) => value));
+  phone.killApp();
+  await restartApp();
+  await waitFor(() => expect(photos()).toMatchObject([{ fields: { caption: 'Nort' } }]));
+  expect(edits.mock.calls.length).toBeLessThan(3);
 });

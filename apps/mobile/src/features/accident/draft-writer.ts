@@ -1,5 +1,5 @@
 import type { LocalStore } from '@companion/client';
-import { inTurn, keepTyping, settleTyping, type Report, type ReportFields } from './draft-store';
+import { inTurn, keepTyping, settleTyping, type Report, type Typing } from './draft-store';
 
 const PAUSE_MS = 1_500;
 
@@ -16,7 +16,7 @@ export class DraftWriter {
   readonly #listener: Listener;
   #exists: boolean;
   /** Stays until a write succeeds, so a full disk loses nothing while the screen is open. */
-  #unsaved: Partial<ReportFields> = {};
+  #unsaved: Typing = {};
   #pause: ReturnType<typeof setTimeout> | undefined;
 
   constructor(store: LocalStore, opened: Report, exists: boolean, listener: Listener) {
@@ -27,12 +27,12 @@ export class DraftWriter {
   }
 
   /** For what the app fills in, which is no reason to start a report. */
-  prefill(changed: Partial<ReportFields>): void {
+  prefill(changed: Typing): void {
     if (this.#exists) this.change(changed);
     else this.#unsaved = { ...this.#unsaved, ...changed };
   }
 
-  change(changed: Partial<ReportFields>): void {
+  change(changed: Typing): void {
     this.#unsaved = { ...this.#unsaved, ...changed };
     this.#run(() => this.#write()).catch(() => undefined);
     clearTimeout(this.#pause);

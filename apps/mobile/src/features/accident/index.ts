@@ -1,4 +1,5 @@
+export { AccidentBackground } from './components/AccidentBackground';
 export { UnattachedReports } from './components/ReportRows';
-export { AccidentBackground, useAccidentStatus } from './queries';
+export { useAccidentStatus } from './queries';
 export { AccidentScreen } from './screens/AccidentScreen';
 export { ReportsScreen } from './screens/ReportsScreen';

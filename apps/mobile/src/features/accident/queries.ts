@@ -1,63 +1,19 @@
 import type { LocalStore } from '@companion/client';
-import { accidentReportEntity, sceneTime, SHOTS, type OwnerRow } from '@companion/domain';
+import { SHOTS, type OwnerRow } from '@companion/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useId } from 'react';
-import { useAccount } from '@/shared/app-state';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import type { StatusLine } from '@/shared/status-line';
 import { useLocalQuery } from '@/shared/use-local-query';
 import { counted } from '@/shared/wording';
-import { inTurn, settleTyping, withTyping, type Report } from './draft-store';
+import type { Report } from './draft-store';
 
 export type ReportPhoto = OwnerRow<'accidentPhoto'>;
 
-export interface WantedReport {
-  vehicleId?: string;
-  reportId?: string;
-  /** Start another, even if one is unfinished. */
-  fresh?: string;
-}
-
-export interface OpenedReport {
-  report: Report;
-  isNew: boolean;
-  /** An unfinished one that the owner did not ask for by name. */
-  isResumed: boolean;
-}
-
-// An older draft is about another accident, and a shaken driver would type over it.
-const RESUMED_WITHIN_MS = 24 * 60 * 60_000;
-
-function newestFirst(reports: Report[]): Report[] {
+/** Newest first. Null gives those that have no vehicle. */
+export async function readReports(store: LocalStore, vehicleId: string | null): Promise<Report[]> {
+  const reports = await store.list('accidentReport', vehicleId);
   return reports.sort((a, b) => Date.parse(b.occurredAt) - Date.parse(a.occurredAt));
-}
-
-async function openReport(store: LocalStore, { vehicleId, reportId, fresh }: WantedReport): Promise<OpenedReport> {
-  const named = reportId ? await store.get('accidentReport', reportId) : null;
-  const vehicles = await store.list('vehicle');
-  const vehicle = vehicles.length === 1 ? vehicles[0] : vehicles.find(({ id }) => id === vehicleId);
-  const earlier = fresh || reportId ? [] : newestFirst(await store.list('accidentReport', vehicle?.id ?? null));
-  const isRecentDraft = ({ status, occurredAt }: Report): boolean =>
-    status === 'draft' && Date.now() - Date.parse(occurredAt) < RESUMED_WITHIN_MS;
-  const found = named ?? earlier.find(isRecentDraft);
-  if (found) return { report: await withTyping(store, found), isNew: false, isResumed: !named };
-
-  const fields = accidentReportEntity.schema.parse(sceneTime(new Date()));
-  return {
-    report: { ...fields, id: store.device.newId(), parentId: vehicle?.id ?? null },
-    isNew: true,
-    isResumed: false,
-  };
-}
-
-/** Read once for each visit. */
-export function useOpenedReport(wanted: WantedReport): UseQueryResult<OpenedReport> {
-  return useLocalQuery({
-    key: ['opened report', useId()],
-    watch: [],
-    read: (store) => inTurn(store, () => openReport(store, wanted)),
-  });
 }
 
 export function useStoredReport(id: string): UseQueryResult<Report | null> {
@@ -68,12 +24,11 @@ export function useStoredReport(id: string): UseQueryResult<Report | null> {
   });
 }
 
-/** Null gives those that have no vehicle. */
 export function useReports(vehicleId: string | null): UseQueryResult<Report[]> {
   return useLocalQuery({
     key: ['reports', vehicleId],
     watch: ['accidentReport'],
-    read: async (store) => newestFirst(await store.list('accidentReport', vehicleId)),
+    read: (store) => readReports(store, vehicleId),
   });
 }
 
@@ -104,7 +59,7 @@ export function useAccidentStatus(vehicle: OwnedVehicle): StatusLine | undefined
   if (!reports) return undefined;
   const draft = reports.find(({ status }) => status === 'draft');
   if (!draft) {
-    return { text: reports.length > 0 ? counted(reports.length, 'report') : 'Record what happened' };
+    return { text: reports.length > 0 ? counted(reports.length, 'report') : 'Make a report' };
   }
   return {
     text: 'Unfinished report',
@@ -113,16 +68,4 @@ export function useAccidentStatus(vehicle: OwnedVehicle): StatusLine | undefined
     concern: 'accidentDraft',
     to: routes.accident({ reportId: draft.id }),
   };
-}
-
-/** Renders nothing. What was typed just before the app ended joins its report, and so gets synced. */
-export function AccidentBackground(): null {
-  const { store } = useAccount();
-  useEffect(() => {
-    // On failure it stays kept, and the report shows it when it is opened.
-    inTurn(store, async () => {
-      for (const { id } of await store.list('accidentReport')) await settleTyping(store, id);
-    }).catch(() => undefined);
-  }, [store]);
-  return null;
 }

@@ -51,6 +51,7 @@ export function useReportActions(draft: Draft): UseMutationResult<void, Error, R
     if (!vehicleId) return;
     await draft.save();
     await store.edit((editor) => editor.attach(id, vehicleId));
+    showToast('Report saved with the vehicle');
   }
 
   async function remove(): Promise<void> {

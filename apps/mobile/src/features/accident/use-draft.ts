@@ -3,9 +3,10 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useAccount } from '@/shared/app-state';
 import { useOwnedVehicles, type OwnedVehicle } from '@/shared/queries';
-import type { Report, ReportFields } from './draft-store';
+import { captionTyping, type Report, type ReportFields } from './draft-store';
 import { DraftWriter } from './draft-writer';
-import { useStoredReport, type OpenedReport } from './queries';
+import type { OpenedReport } from './opened-report';
+import { useStoredReport } from './queries';
 import { useScenePosition, type ScenePosition } from './use-scene-position';
 
 export interface Draft {
@@ -17,6 +18,7 @@ export interface Draft {
   position: ScenePosition;
   failure: unknown;
   change(changed: Partial<ReportFields>): void;
+  setCaption(photoId: string, caption: string): void;
   save(): Promise<void>;
 }
 
@@ -60,6 +62,7 @@ export function useDraft({ report: opened, isNew }: OpenedReport): Draft {
       show(changed);
       writer.change(changed);
     },
+    setCaption: (photoId, caption) => writer.change(captionTyping(photoId, caption)),
     save: () => writer.save(),
   };
 }

@@ -32,8 +32,14 @@ export function bookingCaution({ status, match, partsAvailable }: Recall): strin
 }
 
 export function whenChecked({ savedAt, value }: SavedRecalls): string {
-  const data = value.dataAsOf ? ` Recall data as of ${formatDay(value.dataAsOf)}.` : '';
-  return `${value.checked ? 'Checked' : 'Asked'} ${formatInstant(savedAt)}.${data}`;
+  const data = value.dataAsOf ? `\nRecall data as of ${formatDay(value.dataAsOf)}` : '';
+  return `${value.checked ? 'Checked' : 'Last tried'} ${formatInstant(savedAt)}${data}`;
+}
+
+/** "2 open recalls, 1 may apply". Empty when nothing needs a repair. */
+export function unrepairedSummary({ open, mayApply }: RecallStanding): string {
+  if (open.length === 0) return mayApply.length > 0 ? `${counted(mayApply.length, 'recall')} may apply` : '';
+  return counted(open.length, 'open recall') + (mayApply.length > 0 ? `, ${mayApply.length} may apply` : '');
 }
 
 export function recallLine({ value, newCodes }: SavedRecalls, standing: RecallStanding): StatusLine {
@@ -43,15 +49,14 @@ export function recallLine({ value, newCodes }: SavedRecalls, standing: RecallSt
     const text = `${advisoryOf(warning)}${warning.match === 'model' ? ': may apply' : ''}${marks}`;
     return { text, tone: 'danger', concern: 'unsafe' };
   }
-  const doubtful = mayApply.length > 0 ? `${mayApply.length} may apply` : '';
-  if (open.length > 0) {
-    const rest = `${doubtful && `, ${doubtful}`}${marks}`;
-    const headline = counted(open.length, 'open recall') + rest;
-    return { text: `${open.length} open${rest}`, headline, tone: 'danger', concern: 'recall' };
-  }
-  if (doubtful) {
-    const headline = `${counted(mayApply.length, 'recall')} may apply${marks}`;
-    return { text: doubtful + marks, headline, tone: 'caution', concern: 'recall' };
+  if (open.length + mayApply.length > 0) {
+    const counts = [open.length > 0 && `${open.length} open`, mayApply.length > 0 && `${mayApply.length} may apply`];
+    return {
+      text: counts.filter(Boolean).join(', ') + marks,
+      headline: unrepairedSummary(standing) + marks,
+      tone: open.length > 0 ? 'danger' : 'caution',
+      concern: 'recall',
+    };
   }
   if (!isClear) return { text: "Couldn't be checked", headline: "Recalls couldn't be checked" };
   const age = isDataOld && value.dataAsOf ? ` as of ${formatDay(value.dataAsOf)}` : '';

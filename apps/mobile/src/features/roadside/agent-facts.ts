@@ -32,7 +32,7 @@ function fixQuality({ accuracyMeters, takenAt }: LocationFix, now: Date, metric:
 const WITHOUT_FIX = {
   searching: { value: 'Finding your location…' },
   slow: { value: 'Still finding your location…', detail: "Don't wait. Tell the agent a landmark or mile marker." },
-  denied: { value: 'Location unavailable', detail: "It isn't allowed yet. Tell the agent a landmark." },
+  denied: { value: 'Location unavailable', detail: 'Allow it, or tell the agent a landmark.' },
   unavailable: { value: 'Location unavailable', detail: 'Location may be switched off. Tell the agent a landmark.' },
 };
 

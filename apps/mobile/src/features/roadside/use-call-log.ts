@@ -5,6 +5,9 @@ import { newId } from '@/device/ids';
 import type { LocationState } from '@/device/location';
 import { useAppState } from '@/shared/app-state';
 
+/** A landmark is saved at a pause and on leaving, or each keystroke would be queued for sync. */
+const TYPING_PAUSE_MS = 1_000;
+
 interface Situation {
   vehicleId: string | null;
   type: HelpType;
@@ -41,7 +44,12 @@ export function useCallLog({ vehicleId, type, location, landmark }: Situation): 
   });
   const write = useEffectEvent(() => call && mutate(call));
   const hasFix = fix !== undefined;
-  useEffect(() => write(), [call, hasFix, landmark]);
+  useEffect(() => write(), [call, hasFix]);
+  useEffect(() => {
+    const pause = setTimeout(() => write(), TYPING_PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [landmark]);
+  useEffect(() => () => write(), []);
   return {
     logCall() {
       const isRedial = call?.vehicleId === vehicleId;

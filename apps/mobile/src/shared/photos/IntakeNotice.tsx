@@ -1,13 +1,14 @@
-import { Notice } from '@companion/ui';
+import { Notice, useAnnouncement } from '@companion/ui';
 import type { ReactNode } from 'react';
 import { FailureNotice } from '../failures';
 import { openSettingsOrTell } from '../open-settings';
 import { counted } from '../wording';
 import type { PhotoIntake } from './use-photo-intake';
 
-/** Says what kept any photo from being added. */
+/** Announces the photos that were added, and says what kept any out. */
 export function IntakeNotice({ intake, limit }: { intake: PhotoIntake; limit: number }): ReactNode {
   const { outcome, error } = intake;
+  useAnnouncement(outcome?.kept ? `Added ${counted(outcome.kept, 'photo')}` : undefined);
   if (!outcome) return <FailureNotice title="Couldn't save the photo" error={error} onRetry={intake.retry} />;
   if (outcome.denied) {
     return (

@@ -1,12 +1,10 @@
-import { askToConfirm, Button, ButtonRow, Labelled, Sheet } from '@companion/ui';
-import { useMutation } from '@tanstack/react-query';
+import { Button, ButtonRow, Labelled, Sheet } from '@companion/ui';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { FailureNotice } from '../failures';
 import { counted } from '../wording';
+import { DeletePhotoButton } from './DeletePhotoButton';
 import { IntakeNotice } from './IntakeNotice';
 import { FullPhoto, Thumbnails, type ShownPhoto } from './PhotoImage';
 import { usePhotoIntake, type KeepPhoto } from './use-photo-intake';
@@ -25,12 +23,6 @@ export function PhotoField({ label, photos, limit, onAdd, onDelete }: Props): Re
   const [viewedId, setViewedId] = useState<string>();
   const viewed = photos.find(({ id }) => id === viewedId);
   const room = limit - photos.length;
-  const deletion = useMutation({
-    async mutationFn(id: string) {
-      if (await askToConfirm({ title: 'Delete this photo?', confirmLabel: 'Delete', destructive: true }))
-        await onDelete(id);
-    },
-  });
   const addButton = { variant: 'secondary', disabled: room <= 0 || intake.busy } as const;
   return (
     <Labelled optional label={label} hint={room > 0 ? undefined : `The limit is ${counted(limit, 'photo')}.`}>
@@ -46,14 +38,7 @@ export function PhotoField({ label, photos, limit, onAdd, onDelete }: Props): Re
         {viewed && (
           <>
             <FullPhoto photo={viewed} label={label} />
-            <FailureNotice title="Couldn't delete" error={deletion.error} />
-            <Button
-              variant="quiet"
-              tone="danger"
-              icon={Trash}
-              label="Delete photo"
-              onPress={() => deletion.mutate(viewed.id)}
-            />
+            <DeletePhotoButton onDelete={() => onDelete(viewed.id)} />
           </>
         )}
       </Sheet>

@@ -41,7 +41,7 @@ export function PhotoImage({ id, uri: givenUri, label, fit = 'cover' }: Props): 
       {!saved.isPending && (
         <>
           <Icon icon={CloudDownload} tone="faint" />
-          <Text variant="caption" tone="secondary" className="text-center">
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2} className="text-center">
             Not on this phone yet
           </Text>
         </>

@@ -39,7 +39,7 @@ const POLICE = {
 };
 const CONDITIONS = {
   weather: { label: 'Weather and light', placeholder: 'Light rain, after dark' },
-  road: { label: 'Road', placeholder: 'Wet, two lanes, road works' },
+  road: { label: 'Road', placeholder: 'Wet, two lanes, roadwork' },
 };
 
 export function DetailsStep({ draft, notices }: { draft: Draft; notices: ReactNode }): ReactNode {
@@ -48,15 +48,14 @@ export function DetailsStep({ draft, notices }: { draft: Draft; notices: ReactNo
   const nearLimit = description.length > ACCIDENT_LIMITS.description * 0.9;
   return (
     <>
-      <SafetyPanel vehicleId={vehicle?.id}>
-        <ChoiceChips
-          label="For the report: was anyone hurt?"
-          options={ANSWERS}
-          value={injuries === null ? 'unanswered' : injuries ? 'yes' : 'no'}
-          onChange={(answer) => change({ injuries: answer === 'unanswered' ? null : answer === 'yes' })}
-        />
-      </SafetyPanel>
+      <SafetyPanel vehicleId={vehicle?.id} />
       {notices}
+      <ChoiceChips
+        label="Any injuries?"
+        options={ANSWERS}
+        value={injuries === null ? 'unanswered' : injuries ? 'yes' : 'no'}
+        onChange={(answer) => change({ injuries: answer === 'unanswered' ? null : answer === 'yes' })}
+      />
       <WhenAndWhere draft={draft} />
       <TextField
         multiline
@@ -72,20 +71,25 @@ export function DetailsStep({ draft, notices }: { draft: Draft; notices: ReactNo
       <SectionHeading title="The other driver" />
       <OwnDetailsSheet vehicle={vehicle} />
       <LineFields layout={PARTY} value={otherParty} onChange={(party) => change({ otherParty: party })} />
-      <SectionHeading title="If you can" detail="Insurers often ask for these too." />
+      <SectionHeading title="If you have time" detail="Insurers often ask for these too." />
       <FoldingSection icon={Contact} title="More about the other driver" detail="Phone, policy number and vehicle">
         <LineFields layout={MORE_OF_PARTY} value={otherParty} onChange={(party) => change({ otherParty: party })} />
       </FoldingSection>
-      <FoldingSection icon={CarFront} title="Further parties" value={String(furtherParties.length || '')}>
+      <FoldingSection
+        icon={CarFront}
+        title="Others involved"
+        detail="More drivers or pedestrians"
+        value={String(furtherParties.length || '')}
+      >
         <PeopleFields
-          noun="party"
+          noun="person"
           layout={{ ...PARTY, ...MORE_OF_PARTY }}
           blank={partySchema.parse({})}
           value={furtherParties}
           onChange={(parties) => change({ furtherParties: parties })}
         />
       </FoldingSection>
-      <FoldingSection icon={Eye} title="Witnesses" value={String(witnesses.length || '')}>
+      <FoldingSection icon={Eye} title="Witnesses" detail="Anyone who saw it" value={String(witnesses.length || '')}>
         <PeopleFields
           noun="witness"
           layout={WITNESS}
@@ -97,7 +101,7 @@ export function DetailsStep({ draft, notices }: { draft: Draft; notices: ReactNo
       <FoldingSection icon={Shield} title="Police" detail="Officer, badge and report number">
         <LineFields layout={POLICE} value={report.police} onChange={(police) => change({ police })} />
       </FoldingSection>
-      <FoldingSection icon={CloudRain} title="Weather and road">
+      <FoldingSection icon={CloudRain} title="Weather and road" detail="Conditions at the time">
         <LineFields layout={CONDITIONS} value={report.conditions} onChange={(conditions) => change({ conditions })} />
       </FoldingSection>
     </>

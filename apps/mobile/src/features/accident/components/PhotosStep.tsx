@@ -1,5 +1,5 @@
 import { accidentPhotoEntity, SHOT_TITLES, SHOTS, type Shot } from '@companion/domain';
-import { Card, Icon, Notice, RoundButton, SectionHeading, Text } from '@companion/ui';
+import { Card, Icon, Notice, RoundButton, SectionHeading, Text, useCramped } from '@companion/ui';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Images from 'lucide-react-native/icons/images';
@@ -31,6 +31,7 @@ export function PhotosStep({ draft, intake }: { draft: Draft; intake: PhotoIntak
   const photos = useReportPhotos(reportId).data;
   const [aimingAt, setAimingAt] = useState<Shot | null>(null);
   const [viewedId, setViewedId] = useState<string>();
+  const cramped = useCramped();
   const count = photos?.length ?? 0;
   const room = PHOTO_LIMIT - count;
   const disabled = !photos || room <= 0 || intake.busy;
@@ -60,7 +61,7 @@ export function PhotosStep({ draft, intake }: { draft: Draft; intake: PhotoIntak
         return (
           <Card key={shot} className="gap-3">
             <View className="flex-row flex-wrap items-center gap-2">
-              <View className="shrink grow basis-32">
+              <View className={cramped ? 'w-full' : 'flex-1'}>
                 <View className="flex-row items-center gap-1.5">
                   {taken.length > 0 && <Icon icon={CircleCheck} tone="good" size={18} />}
                   <Text weight="semibold" className="shrink">
@@ -97,7 +98,11 @@ export function PhotosStep({ draft, intake }: { draft: Draft; intake: PhotoIntak
         onShot={(take) => add(aimingAt ?? 'other', take)}
         onClose={() => setAimingAt(null)}
       />
-      <PhotoSheet photo={photos?.find(({ id }) => id === viewedId)} onClose={() => setViewedId(undefined)} />
+      <PhotoSheet
+        draft={draft}
+        photo={photos?.find(({ id }) => id === viewedId)}
+        onClose={() => setViewedId(undefined)}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, ButtonRow, Card, Text } from '@companion/ui';
+import { Bullets, Button, ButtonRow, Card, Text } from '@companion/ui';
 import { router } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Phone from 'lucide-react-native/icons/phone';
@@ -7,8 +7,14 @@ import { useMakerProfile } from '@/shared/app-state';
 import { callOrShow } from '@/shared/call-or-show';
 import { routes } from '@/shared/routes';
 
+const FIRST_STEPS = [
+  'Turn on the hazard lights, and get clear of traffic if you can.',
+  "Don't move anyone who is hurt, unless they are in danger.",
+  'Stay at the scene.',
+];
+
 /** It needs no database, so it is there even when the report cannot be opened. */
-export function SafetyPanel({ vehicleId, children }: { vehicleId?: string; children?: ReactNode }): ReactNode {
+export function SafetyPanel({ vehicleId }: { vehicleId?: string }): ReactNode {
   const { emergencyNumber } = useMakerProfile();
   return (
     <Card variant="lead" tone="danger" className="gap-3">
@@ -29,11 +35,7 @@ export function SafetyPanel({ vehicleId, children }: { vehicleId?: string; child
           onPress={() => router.push(routes.roadside({ vehicleId }))}
         />
       </ButtonRow>
-      <Text variant="small">
-        Turn on the hazard lights and get clear of traffic if you can. Don&apos;t move anyone who is hurt unless they
-        are in danger. Stay at the scene.
-      </Text>
-      {children}
+      <Bullets lines={FIRST_STEPS} />
     </Card>
   );
 }

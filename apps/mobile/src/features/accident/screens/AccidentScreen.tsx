@@ -1,4 +1,4 @@
-import { Button, ButtonRow, FlowShell, Notice, Segments } from '@companion/ui';
+import { Button, ButtonRow, FlowShell, Notice, Segments, useAnnouncement } from '@companion/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,7 +13,7 @@ import { PHOTO_LIMIT, PhotosStep } from '../components/PhotosStep';
 import { ReportNotices } from '../components/ReportNotices';
 import { SafetyPanel } from '../components/SafetyPanel';
 import { ShopsStep } from '../components/ShopsStep';
-import { useOpenedReport, type OpenedReport, type WantedReport } from '../queries';
+import { useOpenedReport, type OpenedReport, type WantedReport } from '../opened-report';
 import { useReportActions } from '../report-actions';
 import { useDraft } from '../use-draft';
 
@@ -39,6 +39,7 @@ function ReportFlow({ opened, step: wantedStep }: { opened: OpenedReport; step?:
   const [{ value: step } = STEPS[0], next] = STEPS.slice(index);
   const isComplete = draft.report.status === 'complete';
   const standing = isComplete ? 'Complete' : draft.isSaved && !draft.failure ? 'Draft saved' : undefined;
+  useAnnouncement(isComplete ? undefined : standing);
   const goTo = (value: string): void => router.setParams({ step: value });
 
   const footer = (

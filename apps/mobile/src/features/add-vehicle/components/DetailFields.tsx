@@ -1,5 +1,15 @@
 import { describeVehicle, vinGroups, type DecodedVin } from '@companion/domain';
-import { Card, ChoiceChips, FormTextField, IconCircle, Notice, Segments, Text, useAnnouncement } from '@companion/ui';
+import {
+  Card,
+  ChoiceChips,
+  FormTextField,
+  IconCircle,
+  Notice,
+  Segments,
+  Text,
+  useAnnouncement,
+  useCramped,
+} from '@companion/ui';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -17,16 +27,17 @@ interface Props {
 export function DetailFields({ vin, decoded, control, onSubmit }: Props): ReactNode {
   const unit = useController({ control, name: 'odometerUnit' }).field;
   const make = useController({ control, name: 'make' });
+  const cramped = useCramped();
   const name = describeVehicle(decoded);
   useAnnouncement(`Found a ${name}`);
   return (
     <>
       <Card variant="lead" className="flex-row items-center gap-4">
-        <IconCircle icon={Check} tone="good" size={48} />
+        {!cramped && <IconCircle icon={Check} tone="good" size={48} />}
         <View className="flex-1">
           <Text variant="heading">{name}</Text>
           {decoded.trim ? (
-            <Text variant="small" tone="secondary" numberOfLines={1}>
+            <Text variant="small" tone="secondary">
               {decoded.trim}
             </Text>
           ) : null}

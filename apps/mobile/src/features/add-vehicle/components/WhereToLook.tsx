@@ -55,7 +55,7 @@ export function WhereToLook(): ReactNode {
         </Text>
       ))}
       <Text variant="small" tone="secondary">
-        It is also on your registration and insurance card.
+        Or copy it from your registration.
       </Text>
     </Card>
   );

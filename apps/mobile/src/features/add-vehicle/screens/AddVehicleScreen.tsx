@@ -38,7 +38,7 @@ export function AddVehicleScreen(): ReactNode {
 
   // A duplicate and a vehicle just saved both turn up in the garage, and either way its Hub opens.
   const openHub = useEffectEvent((id: string) => {
-    if (saving.isIdle) showToast('This vehicle is already in your garage');
+    showToast(saving.isIdle ? 'This vehicle is already in your garage' : 'Added to your garage');
     release();
     router.replace(routes.hub(id));
   });

@@ -1,8 +1,8 @@
+import { daysBetween, localDay } from '@companion/domain';
 import { ListRow, RowGroup } from '@companion/ui';
 import { router } from 'expo-router';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactNode } from 'react';
-import { daysBetween, localDay } from '@companion/domain';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import { useToday } from '@/shared/use-today';
@@ -18,7 +18,7 @@ export function DealerSuggestion({ vehicle }: { vehicle: OwnedVehicle }): ReactN
       <ListRow
         icon={MapPinPlus}
         title="Choose your dealer"
-        detail="For bookings, and as a place to be towed to"
+        detail="For service visits and tows"
         onPress={() => router.push(routes.findDealer({ vehicleId: vehicle.id }))}
       />
     </RowGroup>

@@ -27,7 +27,7 @@ export function EmptyGarage(): ReactNode {
     <EmptyState
       icon={Car}
       title="Add your first vehicle"
-      text="Scan the barcode on the driver's door frame to see its recalls and what service is due."
+      text="Scan the barcode on the driver's door frame to see recalls and service due."
       action={{ label: 'Scan VIN', icon: ScanBarcode, onPress: () => router.push(routes.addVehicle) }}
     />
   );

@@ -18,7 +18,7 @@ export function GarageCard({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       <Touchable
         label={spoken(vehicle.nickname, describeVehicle(vehicle))}
         onPress={() => router.push(routes.hub(vehicle.id))}
-        className="min-h-14 flex-row items-center gap-3"
+        className="mb-1.5 min-h-14 flex-row items-center gap-3"
       >
         {!cramped && <IconCircle icon={Car} size={48} />}
         <View className="flex-1">

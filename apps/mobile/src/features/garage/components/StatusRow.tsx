@@ -1,4 +1,4 @@
-import { Card, Icon, Text, type Glyph } from '@companion/ui';
+import { Card, Icon, Text, useCramped, type Glyph } from '@companion/ui';
 import { router, type Href } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FilePen from 'lucide-react-native/icons/file-pen';
@@ -23,6 +23,7 @@ export function StatusRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const recalls = linked(useRecallStatus(vehicle), ShieldAlert, routes.recalls(vehicle.id));
   const service = linked(useMaintenanceStatus(vehicle), Wrench, routes.maintenance(vehicle.id));
   const accident = linked(useAccidentStatus(vehicle), FilePen, routes.accidentReports(vehicle.id));
+  const cramped = useCramped();
   const line = mostPressing([recalls, service, accident]) ?? recalls;
   if (!line)
     return (
@@ -40,7 +41,7 @@ export function StatusRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       onPress={() => router.push(to)}
       className="min-h-12 flex-row items-center gap-2.5"
     >
-      <Icon icon={icon} tone={tone ?? 'secondary'} />
+      {!cramped && <Icon icon={icon} tone={tone ?? 'secondary'} />}
       <Text variant="small" weight="semibold" tone={tone ?? 'secondary'} className="flex-1">
         {headline}
       </Text>

@@ -43,8 +43,10 @@ export function RecallCard({
         {recall.sample && <Pill label="Sample" />}
       </View>
       <View>
-        <Text variant="heading">{recall.title}</Text>
-        <Text selectable tabular variant="small" tone="secondary">
+        <Text variant="heading" level={3}>
+          {recall.title}
+        </Text>
+        <Text selectable variant="small" tone="secondary">
           Campaign {recall.campaignCode}
           {reported}
         </Text>
@@ -65,6 +67,7 @@ export function RecallCard({
           <ButtonRow>
             {recall.doNotDrive && <TowButton vehicleId={vehicleId} />}
             <Button
+              variant={recall.doNotDrive ? 'secondary' : 'primary'}
               label="Book repair"
               spokenLabel={`Book repair: ${recall.title}`}
               onPress={() => router.push(routes.book(vehicleId, { recallId: recall.id }))}

@@ -1,49 +1,26 @@
 import { RECALL_DATA_FRESH_DAYS, recallStanding } from '@companion/domain';
-import { Button, ButtonRow, EmptyState, FoldingSection, Notice, Text } from '@companion/ui';
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import { EmptyState, FoldingSection, Notice, SectionHeading, Text, useAnnouncement } from '@companion/ui';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
-import { openWebAddress } from '@/device/links';
-import { copyAndTell } from '@/shared/CopyButton';
 import type { OwnedVehicle } from '@/shared/queries';
 import { useToday } from '@/shared/use-today';
 import { counted } from '@/shared/wording';
-import { whenChecked } from '../copy';
+import { unrepairedSummary, whenChecked } from '../copy';
 import { useMarkRecallsSeen, type SavedRecalls } from '../queries';
+import { NotChecked } from './NotChecked';
 import { RecallCard } from './RecallCard';
 
-const PUBLIC_LOOKUP = 'https://www.nhtsa.gov/recalls';
-
-function NotChecked({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
-  const reason = vehicle.modelFromOwner
-    ? "The model was typed in, so it can't be matched with certainty."
-    : `The server has no recall data for ${vehicle.make} vehicles.`;
-  return (
-    <Notice
-      tone="caution"
-      title="This vehicle couldn't be checked"
-      text={`${reason} It may have recalls that aren't listed here. Ask a dealer, or look up the VIN on NHTSA's website.`}
-    >
-      <ButtonRow>
-        <Button variant="secondary" label="Copy VIN" onPress={() => void copyAndTell('VIN', vehicle.vin)} />
-        <Button
-          variant="secondary"
-          icon={ExternalLink}
-          label="NHTSA"
-          onPress={() => void openWebAddress(PUBLIC_LOOKUP)}
-        />
-      </ButtonRow>
-    </Notice>
-  );
-}
-
 export function RecallList({ vehicle, saved }: { vehicle: OwnedVehicle; saved: SavedRecalls }): ReactNode {
-  const { remedied, isClear, isDataOld } = recallStanding(saved.value, useToday());
+  const standing = recallStanding(saved.value, useToday());
+  const { remedied, isClear, isDataOld } = standing;
   const unrepaired = saved.value.recalls.filter((recall) => !remedied.includes(recall));
   // The marks last for this visit, although they are cleared at once for the next.
   const [newCodes, setNewCodes] = useState<string[]>([]);
   if (saved.newCodes.some((code) => !newCodes.includes(code))) setNewCodes([...newCodes, ...saved.newCodes]);
   useMarkRecallsSeen(vehicle.id, saved);
+  const summary = unrepairedSummary(standing);
+  const checked = whenChecked(saved);
+  useAnnouncement(isClear ? 'No open recalls' : summary);
   return (
     <>
       {!saved.value.checked && <NotChecked vehicle={vehicle} />}
@@ -54,14 +31,8 @@ export function RecallList({ vehicle, saved }: { vehicle: OwnedVehicle; saved: S
           text="A newer recall or repair may be missing."
         />
       )}
-      {saved.value.sample && <Notice silent text="This is a sample VIN. Its recall status is made up." />}
-      {isClear ? (
-        <EmptyState icon={ShieldCheck} tone="good" title="No open recalls." text={whenChecked(saved)} />
-      ) : (
-        <Text variant="small" tone="secondary">
-          {whenChecked(saved)}
-        </Text>
-      )}
+      {isClear && <EmptyState icon={ShieldCheck} tone="good" title="No open recalls." text={checked} />}
+      {unrepaired.length > 0 && <SectionHeading title={summary} detail={checked} />}
       {unrepaired.map((recall) => (
         <RecallCard
           key={recall.id}
@@ -77,6 +48,12 @@ export function RecallList({ vehicle, saved }: { vehicle: OwnedVehicle; saved: S
           ))}
         </FoldingSection>
       )}
+      {!isClear && unrepaired.length === 0 && (
+        <Text variant="small" tone="faint" className="text-center">
+          {checked}
+        </Text>
+      )}
+      {saved.value.sample && <Notice silent text="This is a sample VIN. Its recall status is made up." />}
     </>
   );
 }

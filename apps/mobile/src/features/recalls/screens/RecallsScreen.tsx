@@ -1,7 +1,7 @@
-import { ErrorState, LoadingState, RoundButton, Screen } from '@companion/ui';
+import { LoadingState, RoundButton, Screen } from '@companion/ui';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { explain, FailureNotice, Loaded } from '@/shared/failures';
+import { FailureNotice, FailureState, Loaded } from '@/shared/failures';
 import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { VehicleRoute } from '@/shared/VehicleRoute';
@@ -24,7 +24,7 @@ function Recalls({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       );
     }
     if (!failure) return <LoadingState label="Checking recalls…" />;
-    return <ErrorState title="Couldn't check recalls" text={explain(failure)} onRetry={checkAgain} />;
+    return <FailureState title="Couldn't check recalls" error={failure} onRetry={checkAgain} />;
   }
 
   return (

@@ -24,7 +24,7 @@ function VinRows({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       {spelled ? (
         <Card variant="inset" className="gap-2">
           {vinGroups(vehicle.vin).map((group, index) => (
-            <Text key={index} tabular weight="medium">
+            <Text key={index} weight="medium">
               {spellAloud(group)}
             </Text>
           ))}
@@ -64,7 +64,7 @@ export function AgentCard({ vehicle, location, landmark, onLandmark, onAskForLoc
       <SectionHeading title="Read this to the agent" />
       <Card variant="rows">
         <FactRow {...place} />
-        <View className="gap-3 pb-4">
+        <View className="gap-3 pb-4 pt-1">
           {isRefused && onAskForLocation && (
             <Button size="large" variant="tinted" label="Use my location" onPress={onAskForLocation} />
           )}
@@ -89,24 +89,25 @@ export function AgentCard({ vehicle, location, landmark, onLandmark, onAskForLoc
           </Fragment>
         ))}
       </Card>
-      <ButtonRow>
-        <Button
-          size="large"
-          variant="secondary"
-          icon={Copy}
-          label="Copy all"
-          disabled={!everything}
-          onPress={() => void copyAndTell('all details', everything)}
-        />
-        <Button
-          size="large"
-          variant="secondary"
-          icon={Share}
-          label="Share location"
-          disabled={!toShare}
-          onPress={() => void shareLocation(toShare)}
-        />
-      </ButtonRow>
+      {everything !== '' && (
+        <ButtonRow>
+          <Button
+            size="large"
+            variant="secondary"
+            icon={Copy}
+            label="Copy all"
+            onPress={() => void copyAndTell('all details', everything)}
+          />
+          <Button
+            size="large"
+            variant="secondary"
+            icon={Share}
+            label="Share location"
+            disabled={!toShare}
+            onPress={() => void shareLocation(toShare)}
+          />
+        </ButtonRow>
+      )}
     </>
   );
 }

@@ -9,7 +9,7 @@ export function CallStarted({ onNote }: { onNote?: () => void }): ReactNode {
   useAnnouncement(CALL_STARTED);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-      <View role="status" className="shrink">
+      <View className="shrink">
         <Text weight="semibold">{CALL_STARTED}</Text>
         <Text variant="small" tone="secondary">
           Cut off? Call again.

@@ -1,5 +1,5 @@
 import { formatInstant, roadsideRequestEntity } from '@companion/domain';
-import { FormTextField, ListRow, RowGroup, SectionHeading, Sheet } from '@companion/ui';
+import { FormTextField, ListRow, RowGroup, SectionHeading, Sheet, showToast } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -23,13 +23,21 @@ function arrivalText({ arrivalAt }: LoggedRequest): string | undefined {
 function NotesSheet({ request, onClosed }: { request: LoggedRequest; onClosed: () => void }): ReactNode {
   const [open, setOpen] = useState(true);
   const note = useNoteRequest(request.id);
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    formState: { isDirty },
+    handleSubmit,
+  } = useForm({
     resolver: zodResolver(notesFormSchema),
     defaultValues: { reference: request.reference, minutes: '' },
   });
   const submit = handleSubmit(({ reference, minutes }) => {
     const arrivalAt = minutes ? new Date(new Date().getTime() + Number(minutes) * 60_000).toISOString() : undefined;
-    note.mutate({ reference, arrivalAt }, { onSuccess: () => setOpen(false) });
+    const onSuccess = (): void => {
+      setOpen(false);
+      if (isDirty) showToast('Saved with your request');
+    };
+    note.mutate({ reference, arrivalAt }, { onSuccess });
   });
   return (
     <Sheet
@@ -37,6 +45,7 @@ function NotesSheet({ request, onClosed }: { request: LoggedRequest; onClosed: (
       open={open}
       onClose={note.isError ? () => setOpen(false) : submit}
       onClosed={onClosed}
+      footer={<SaveFooter saving={note} onSave={submit} />}
     >
       <FormTextField optional control={control} name="reference" label="Reference number" autoCapitalize="characters" />
       <FormTextField
@@ -48,7 +57,6 @@ function NotesSheet({ request, onClosed }: { request: LoggedRequest; onClosed: (
         inputMode="numeric"
         hint={arrivalText(request)}
       />
-      <SaveFooter saving={note} onSave={submit} />
     </Sheet>
   );
 }

@@ -1,27 +1,26 @@
 import { helpTypeSchema } from '@companion/domain';
-import { Button, ChoiceChips, ListRow, RowGroup, Screen, Text } from '@companion/ui';
+import { Button, ChoiceChips, ListRow, RowGroup, Screen, useCramped } from '@companion/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useLocation } from '@/device/location';
 import { useAppState, useMakerProfile } from '@/shared/app-state';
 import { callOrShow } from '@/shared/call-or-show';
 import { CopyButton } from '@/shared/CopyButton';
 import { FailureNotice } from '@/shared/failures';
 import { useDriver, useOwnedVehicles } from '@/shared/queries';
+import { RoadsideCallButton } from '@/shared/RoadsideCallButton';
 import { goBack, routes } from '@/shared/routes';
 import { AgentCard } from '../components/AgentCard';
 import { CallStarted } from '../components/CallStarted';
-import { HelpChoice, SafetyAdvice } from '../components/HelpChoice';
+import { HelpChoice } from '../components/HelpChoice';
 import { RequestLog } from '../components/RequestLog';
+import { SafetyAdvice } from '../components/SafetyAdvice';
 import { TowDestination } from '../components/TowDestination';
 import { phoneLines, type PhoneLine } from '../phone-lines';
 import { useCallLog } from '../use-call-log';
-
-// With very large text a fixed call button would leave no room for the rest, so both calls lead the page instead.
-const MOST_OF_WINDOW = 0.35;
 
 /** The call button needs only the built-in profile. Everything else here may be missing, slow or broken. */
 export function RoadsideScreen(): ReactNode {
@@ -38,8 +37,8 @@ export function RoadsideScreen(): ReactNode {
   const [landmark, setLandmark] = useState('');
   const [callStarted, setCallStarted] = useState(false);
   const [notesOf, setNotesOf] = useState<string | null>(null);
-  const { height } = useWindowDimensions();
-  const [isCramped, setCramped] = useState(false);
+  // With large text a fixed call button would leave no room for the rest, so both calls lead the page instead.
+  const cramped = useCramped();
   const vehicle = vehicles.find(({ id }) => id === vehicleId) ?? vehicles[0];
   const { logCall, requestId, error } = useCallLog({
     vehicleId: vehicle?.id ?? vehicleId ?? null,
@@ -55,17 +54,9 @@ export function RoadsideScreen(): ReactNode {
 
   const [first, second] = lines;
   const calling = (
-    <View
-      className="gap-2"
-      onLayout={({ nativeEvent }) => nativeEvent.layout.height > height * MOST_OF_WINDOW && setCramped(true)}
-    >
+    <View className="gap-2">
       {callStarted && <CallStarted onNote={requestId ? () => setNotesOf(requestId) : undefined} />}
-      {profile.sample && !second && (
-        <Text variant="small" weight="medium" tone="caution" className="text-center">
-          This is a sample number. It reaches no one.
-        </Text>
-      )}
-      <Button size="call" icon={Phone} label={first.label} detail={first.number} onPress={() => call(first)} />
+      <RoadsideCallButton {...first} isSample={profile.sample && !second} onPress={() => call(first)} />
     </View>
   );
   const emergency = (
@@ -82,11 +73,11 @@ export function RoadsideScreen(): ReactNode {
       label={vehicle?.nickname}
       title="Roadside"
       onBack={() => goBack()}
-      trailing={!isCramped && emergency}
-      footer={!isCramped && calling}
+      trailing={!cramped && emergency}
+      footer={!cramped && calling}
     >
-      {isCramped && emergency}
-      {isCramped && calling}
+      {cramped && emergency}
+      {cramped && calling}
       <FailureNotice title="This request couldn't be saved" error={error} />
       {vehicles.length > 1 && (
         <ChoiceChips
@@ -127,7 +118,7 @@ export function RoadsideScreen(): ReactNode {
           <ListRow
             icon={UserRound}
             title="Your numbers"
-            detail="Your callback number, and a second roadside number such as a motor club's"
+            detail="Add a callback number or your motor club"
             onPress={() => router.push(routes.driver)}
           />
         )}

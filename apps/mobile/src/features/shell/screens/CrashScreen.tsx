@@ -1,11 +1,11 @@
-import { Button, ErrorState, KitProvider, Screen, Text } from '@companion/ui';
+import { ErrorState, KitProvider, Screen } from '@companion/ui';
 import type { ErrorBoundaryProps } from 'expo-router';
-import Phone from 'lucide-react-native/icons/phone';
 import { useEffect, useState, type ReactNode } from 'react';
 import { builtInProfile } from '@/device/built-in-profile';
 import { reportCrash } from '@/device/crash-reports';
 import { hideSplash } from '@/device/splash';
 import { callOrShow } from '@/shared/call-or-show';
+import { RoadsideCallButton } from '@/shared/RoadsideCallButton';
 import { readSavedProfile } from '@/shared/saved-profile';
 
 /** It replaces the whole app, so it leans on nothing but the kit and the profile. */
@@ -16,23 +16,8 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     reportCrash(error);
     void readSavedProfile(builtInProfile()).then(setProfile);
   }, [error]);
-  const footer = (
-    <>
-      {sample && (
-        <Text variant="small" weight="medium" tone="caution" className="text-center">
-          This is a sample number. It reaches no one.
-        </Text>
-      )}
-      <Button
-        size="call"
-        variant="tinted"
-        icon={Phone}
-        label="Call roadside assistance"
-        detail={roadsideNumber}
-        onPress={() => void callOrShow(roadsideNumber)}
-      />
-    </>
-  );
+  const call = (): void => void callOrShow(roadsideNumber);
+  const footer = <RoadsideCallButton tinted number={roadsideNumber} isSample={sample} onPress={call} />;
   return (
     <KitProvider>
       <Screen footer={footer}>

@@ -10,8 +10,8 @@ export function UnknownAddressScreen(): ReactNode {
       <EmptyState
         icon={Signpost}
         tone="neutral"
-        title="There's nothing at this address"
-        text="The link may be old or cut short."
+        title="We can't find that page"
+        text="The link may be out of date or incomplete."
         action={{ label: 'Open Garage', onPress: () => router.replace(routes.garage) }}
       />
     </Screen>

@@ -1,7 +1,7 @@
 import { formatDay, formatMileage, typedOdometerSchema } from '@companion/domain';
 import { Sheet } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { OdometerField } from '@/shared/OdometerField';
@@ -11,18 +11,30 @@ import { useSaveOdometer } from '../queries';
 
 const readingFormSchema = z.object({ odometer: typedOdometerSchema });
 
-function ReadingForm({ vehicle, onSaved }: { vehicle: OwnedVehicle; onSaved: () => void }): ReactNode {
+interface Props {
+  vehicle: OwnedVehicle;
+  open: boolean;
+  onClose: () => void;
+  onClosed: () => void;
+}
+
+function ReadingSheet({ vehicle, ...sheet }: Props): ReactNode {
   const latest = useOdometer(vehicle).data;
   const save = useSaveOdometer(vehicle);
   const form = useForm({ resolver: zodResolver(readingFormSchema), defaultValues: { odometer: '' } });
   const submit = form.handleSubmit(({ odometer }) =>
-    save.mutate(odometer, { onSuccess: (saved) => saved && onSaved() }),
+    save.mutate(odometer, { onSuccess: (saved) => saved && sheet.onClose() }),
   );
   const hint = latest?.date
     ? `Latest: ${formatMileage(latest.value, latest.unit)} on ${formatDay(latest.date)}`
     : undefined;
   return (
-    <>
+    <Sheet
+      title="Update odometer"
+      subtitle={vehicle.nickname}
+      {...sheet}
+      footer={<SaveFooter saving={save} onSave={submit} />}
+    >
       <OdometerField
         autoFocus
         control={form.control}
@@ -30,16 +42,15 @@ function ReadingForm({ vehicle, onSaved }: { vehicle: OwnedVehicle; onSaved: () 
         hint={hint}
         onSubmitEditing={() => submit()}
       />
-      <SaveFooter saving={save} onSave={submit} />
-    </>
+    </Sheet>
   );
 }
 
-/** Open for as long as it is given a vehicle. */
+/** Open for as long as it is given a vehicle. Each opening starts with an empty field. */
 export function OdometerSheet({ vehicle, onClose }: { vehicle: OwnedVehicle | null; onClose: () => void }): ReactNode {
+  const [shown, setShown] = useState(vehicle);
+  if (vehicle && vehicle !== shown) setShown(vehicle);
   return (
-    <Sheet title="Update odometer" subtitle={vehicle?.nickname} open={vehicle !== null} onClose={onClose}>
-      {vehicle && <ReadingForm vehicle={vehicle} onSaved={onClose} />}
-    </Sheet>
+    shown && <ReadingSheet vehicle={shown} open={vehicle !== null} onClose={onClose} onClosed={() => setShown(null)} />
   );
 }
