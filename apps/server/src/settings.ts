@@ -29,7 +29,7 @@ const proxiesSchema = z
 
 const settingsSchema = z
   .object({
-    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    PORT: z.coerce.number('must be a whole number from 0 to 65535').int().min(0).max(65_535).default(4000),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: pathSchema('data'),
     WEB_DIR: pathSchema(WEB_BUILD_DIR),
@@ -37,7 +37,7 @@ const settingsSchema = z
     MAKER_PROFILE: z.string().optional(),
     PUBLIC_URL: originSchema.optional(),
     TRUST_PROXY: proxiesSchema.optional(),
-    RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+    RATE_LIMIT_SCALE: z.coerce.number('must be a number above 0').positive().default(1),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
     MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
     EXPO_PUBLIC_SENTRY_DSN: z.url({ protocol: /^https?$/, error: 'must be an https:// address' }).optional(),

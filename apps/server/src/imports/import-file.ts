@@ -46,13 +46,14 @@ export class ImportFile {
       else yield* this.#withProgress(() => createReadStream(this.path), size);
     } catch (error) {
       if (error instanceof OperatorError) throw error;
-      throw new OperatorError(`The file cannot be read: ${(error as Error).message}`);
+      throw new OperatorError(`The file cannot be read (${(error as Error).message}).`);
     }
   }
 
   async *#unzip(): AsyncGenerator<Buffer> {
-    const { openPromise } = await import('yauzl');
-    const zip = await openPromise(this.path, { autoClose: false }).catch(() => {
+    // In the package's bundle, a CommonJS library that is loaded late has only its default export.
+    const { default: yauzl } = await import('yauzl');
+    const zip = await yauzl.openPromise(this.path, { autoClose: false }).catch(() => {
       throw new OperatorError('The zip file is cut off or damaged.');
     });
     try {
