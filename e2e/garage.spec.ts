@@ -133,12 +133,13 @@ test('an expired sign-in keeps each vehicle and its help in view', async ({ page
 test('a screen that throws gives way to the roadside number and Retry', async ({ page }) => {
   await signInAsGuest(page);
   await seedVehicle(page);
-  await page.evaluate(() => {
+  // In one step, since any render after the break already crashes.
+  await button(page, 'Back').evaluate((back) => {
     const working = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
     Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: null });
     window.mend = () => void Object.defineProperty(Intl.NumberFormat.prototype, 'format', working);
+    back.click();
   });
-  await button(page, 'Back').click();
   await expect(button(page, /^Call roadside assistance/)).toBeVisible();
   await page.evaluate(() => window.mend());
   await screenshot(page, 'crash');

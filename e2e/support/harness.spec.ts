@@ -99,6 +99,7 @@ test('each kind of layout fault is found', async ({ page }) => {
 
   const sound = `<button style="${target}">Go</button><p data-excerpt style="${oneLine}">The start of a note</p>
     <p style="width: 50px; overflow-wrap: break-word">1C4RJFBGXGC300123</p>
+    <div inert style="cursor: pointer">Another tab</div>
     <div style="overflow-x: auto"><p style="margin-left: 900px">Sideways</p></div>`;
   expect(await faultsOf(sound)).toEqual([]);
   expect(await faultsOf(`${pages['No name']}<div aria-modal="true">${pages['No role']}</div>`)).toHaveLength(1);

@@ -14,7 +14,7 @@ export function findLayoutFaults(): string[] {
 
   const faults = new Set<string>();
   const inView = (node: Element): boolean =>
-    node.checkVisibility({ visibilityProperty: true }) && !node.closest('[aria-hidden=true]');
+    node.checkVisibility({ visibilityProperty: true }) && !node.closest('[aria-hidden=true], [inert]');
   const front = [...document.querySelectorAll('[aria-modal=true]')].findLast(inView) ?? document.body;
   const elements = [...front.querySelectorAll('*')].filter((node) => node instanceof HTMLElement).filter(inView);
   const scrolls = (overflow: string): boolean => overflow === 'auto' || overflow === 'scroll';
