@@ -5,7 +5,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { PdfViewer, type PdfPosition, type PdfViewerHandle } from '@/device/pdf-viewer';
-import { explain, FailureNotice } from '@/shared/failures';
+import { FailureNotice, FailureState } from '@/shared/failures';
 import type { SavedManual } from '../saved-manuals';
 import { useManualReader } from '../use-manual-reader';
 
@@ -51,7 +51,7 @@ function Pages({ manual, onFailure }: { manual: SavedManual; onFailure: () => vo
       ) : (
         <Cover>
           {error ? (
-            <ErrorState title={FAILED} text={explain(error)} onRetry={retry} />
+            <FailureState title={FAILED} error={error} onRetry={retry} />
           ) : (
             <LoadingState label="Opening the manual…" />
           )}

@@ -1,7 +1,7 @@
-import { EmptyState, ErrorState, LoadingState, Screen, Text } from '@companion/ui';
+import { EmptyState, LoadingState, Screen, Text } from '@companion/ui';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { explain, FailureNotice, Loaded } from '@/shared/failures';
+import { FailureNotice, FailureState, Loaded } from '@/shared/failures';
 import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { VehicleRoute } from '@/shared/VehicleRoute';
@@ -29,7 +29,7 @@ function Manuals({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
         </>
       );
     }
-    if (failure) return <ErrorState title="Couldn't load the manuals" text={explain(failure)} onRetry={retry} />;
+    if (failure) return <FailureState title="Couldn't load the manuals" error={failure} onRetry={retry} />;
     if (!manuals) return <LoadingState label="Finding manuals…" />;
     return (
       <EmptyState
