@@ -12,12 +12,15 @@ import { newId, sha256Hex } from '@/device/ids';
 import { preferences } from '@/device/preferences';
 import { serverAddress } from '@/device/server-address';
 import { tokenVault } from '@/device/token-vault';
+import { onceQuiet } from '@/shared/once-quiet';
 import { refreshLocalQueries } from '@/shared/refresh-local-queries';
 import { readSavedProfile, saveProfile } from '@/shared/saved-profile';
 
 export interface AppState extends SessionView {
   /** The saved session has been read, so the first screen can be chosen. */
   restored: boolean;
+  /** The first screen is filled, so work that belongs to no screen may begin. */
+  launched: boolean;
   online: boolean;
   profile: MakerProfile;
 }
@@ -47,6 +50,7 @@ export function wireApp(): WiredApp {
   const builtIn = builtInProfile();
   const state = createStore<AppState>(() => ({
     restored: false,
+    launched: false,
     signedIn: false,
     account: null,
     online: true,
@@ -70,6 +74,8 @@ export function wireApp(): WiredApp {
         queries.clear();
         setCrashReportUser(view.account?.id);
         view.account?.store.onChange(({ topics }) => refreshLocalQueries(queries, topics));
+        // It opens while the first screen renders. That screen's own read reports a failure.
+        view.account?.store.db().catch(() => undefined);
       }
       state.setState(view);
     },
@@ -86,9 +92,12 @@ export function wireApp(): WiredApp {
   function start(): () => void {
     // Without a signal the saved profile stands, and the next occasion tries again.
     const catchUpQuietly = (): void => void catchUp().catch(() => undefined);
-    void Promise.all([readSavedProfile(builtIn), session.restore()]).then(([profile]) => {
+    const restoring = Promise.all([readSavedProfile(builtIn), session.restore()]).then(([profile]) => {
       state.setState({ restored: true, profile });
-      catchUpQuietly();
+      return onceQuiet(queries, () => {
+        state.setState({ launched: true });
+        catchUpQuietly();
+      });
     });
     const stopWatching = watchConnectivity((online) => {
       if (online && !state.getState().online) catchUpQuietly();
@@ -96,6 +105,7 @@ export function wireApp(): WiredApp {
     });
     const stopListening = onForeground(catchUpQuietly);
     return () => {
+      void restoring.then((cancel) => cancel());
       stopWatching();
       stopListening();
       queries.clear();

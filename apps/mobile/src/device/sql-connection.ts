@@ -1,8 +1,38 @@
 import type { SqlConnection } from '@companion/client';
-import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+
+export const MOST_KEPT_STATEMENTS = 80;
 
 export function databaseFileName(accountId: string): string {
   return `account-${encodeURIComponent(accountId)}.db`;
+}
+
+/** Preparing and finalizing are each a trip to SQLite's thread, so recent statements are kept. Closing frees them. */
+function withKeptStatements(database: SQLiteDatabase): SqlConnection['all'] {
+  const kept = new Map<string, SQLiteStatement>();
+  // Finalizing a statement that failed only repeats its error.
+  const free = (statement: SQLiteStatement): Promise<void> => statement.finalizeAsync().catch(() => undefined);
+
+  async function keep(sql: string, statement: SQLiteStatement): Promise<void> {
+    kept.set(sql, statement);
+    const [oldest] = kept;
+    if (!oldest || kept.size <= MOST_KEPT_STATEMENTS) return;
+    kept.delete(oldest[0]);
+    await free(oldest[1]);
+  }
+
+  return async (sql, parameters) => {
+    const statement = kept.get(sql) ?? (await database.prepareAsync(sql));
+    kept.delete(sql);
+    try {
+      const rows = await (await statement.executeAsync(parameters as SQLiteBindValue[])).getAllAsync();
+      await keep(sql, statement);
+      return rows;
+    } catch (error) {
+      await free(statement);
+      throw error;
+    }
+  };
 }
 
 export async function connectToAccountFile(accountId: string, pragmas: string): Promise<SqlConnection> {
@@ -15,8 +45,5 @@ export async function connectToAccountFile(accountId: string, pragmas: string): 
     await database.closeAsync();
     throw error;
   }
-  return {
-    all: (sql, parameters) => database.getAllAsync(sql, parameters as SQLiteBindValue[]),
-    close: () => database.closeAsync(),
-  };
+  return { all: withKeptStatements(database), close: () => database.closeAsync() };
 }

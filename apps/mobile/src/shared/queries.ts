@@ -10,7 +10,8 @@ export function useOwnedVehicles(): UseQueryResult<OwnedVehicle[]> {
   return useLocalQuery({
     key: ['vehicles'],
     watch: ['vehicle'],
-    read: async (store) => (await store.list('vehicle')).sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
+    read: async (store) =>
+      (await store.list('vehicle')).sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
   });
 }
 

@@ -7,5 +7,6 @@ export function refreshLocalQueries(queries: QueryClient, topics: ReadonlySet<st
   // What no screen shows is dropped, so that a form never opens on old values.
   queries.removeQueries({ predicate: (query) => predicate(query) && query.getObserversCount() === 0 });
   // A first read that is still under way may have missed the change, and invalidating alone would let it stand.
-  void queries.cancelQueries({ predicate }).then(() => queries.invalidateQueries({ predicate }));
+  void queries.cancelQueries({ predicate });
+  void queries.invalidateQueries({ predicate });
 }

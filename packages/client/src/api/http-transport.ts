@@ -40,17 +40,17 @@ function readReply(endpoint: Endpoint, response: AxiosResponse): unknown {
 }
 
 export function httpTransport(serverAddress: string, timeout = CALL_TIMEOUT_MS): Transport {
-  const http = axios.create({
+  const defaults = {
     baseURL: `${serverAddress}/api`,
     timeout,
     validateStatus: null,
     transitional: { clarifyTimeoutError: true },
-  });
+  };
   return async (name, input, token) => {
     const endpoint: Endpoint = endpoints[name];
     const request = toRequest(endpoint, input);
     const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
-    const response = await http.request({ ...request, headers }).catch((error: unknown) => {
+    const response = await axios.request({ ...defaults, ...request, headers }).catch((error: unknown) => {
       throw isAxiosError(error) && error.code === 'ETIMEDOUT' ? timeoutFailure() : offlineFailure();
     });
     return readReply(endpoint, response);

@@ -93,7 +93,7 @@ export class RowEditor {
     await putRows(this.db, rows);
     const ids = rows.map(({ id }) => id);
     if (rules.hasFile) await queueFiles(this.db, ids, 'upload');
-    if (await this.#reachesServer({ entity, parentId })) await queueChanges(this.db, changes);
+    if (await this.#reachesServer({ entity, parentId }, around.parent)) await queueChanges(this.db, changes);
     this.touched.add(entity);
   }
 
@@ -154,7 +154,10 @@ export class RowEditor {
     return { id: this.#newId(), action, entity, rowId: id, parentId, fields };
   }
 
-  async #surroundings(entity: string, parentId: string | null): Promise<ChangeSurroundings> {
+  async #surroundings(
+    entity: string,
+    parentId: string | null,
+  ): Promise<ChangeSurroundings & { parent: LocalRow | undefined }> {
     const { siblingCount } = await this.db
       .selectFrom('rows')
       .select((row) => row.fn.countAll<number>().as('siblingCount'))
@@ -165,9 +168,12 @@ export class RowEditor {
     return { row: undefined, parent: await findRow(this.db, parentId), siblingCount };
   }
 
-  async #reachesServer({ entity, parentId }: Pick<LocalRow, 'entity' | 'parentId'>): Promise<boolean> {
+  async #reachesServer(
+    { entity, parentId }: Pick<LocalRow, 'entity' | 'parentId'>,
+    knownParent?: LocalRow,
+  ): Promise<boolean> {
     if (parentId === null) return !rulesOf(entity)?.parent;
-    const parent = await findRow(this.db, parentId);
+    const parent = knownParent ?? (await findRow(this.db, parentId));
     return parent !== undefined && this.#reachesServer(parent);
   }
 }

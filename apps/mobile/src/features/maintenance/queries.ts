@@ -18,6 +18,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
+  useQueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -61,6 +62,8 @@ export function useAdjustItem(
   });
 }
 
+const HISTORY_KEY = 'history';
+
 export interface HistoryView {
   records: HistoryRecord[];
   /** Of everything that matches, loaded or not. */
@@ -71,7 +74,7 @@ export interface HistoryView {
 export function useHistory(vehicleId: string, filter: HistoryFilter): UseInfiniteQueryResult<HistoryView> {
   const { id, store } = useAccount();
   return useInfiniteQuery({
-    queryKey: [id, 'history', vehicleId, filter],
+    queryKey: [id, HISTORY_KEY, vehicleId, filter],
     async queryFn({ pageParam }) {
       const [page, totals] = await Promise.all([
         readHistoryPage(store, vehicleId, filter, pageParam),
@@ -86,6 +89,13 @@ export function useHistory(vehicleId: string, filter: HistoryFilter): UseInfinit
     meta: { watch: ['record', 'receiptPhoto'] },
     staleTime: Infinity,
   });
+}
+
+/** Gives a function that settles when History, if it is open, has read the latest edit. It never fails. */
+export function useHistoryCatchUp(vehicleId: string): () => Promise<void> {
+  const queries = useQueryClient();
+  const queryKey = [useAccount().id, HISTORY_KEY, vehicleId];
+  return () => queries.refetchQueries({ queryKey, type: 'active' }, { cancelRefetch: false });
 }
 
 export function useRecordedServices(vehicleId: string): string[] | undefined {

@@ -13,6 +13,7 @@ import { useAccount } from '@/shared/app-state';
 import { confirmOdometer } from '@/shared/confirm-odometer';
 import type { OwnedVehicle } from '@/shared/queries';
 import { useLocalQuery } from '@/shared/use-local-query';
+import { useHistoryCatchUp } from './queries';
 import type { ReceiptChanges } from './use-receipt-drafts';
 
 export interface OpenedRecord {
@@ -45,16 +46,18 @@ interface RecordEdit {
   before: RecordFormValues | null;
   values: RecordFormValues;
   receipts: ReceiptChanges;
+  /** The odometer without this record. */
+  others: CurrentOdometer;
 }
 
 /** Saves the record and its receipts as one edit. Gives false when the owner goes back to fix the odometer. */
 export function useSaveRecord(vehicle: OwnedVehicle): UseMutationResult<boolean, Error, RecordEdit> {
   const { store } = useAccount();
+  const untilHistoryIsRead = useHistoryCatchUp(vehicle.id);
   return useMutation({
-    async mutationFn({ id, before, values, receipts }) {
+    async mutationFn({ id, before, values, receipts, others }) {
       const changed = changedFields(before ?? {}, values);
       const hasNewFigure = 'odometer' in changed;
-      const others = await readOdometer(store, vehicle, id);
       // A lower figure is usually an old receipt, for which the form's note is enough.
       const isLeap = hasNewFigure && odometerDoubt(others, values.odometer, values.date) === 'leap';
       if (isLeap && !(await confirmOdometer(others, values.odometer, values.date))) return false;
@@ -66,6 +69,8 @@ export function useSaveRecord(vehicle: OwnedVehicle): UseMutationResult<boolean,
         for (const photoId of receipts.removedIds) await editor.remove(photoId);
         for (const photo of receipts.added) await editor.create('receiptPhoto', id, photo.fields, photo.id);
       });
+      // The form then closes on a list that already has the record.
+      await untilHistoryIsRead();
       haptics.success();
       showToast('Record saved');
       return true;

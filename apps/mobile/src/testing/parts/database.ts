@@ -7,7 +7,7 @@ import { fakeModule, fitPart, phone } from '../phone';
 
 declare module '../phone' {
   interface Phone {
-    database: { failsToOpen: boolean; fileNames(): string[] };
+    database: { failsToOpen: boolean; statements: { prepared: number; freed: number }; fileNames(): string[] };
   }
 }
 
@@ -41,11 +41,18 @@ async function openDatabaseAsync(name: string): Promise<object> {
   connections.set(connection, name);
   return {
     execAsync: async (sql: string) => connection.exec(sql),
-    async getAllAsync(sql: string, parameters: unknown[]) {
-      if (phone.disk.full && /^\s*(insert|update|delete)\b/i.test(sql)) throw new Error('database or disk is full');
-      const rows = connection.prepare(sql).all(...parameters.map(bindable));
-      // Node's own objects come from outside Jest's sandbox, and would equal none made in a test.
-      return Array.from(rows, (row) => ({ ...row }));
+    async prepareAsync(sql: string) {
+      const statement = connection.prepare(sql);
+      phone.database.statements.prepared += 1;
+      return {
+        async executeAsync(parameters: unknown[]) {
+          if (phone.disk.full && /^\s*(insert|update|delete)\b/i.test(sql)) throw new Error('database or disk is full');
+          // Node's own objects come from outside Jest's sandbox, and would equal none made in a test.
+          const rows = Array.from(statement.all(...parameters.map(bindable)), (row) => ({ ...row }));
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => void (phone.database.statements.freed += 1),
+      };
     },
     closeAsync: async () => close(connection),
   };
@@ -61,7 +68,11 @@ fitPart(
   'database',
   () => {
     eraseFiles();
-    return { failsToOpen: false, fileNames: () => (folder ? [...readdirSync(folder)] : []) };
+    return {
+      failsToOpen: false,
+      statements: { prepared: 0, freed: 0 },
+      fileNames: () => (folder ? [...readdirSync(folder)] : []),
+    };
   },
   () => [...connections.keys()].forEach(close),
 );

@@ -93,7 +93,9 @@ export function RecordForm({ vehicle, opened, start, onClose }: Props): ReactNod
   function submit(): Promise<void> {
     setValue('serviceTypes', withTypedService(getValues('serviceTypes'), typedService, known), { shouldDirty: true });
     setTypedService('');
-    return handleSubmit((values) => save.mutate({ id, before: valuesOf(opened), values, receipts }, { onSuccess }))();
+    return handleSubmit((values) =>
+      save.mutate({ id, before: valuesOf(opened), values, receipts, others: opened.odometer }, { onSuccess }),
+    )();
   }
 
   const footer = (

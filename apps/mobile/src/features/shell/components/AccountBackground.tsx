@@ -6,9 +6,13 @@ import { MaintenanceBackground } from '@/features/maintenance';
 import { RecallsBackground } from '@/features/recalls';
 import { RoadsideBackground } from '@/features/roadside';
 import { AccountDetailsBackground } from '@/shared/account-details';
+import { useAppState } from '@/shared/app-state';
 
 /** The features' work that belongs to no screen, for as long as an account is open. */
-export function AccountBackground({ signedIn }: { signedIn: boolean }): ReactNode {
+export function AccountBackground(): ReactNode {
+  const launched = useAppState((state) => state.launched);
+  const signedIn = useAppState((state) => state.signedIn);
+  if (!launched) return null;
   return (
     <>
       <MaintenanceBackground />

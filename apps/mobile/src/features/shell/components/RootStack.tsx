@@ -33,7 +33,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="(modal)" options={{ animation: 'slide_from_bottom' }} />
         </Stack.Protected>
       </Stack>
-      {accountId && <AccountBackground key={accountId} signedIn={signedIn} />}
+      {accountId && <AccountBackground key={accountId} />}
     </>
   );
 }
