@@ -43,6 +43,7 @@ test('on a small phone the keyboard hides neither the field nor its button', asy
 test('a long nickname breaks no screen, and the roadside call stays in view with large text', async ({ page }) => {
   await signInAsGuest(page);
   await seedSampleVehicle(page, 'Do not drive', { nickname: "Grandmother's weekend convertible" });
+  await expect(button(page, 'Get a tow')).toBeVisible();
   await screenshot(page, 'long-name-hub');
   await button(page, 'Back').click();
   await expect(button(page, /^Roadside for/)).toBeVisible();

@@ -32,6 +32,9 @@ const SIZES = {
   call: 'min-h-22 gap-4 rounded-lead px-5 py-3',
 };
 
+/** Any larger, and a phone number breaks across two lines on a narrow phone. */
+const NUMBER_SCALE_LIMIT = 1.75;
+
 type Props = ButtonAction & {
   variant?: ButtonKind;
   /** Colours a primary, tinted or quiet button. */
@@ -75,7 +78,12 @@ export function Button(props: Props): ReactNode {
           {label}
         </Text>
         {detail ? (
-          <Text variant={call ? 'body' : 'small'} tone={ink} className={classes(!call && 'text-center')}>
+          <Text
+            variant={call ? 'body' : 'small'}
+            maxFontSizeMultiplier={call ? NUMBER_SCALE_LIMIT : undefined}
+            tone={ink}
+            className={classes(!call && 'text-center')}
+          >
             {detail}
           </Text>
         ) : null}

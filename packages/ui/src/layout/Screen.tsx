@@ -32,7 +32,7 @@ export function Screen({ title, label, onBack, trailing, ...page }: Props): Reac
       {onBack && <RoundButton icon={ArrowLeft} label="Back" onPress={onBack} />}
       <View className="flex-1">
         {label ? (
-          <Text variant="label" excerpt={1}>
+          <Text variant="label" excerpt={onBack ? 1 : 2}>
             {label}
           </Text>
         ) : null}
