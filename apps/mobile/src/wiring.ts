@@ -45,7 +45,7 @@ const device: DevicePorts = {
 };
 
 /** The one place that builds the app's parts and connects them. */
-export function wireApp(): WiredApp {
+export function wireApp(onAccountGone?: (accountId: string) => void): WiredApp {
   startCrashReports();
   const builtIn = builtInProfile();
   const state = createStore<AppState>(() => ({
@@ -69,6 +69,7 @@ export function wireApp(): WiredApp {
       read: () => preferences.read(ACCOUNT_ID_KEY),
       write: (id) => (id ? preferences.write(ACCOUNT_ID_KEY, id) : preferences.remove(ACCOUNT_ID_KEY)),
     },
+    onAccountGone,
     onChange(view) {
       if (view.account !== state.getState().account) {
         queries.clear();

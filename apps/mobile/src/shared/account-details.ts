@@ -1,4 +1,4 @@
-import { WHOLE_ACCOUNT, type LocalStore } from '@companion/client';
+import { keptBy, WHOLE_ACCOUNT, type LocalStore } from '@companion/client';
 import { ownerAccountSchema, type OwnerAccount } from '@companion/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from './app-state';
@@ -14,7 +14,7 @@ export async function readAccountDetails(store: LocalStore): Promise<OwnerAccoun
 /** They never change, so they are fetched only while the phone lacks them. */
 export function useAccountDetails(): UseQueryResult<OwnerAccount | null> {
   const { id, api, store } = useAccount();
-  const saved = useLocalQuery({ key: [DETAILS_KEY], watch: ['deviceValues'], read: readAccountDetails });
+  const saved = useLocalQuery({ key: [DETAILS_KEY], watch: [keptBy(WHOLE_ACCOUNT)], read: readAccountDetails });
   useQuery({
     queryKey: [id, 'account refresh'],
     queryFn: async () => store.keep(WHOLE_ACCOUNT, DETAILS_KEY, await api.getAccount()).then(() => null),

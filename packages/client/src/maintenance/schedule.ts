@@ -38,7 +38,9 @@ export interface VehicleSchedule {
 export async function refreshScheduleTemplate({ api, store }: OpenAccount, vehicleId: string): Promise<void> {
   const template = await api.getScheduleTemplate({ params: { id: vehicleId } });
   const cached = await store.kept(vehicleId, TEMPLATE_KEY, scheduleTemplateSchema);
-  if (JSON.stringify(cached?.value) !== JSON.stringify(template)) await store.keep(vehicleId, TEMPLATE_KEY, template);
+  if (JSON.stringify(cached?.value) === JSON.stringify(template)) return;
+  await store.keep(vehicleId, TEMPLATE_KEY, template);
+  store.announce([TEMPLATE_KEY]);
 }
 
 /** For each rule, by its position, the matching record with the newest date and then the highest odometer. */

@@ -22,6 +22,8 @@ export interface SessionParts {
   tokenSlot: TextSlot;
   accountIdSlot: TextSlot;
   onChange(view: SessionView): void;
+  /** The account was deleted, here or elsewhere. For what it left on the device outside its own storage. */
+  onAccountGone?(accountId: string): void;
 }
 
 /** Carries out what the session's events mean: saving the token, and opening, closing and wiping accounts. */
@@ -77,7 +79,7 @@ export class SessionKeeper {
     await account.api.deleteAccount().catch((error: unknown) => {
       if (!isFailure(error, 'accountGone')) throw error;
     });
-    await this.#dispatch({ type: 'accountRemoved', accountId: account.id });
+    await this.#removeGone(account.id);
   }
 
   /** The accounts whose data stayed on this device when another signed in, with what each has not sent. */
@@ -128,8 +130,13 @@ export class SessionKeeper {
     for (const [accountId, oldToken] of dormant) {
       // Signing out is the question, so that a kept token is sure to open nothing.
       const answer = await this.#parts.transport('endSession', {}, oldToken).catch((error: unknown) => error);
-      if (isFailure(answer, 'accountGone')) await this.#dispatch({ type: 'accountRemoved', accountId });
+      if (isFailure(answer, 'accountGone')) await this.#removeGone(accountId);
     }
+  }
+
+  #removeGone(accountId: string): Promise<void> {
+    this.#parts.onAccountGone?.(accountId);
+    return this.#dispatch({ type: 'accountRemoved', accountId });
   }
 
   #dispatch(event: SessionEvent): Promise<void> {
@@ -182,9 +189,9 @@ export class SessionKeeper {
   #open(accountId: string): OpenAccount {
     const token = (): string | null => (this.#state.accountId === accountId ? this.#state.token : null);
     const onFailure = (error: unknown, used: string): void => {
-      const report = (event: SessionEvent): void => void this.#dispatch(event).catch(() => undefined);
-      if (isFailure(error, 'signedOut')) report({ type: 'tokenRejected', token: used });
-      if (isFailure(error, 'accountGone')) report({ type: 'accountRemoved', accountId });
+      const ignore = (): void => undefined;
+      if (isFailure(error, 'signedOut')) this.#dispatch({ type: 'tokenRejected', token: used }).catch(ignore);
+      if (isFailure(error, 'accountGone')) this.#removeGone(accountId).catch(ignore);
     };
     const api = createApi(this.#parts.transport, { token, onFailure });
     return openAccount(accountId, api, this.#parts.device, () => token() !== null);

@@ -7,8 +7,13 @@ import { openLocalDb } from './open-local-db.ts';
 import { RowEditor } from './row-editor.ts';
 import type { LocalDb } from './tables.ts';
 
-/** What a screen can watch: an entity, the device's own values, the files, or the state of sync. */
-export type StoreTopic = EntityName | 'deviceValues' | 'files' | 'sync';
+/** What a screen can watch. `sync` is any change in the state of sync, and `firstPull` the end of the first one. */
+export type StoreTopic = EntityName | `kept by ${string}` | 'scheduleTemplate' | 'files' | 'sync' | 'firstPull';
+
+/** The topic of one row's device values. */
+export function keptBy(ownerId: string): StoreTopic {
+  return `kept by ${ownerId}`;
+}
 
 export interface StoreChange {
   topics: ReadonlySet<string>;
@@ -150,7 +155,7 @@ export class LocalStore {
       const saved = { ownerId, key, value: JSON.stringify(value), savedAt: this.device.now().toISOString() };
       await trx.insertInto('deviceValues').values(saved).execute();
     });
-    if (isShown) this.announce(['deviceValues']);
+    if (isShown) this.announce([keptBy(ownerId)]);
   }
 
   async kept<Value>(ownerId: string, key: string, schema: z.ZodType<Value>): Promise<DeviceValue<Value> | null> {

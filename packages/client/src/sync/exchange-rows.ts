@@ -41,7 +41,7 @@ export async function exchangeRows(api: Api, store: LocalStore): Promise<void> {
   const size = new BatchSize();
   await offerRows(api, store);
   for (let hasAsked = false; ;) {
-    const { epoch, cursor, latest } = await db.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
+    const { epoch, cursor, latest, syncedAt } = await db.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
     const oldest = await db.selectFrom('outbox').selectAll().orderBy('position').limit(size.most).execute();
     if (hasAsked && oldest.length === 0 && cursor >= latest) return;
 
@@ -51,5 +51,6 @@ export async function exchangeRows(api: Api, store: LocalStore): Promise<void> {
     hasAsked = !last.restored;
     if (last.restored) await startOffering(db, last.epoch).then(() => offerRows(api, store));
     else await storeReply(store, sent, last);
+    if (syncedAt === null) store.announce(['firstPull']);
   }
 }

@@ -85,6 +85,13 @@ test('deleting the account takes its events out of the calendar', async () => {
   await waitFor(() => expect([phone.calendar.events, eventKeys()]).toEqual([[], []]));
 });
 
+test('so does deleting it on another phone', async () => {
+  await bookedInCalendar();
+  phone.backend.world.owner.deleted = true;
+  await returnToApp();
+  await waitFor(() => expect([phone.calendar.events, eventKeys()]).toEqual([[], []]));
+});
+
 test('the event ids that release 0.1.0 saved are taken over', async () => {
   await onOtherPhone(async (account) => {
     await account.store.keep(WHOLE_ACCOUNT, 'calendar events', { booking: 'event' });

@@ -1,3 +1,4 @@
+import { keptBy } from '@companion/client';
 import { openingStatus, type Dealer } from '@companion/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -53,7 +54,7 @@ export function usePreferredDealer(vehicle: OwnedVehicle | null | undefined): Pr
   const [vehicleId, dealerId] = [vehicle?.id ?? '', vehicle?.preferredDealerId ?? ''];
   const { data, isPending } = useLocalQuery({
     key: ['preferred dealer', vehicleId, dealerId],
-    watch: ['deviceValues'],
+    watch: [keptBy(vehicleId)],
     enabled: dealerId !== '',
     read: async (store) => (await readCopy(store, vehicleId, dealerId)) ?? null,
   });

@@ -29,8 +29,7 @@ import type { OwnedVehicle } from '@/shared/queries';
 import { useLocalQuery } from '@/shared/use-local-query';
 import { useToday } from '@/shared/use-today';
 
-/** `sync` is among them because the schedule waits for the first full pull. */
-export const SCHEDULE_TOPICS: StoreTopic[] = ['reading', 'record', 'scheduleChoice', 'deviceValues', 'sync'];
+export const SCHEDULE_TOPICS: StoreTopic[] = ['reading', 'record', 'scheduleChoice', 'scheduleTemplate', 'firstPull'];
 
 /** Null until the phone has all of the account's records. */
 export function useSchedule(vehicle: OwnedVehicle): UseQueryResult<VehicleSchedule | null> {

@@ -1,3 +1,4 @@
+import { keptBy } from '@companion/client';
 import type { Manual } from '@companion/domain';
 import { showToast } from '@companion/ui';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
@@ -10,7 +11,7 @@ import { fileNameOf, readSavedManuals, refreshManuals, removeDownload, type Save
 export function useSavedManuals(vehicleId: string): UseQueryResult<SavedManual[] | null> {
   return useLocalQuery({
     key: ['manuals', vehicleId],
-    watch: ['deviceValues', 'files'],
+    watch: [keptBy(vehicleId), 'files'],
     read: (store) => readSavedManuals(store, vehicleId),
   });
 }

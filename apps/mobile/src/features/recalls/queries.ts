@@ -1,4 +1,4 @@
-import type { DeviceValue, OpenAccount } from '@companion/client';
+import { keptBy, type DeviceValue, type OpenAccount } from '@companion/client';
 import { recallCheckSchema, type RecallCheck } from '@companion/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -19,7 +19,7 @@ export interface SavedRecalls extends DeviceValue<RecallCheck> {
 export function useSavedRecalls(vehicleId: string): UseQueryResult<SavedRecalls | null> {
   return useLocalQuery({
     key: [CHECK_KEY, vehicleId],
-    watch: ['deviceValues'],
+    watch: [keptBy(vehicleId)],
     async read(store) {
       const saved = await store.kept(vehicleId, CHECK_KEY, recallCheckSchema);
       const seen = await store.kept(vehicleId, SEEN_KEY, campaignCodesSchema);

@@ -1,7 +1,6 @@
 import { DRIVER_ROW_ID, type Fields } from '@companion/domain';
 import { askToConfirm, showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { removeAccountEvents } from '@/features/bookings';
 import { useAccount, useSessionKeeper } from '@/shared/app-state';
 
 export function useSaveDriver(): UseMutationResult<unknown, Error, Partial<Fields<'driver'>>> {
@@ -13,7 +12,6 @@ export function useSaveDriver(): UseMutationResult<unknown, Error, Partial<Field
 
 export function useAccountDeletion(): UseMutationResult<void, Error, void> {
   const session = useSessionKeeper();
-  const { id } = useAccount();
   return useMutation({
     async mutationFn() {
       const isSure = await askToConfirm({
@@ -25,7 +23,6 @@ export function useAccountDeletion(): UseMutationResult<void, Error, void> {
       if (!isSure) return;
       await session.deleteAccount();
       showToast('Your account was deleted');
-      await removeAccountEvents(id);
     },
   });
 }

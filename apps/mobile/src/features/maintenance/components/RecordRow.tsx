@@ -31,7 +31,7 @@ function Row({ vehicle, record }: { vehicle: OwnedVehicle; record: HistoryRecord
         <IconCircle icon={serviceIcon(record.serviceTypes[0])} />
         <View className="flex-1">
           <View className="flex-row flex-wrap justify-between gap-x-3">
-            <Text weight="semibold" numberOfLines={3} className="shrink grow basis-32">
+            <Text weight="semibold" excerpt={3} className="shrink grow basis-32">
               {services}
             </Text>
             {cost && (
@@ -44,7 +44,7 @@ function Row({ vehicle, record }: { vehicle: OwnedVehicle; record: HistoryRecord
             {when}
           </Text>
           {details ? (
-            <Text variant="small" tone="faint" numberOfLines={1}>
+            <Text variant="small" tone="faint" excerpt={1}>
               {details}
             </Text>
           ) : null}
