@@ -1,7 +1,8 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
+import { LocalStore } from '@companion/client';
 import { DRIVER_ROW_ID } from '@companion/domain';
 import { addTestVehicle } from '@companion/client/testing';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press, restartApp, signedIn } from '@/testing/app';
 import { phone } from '@/testing/phone';
 
@@ -80,6 +81,36 @@ test('no system question covers the call button, and an old fix is neither passe
   await fillIn('Reference number', 'RA-1');
   await press('Close');
   await waitFor(() => expect(requests()).toMatchObject([{ lat: 42, landmark: 'Exit 42', reference: 'RA-1' }]));
+});
+
+async function callFrom(position) {
+  phone.location.position = position;
+  const id = await ownerWithVehicle();
+  const requests = () => phone.backend.world.owner.list('roadsideRequest', id);
+  await launchApp();
+  await press('Roadside for Daily');
+  await press(/^Call roadside assistance/);
+  await waitFor(() => expect(requests()).toMatchObject([position]));
+  return requests;
+}
+
+test('the place of the call stays when the vehicle is towed away with Roadside open', async () => {
+  const requests = await callFrom({ lat: 42, lng: -83 });
+  await act(async () => phone.location.moveTo({ lat: 42.3, lng: -83.1 }));
+  await screen.findByText(/42\.30+, -83\.10+/);
+  await fillIn('Landmark', 'Exit 42');
+  await press('Back');
+  await waitFor(() => expect(requests()).toMatchObject([{ landmark: 'Exit 42' }]));
+  expect(requests()).toMatchObject([{ lat: 42, lng: -83 }]);
+});
+
+test('a landmark is saved as it is typed, since the app may be ended during the call', async () => {
+  const requests = await callFrom({ lat: 42, lng: -83 });
+  const edit = jest.spyOn(LocalStore.prototype, 'edit');
+  await fillIn('Landmark', 'Exit 42');
+  expect(edit).toHaveBeenCalled();
+  edit.mockRestore();
+  await waitFor(() => expect(requests()).toMatchObject([{ landmark: 'Exit 42' }]));
 });
 
 test('a call made with no vehicle is synced once there is one', async () => {

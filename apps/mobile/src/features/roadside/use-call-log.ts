@@ -1,12 +1,9 @@
 import type { HelpType } from '@companion/domain';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { newId } from '@/device/ids';
-import type { LocationState } from '@/device/location';
+import type { LocationFix, LocationState } from '@/device/location';
 import { useAppState } from '@/shared/app-state';
-
-/** A landmark is saved at a pause and on leaving, or each keystroke would be queued for sync. */
-const TYPING_PAUSE_MS = 1_000;
 
 interface Situation {
   vehicleId: string | null;
@@ -20,6 +17,8 @@ interface Call {
   vehicleId: string | null;
   createdAt: string;
   type: HelpType;
+  /** Where the driver dialled. It does not follow the phone, which may leave on a tow truck. */
+  place: LocationFix | undefined;
 }
 
 export interface CallLog {
@@ -29,31 +28,29 @@ export interface CallLog {
   error: unknown;
 }
 
-/** One request for each visit and vehicle, however often the driver dials. A later fix or landmark joins it. */
+/** One request for each visit and vehicle, however often the driver dials. A late first fix or a landmark joins it. */
 export function useCallLog({ vehicleId, type, location, landmark }: Situation): CallLog {
   const store = useAppState((state) => state.account?.store);
   const [call, setCall] = useState<Call>();
   const [requestId, setRequestId] = useState<string>();
   // An old fix may be from miles back, so it is not recorded as the place.
   const fix = location.status === 'found' ? location.fix : undefined;
+  if (call && !call.place && fix) setCall({ ...call, place: fix });
   const { mutate, error } = useMutation({
-    async mutationFn({ id, vehicleId: parentId, ...dialled }: Call) {
-      const fields = { ...dialled, lat: fix?.lat, lng: fix?.lng, landmark: landmark.trim() };
+    async mutationFn({ id, vehicleId: parentId, place, ...dialled }: Call & { landmark: string }) {
+      const fields = { ...dialled, lat: place?.lat, lng: place?.lng };
       setRequestId(await store?.edit((editor) => editor.create('roadsideRequest', parentId, fields, id)));
     },
   });
-  const write = useEffectEvent(() => call && mutate(call));
-  const hasFix = fix !== undefined;
-  useEffect(() => write(), [call, hasFix]);
+  // Each keystroke is saved, since the app may be ended during the call. Only what differs is queued.
   useEffect(() => {
-    const pause = setTimeout(() => write(), TYPING_PAUSE_MS);
-    return () => clearTimeout(pause);
-  }, [landmark]);
-  useEffect(() => () => write(), []);
+    if (call) mutate({ ...call, landmark: landmark.trim() });
+  }, [call, landmark, mutate]);
   return {
     logCall() {
       const isRedial = call?.vehicleId === vehicleId;
-      setCall(isRedial ? { ...call, type } : { id: newId(), vehicleId, type, createdAt: new Date().toISOString() });
+      const request = isRedial ? call : { id: newId(), vehicleId, createdAt: new Date().toISOString() };
+      setCall({ ...request, type, place: fix });
     },
     requestId,
     error,
