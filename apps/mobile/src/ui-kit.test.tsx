@@ -139,6 +139,7 @@ describe('the keyboard', () => {
   const form = (
     <FlowShell title="Form" onClose={jest.fn()} footer={<Button label="Save" onPress={jest.fn()} />}>
       <TextField label="Name" />
+      <TextField label="Plate" />
     </FlowShell>
   );
   const layOut = (node, height) =>
@@ -156,19 +157,65 @@ describe('the keyboard', () => {
     expect(page).toHaveStyle({ paddingBottom: 336 - 34 });
   });
 
+  const bodies = () => screen.container.queryAll(({ props }) => props.onScroll);
+  const scroll = (body, y) => fireEvent.scroll(body, { nativeEvent: { contentOffset: { y } } });
+  const scrolls = () => ScrollView.prototype.scrollTo.mock.calls.map(([{ y }]) => y);
+
+  /** As on a phone, every body around the field can measure it, even from behind a sheet. */
+  async function focus(label, top, height = 52) {
+    const field = TextInput.prototype;
+    ScrollView.prototype.getInnerViewRef.mockReturnValue({});
+    field.isFocused.mockReturnValue(true);
+    field.measureLayout.mockImplementation((_content, report) => report(0, top, 350, height));
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
+    await fireEvent(screen.getByLabelText(label), 'focus');
+  }
+
   test('never covers the focused field, whether the body shrinks or the focus moves', async () => {
     await show(form);
-    let top = 500;
-    const measureLayout = (_content, report) => report(0, top, 350, 52);
-    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({ measureLayout });
-    ScrollView.prototype.getInnerViewRef.mockReturnValue({});
-    const [body] = screen.container.queryAll(({ props }) => props.onScroll);
+    const [body] = bodies();
     await layOut(body, 640);
+    await focus('Name', 500);
     await layOut(body, 300);
-    await fireEvent.scroll(body, { nativeEvent: { contentOffset: { y: 292 } } });
-    top = 100;
-    await fireEvent(screen.getByLabelText('Name'), 'focus');
-    expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ y: 292 }], [{ y: 60 }]]);
+    await scroll(body, 292);
+    await focus('Plate', 100);
+    // A blur may arrive after the next field's focus.
+    await fireEvent(screen.getByLabelText('Name'), 'blur');
+    await layOut(body, 280);
+    await fireEvent(screen.getByLabelText('Plate'), 'blur');
+    await layOut(body, 260);
+    expect(scrolls()).toEqual([292, 60, 60]);
+  });
+
+  test('leaves the page behind a sheet where it was', async () => {
+    await show(
+      <FlowShell title="Form" onClose={jest.fn()}>
+        <Sheet open title="Photo" onClose={jest.fn()}>
+          <TextField label="Caption" />
+        </Sheet>
+      </FlowShell>,
+    );
+    const [page, sheet] = bodies();
+    await layOut(page, 640);
+    await scroll(page, 900);
+    await layOut(sheet, 640);
+    await focus('Caption', 500);
+    await layOut(page, 300);
+    expect(scrolls()).toEqual([]);
+    await layOut(sheet, 300);
+    expect(scrolls()).toEqual([292]);
+  });
+
+  test.each([
+    ['leaves a field taller than the body alone while part of it shows', 700, []],
+    ['brings a field taller than the body back when none of it shows', 1200, [200]],
+  ])('%s', async (_name, offset, expected) => {
+    await show(form);
+    const [body] = bodies();
+    await layOut(body, 300);
+    await scroll(body, offset);
+    await focus('Name', 200, 800);
+    expect(scrolls()).toEqual(expected);
   });
 
   test('is put away before a question opens', async () => {

@@ -1,9 +1,19 @@
-import { useContext, useId, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type Glyph } from '../content/Icon.tsx';
 import { Text } from '../content/Text.tsx';
 import { spoken } from '../content/use-announcement.ts';
-import { RevealFieldContext } from '../layout/ScrollBody.tsx';
+import { KeepInViewContext } from '../layout/ScrollBody.tsx';
 import { useColors } from '../theme/appearance.tsx';
 import { classes } from '../theme/classes.ts';
 import { FieldFrame, type FieldWording } from './FieldFrame.tsx';
@@ -23,10 +33,13 @@ export type TextFieldOptions = FieldWording &
 
 export function TextField(props: TextFieldOptions): ReactNode {
   const { label, hideLabel, optional, hint, error, counter, className, ...rest } = props;
-  const { icon, suffix, trailing, tabular, onFocus, onBlur, ...input } = rest;
+  const { icon, suffix, trailing, tabular, onFocus, onBlur, ref, ...input } = rest;
   const [focused, setFocused] = useState(false);
   const colors = useColors();
-  const revealField = useContext(RevealFieldContext);
+  const field = useRef<TextFieldHandle>(null);
+  useImperativeHandle(ref, () => field.current as TextFieldHandle, []);
+  const keepInView = useContext(KeepInViewContext);
+  useEffect(() => (focused && field.current ? keepInView?.(field.current) : undefined), [focused, keepInView]);
   const messageId = useId();
   const message = error || hint;
   return (
@@ -40,6 +53,7 @@ export function TextField(props: TextFieldOptions): ReactNode {
         </View>
       )}
       <TextInput
+        ref={field}
         aria-label={label}
         // Phones read the hint; browsers follow the id.
         accessibilityHint={spoken(suffix, message)}
@@ -56,7 +70,6 @@ export function TextField(props: TextFieldOptions): ReactNode {
         style={tabular ? { fontVariant: ['tabular-nums'] } : undefined}
         onFocus={(event) => {
           setFocused(true);
-          revealField?.();
           onFocus?.(event);
         }}
         onBlur={(event) => {

@@ -1,13 +1,15 @@
 import { createContext, useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, View, type TextInput } from 'react-native';
 import { useColors } from '../theme/appearance.tsx';
 import { classes } from '../theme/classes.ts';
-import { revealFocusedField } from './reveal-field';
+import { revealField } from './reveal-field';
 
 export const GUTTER = 20;
 
-/** A field calls it on gaining the focus, since a keyboard that is already open changes no layout. */
-export const RevealFieldContext = createContext<(() => void) | null>(null);
+type Field = ComponentRef<typeof TextInput>;
+
+/** A field calls it on gaining the focus. Its own body then keeps it in view, until it calls what it got back. */
+export const KeepInViewContext = createContext<((field: Field) => () => void) | null>(null);
 
 export type PullToRefresh = { onRefresh?: () => void; refreshing?: boolean };
 
@@ -20,9 +22,22 @@ export function ScrollBody({ bottomSpace, onRefresh, refreshing = false, childre
   const offset = useRef(0);
   const height = useRef(0);
   const [scrolled, setScrolled] = useState(false);
-  const revealField = useCallback(() => {
-    if (body.current && height.current > 0) revealFocusedField(body.current, offset.current, height.current);
+  const focusedField = useRef<Field>(null);
+  const revealFocused = useCallback(() => {
+    if (focusedField.current && body.current && height.current > 0)
+      revealField(focusedField.current, body.current, offset.current, height.current);
   }, []);
+  const keepInView = useCallback(
+    (field: Field) => {
+      focusedField.current = field;
+      // A keyboard that is already open changes no layout.
+      revealFocused();
+      return () => {
+        if (focusedField.current === field) focusedField.current = null;
+      };
+    },
+    [revealFocused],
+  );
   return (
     <View className={classes('shrink grow border-t', scrolled ? 'border-outline' : 'border-transparent')}>
       <ScrollView
@@ -37,7 +52,7 @@ export function ScrollBody({ bottomSpace, onRefresh, refreshing = false, childre
         onLayout={({ nativeEvent }) => {
           const isShorter = nativeEvent.layout.height < height.current;
           height.current = nativeEvent.layout.height;
-          if (isShorter) revealField();
+          if (isShorter) revealFocused();
         }}
         refreshControl={
           onRefresh && (
@@ -58,7 +73,7 @@ export function ScrollBody({ bottomSpace, onRefresh, refreshing = false, childre
           paddingBottom: bottomSpace,
         }}
       >
-        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+        <KeepInViewContext value={keepInView}>{children}</KeepInViewContext>
       </ScrollView>
     </View>
   );

@@ -1,3 +1,3 @@
-export function revealFocusedField(body: HTMLElement): void {
-  body.querySelector('input:focus, textarea:focus')?.scrollIntoView({ block: 'nearest' });
+export function revealField(field: HTMLElement): void {
+  field.scrollIntoView({ block: 'nearest' });
 }
