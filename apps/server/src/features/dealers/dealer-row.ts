@@ -65,7 +65,8 @@ const hoursHeadings = WEEKDAYS.flatMap((day): [HoursColumn, string[]][] => {
 });
 
 const rowSchema = z.object({
-  id: numberCell(words.pipe(dealerIdSchema)),
+  // Not a number cell: 4E-12 is a valid code, and a dealer whose id changes leaves the network.
+  id: words.pipe(dealerIdSchema),
   name: words,
   address: words,
   city: words,

@@ -122,7 +122,14 @@ it('has no sample dealer in real mode', async () => {
   expect(await findDealer(real.context, 'sample-021a')).toBeNull();
 });
 
-it.each([{ id: '1.23E+11' }, { zip: '6.06E+08' }, { phone: '6.18E+09' }, { lat: '4.24E+01', lng: '-71.1301' }])(
+it('keeps every id as written, and warns of one that a spreadsheet may have shortened', async () => {
+  const ids = ['4E-12', '1E-01', '1.2E1', '1E5', '007', '1.23E+11'];
+  await load(csv(...ids.map((id) => ({ id }))));
+  for (const id of ids) expect(await findDealer(server.context, id)).toMatchObject({ id });
+  expect(log).toEqual([expect.stringMatching(/^Line 7: The id 1\.23E\+11 is kept as written/)]);
+});
+
+it.each([{ zip: '6.06E+08' }, { phone: '6.18E+09' }, { lat: '4.24E+01', lng: '-71.1301' }])(
   'says that a spreadsheet has shortened %j',
   async (cells) => {
     await expect(load(csv(cells))).rejects.toThrow('1 bad row');

@@ -13,6 +13,8 @@ import { zips } from './zips.ts';
 const MAX_DEALERS = 200_000;
 /** Wider than any ZIP area, and narrower than a lost minus sign or swapped columns. */
 const MAX_KM_FROM_ZIP = 500;
+/** How a spreadsheet saves a long number. */
+const SHORTENED_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
 
 const shiftsOf = remember(readDayHours);
 
@@ -95,6 +97,8 @@ export async function importDealers(context: ServerContext, file: ImportFile): P
         file.reject(line, error.message);
         continue;
       }
+      if (SHORTENED_NUMBER.test(row.id))
+        file.log(`Line ${line}: The id ${row.id} is kept as written. Check that a spreadsheet has not shortened it.`);
       tally.withoutHours += Number(!listing.hours);
       tally.placedByZip += Number(!givenPosition(row));
       tally.certified += Number(listing.certifiedRepair);
