@@ -3,6 +3,7 @@ import { askToConfirm } from '@companion/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { readAccountDetails } from './account-details';
 import { useAppState, useSessionKeeper } from './app-state';
+import { forgetCalendarEvents } from './calendar-key';
 import { counted } from './wording';
 
 const GUEST_WARNING = "A guest can't sign in again, so everything in this account will be lost.";
@@ -26,8 +27,11 @@ export function useLeaveAccount(question: {
       if (!account) return;
       const progress = await readSyncProgress(account.store).catch(() => undefined);
       const details = await readAccountDetails(account.store).catch(() => null);
-      const text = details?.email === null ? GUEST_WARNING : whatIsAtStake(progress);
-      if (await askToConfirm({ ...question, text, destructive: true })) await session.signOut();
+      const isGuest = details?.email === null;
+      const text = isGuest ? GUEST_WARNING : whatIsAtStake(progress);
+      if (!(await askToConfirm({ ...question, text, destructive: true }))) return;
+      await session.signOut();
+      if (isGuest) await forgetCalendarEvents(account.id);
     },
   });
 }

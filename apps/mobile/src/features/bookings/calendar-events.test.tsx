@@ -1,4 +1,5 @@
 import { WHOLE_ACCOUNT } from '@companion/client';
+import { StandInAccount } from '@companion/client/testing';
 import { expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, onOtherPhone, ownerWithVehicle, press } from '@/testing/app';
@@ -15,8 +16,10 @@ async function returnToApp() {
   await act(async () => phone.app.bringToFront());
 }
 
-async function bookedInCalendar() {
+async function bookedInCalendar({ asGuest = false } = {}) {
   putBooking(await ownerWithVehicle(), 'confirmed', DAY);
+  // To the stand-in, every account but the owner's is a guest.
+  if (asGuest) phone.backend.world.owner = new StandInAccount();
   await launchApp('/bookings');
   await press(/^Add to calendar/);
   await screen.findByText("It's in your calendar");
@@ -76,6 +79,27 @@ test('an event outlasts a sign-out, and still follows its booking after the next
   await press(/^Cancel /);
   await press('Cancel booking');
   await waitFor(() => expect(phone.calendar.events).toEqual([]));
+});
+
+test("a guest's sign-out leaves the event, and forgets its id", async () => {
+  await bookedInCalendar({ asGuest: true });
+  await confirmInSettings('Sign out', 'Sign out?');
+  await waitFor(() => expect(eventKeys()).toEqual([]));
+  expect(phone.calendar.events).toHaveLength(1);
+});
+
+test("so does removing another account's data", async () => {
+  await bookedInCalendar();
+  phone.backend.world.sessions.clear();
+  phone.backend.world.owner = new StandInAccount();
+  await returnToApp();
+  await press('Sign in');
+  await press('Settings', 'tab');
+  await press('Remove it');
+  expect(eventKeys()).toHaveLength(1);
+  await press('Remove');
+  await waitFor(() => expect(eventKeys()).toEqual([]));
+  expect(phone.calendar.events).toHaveLength(1);
 });
 
 test('deleting the account takes its events out of the calendar', async () => {

@@ -1,6 +1,7 @@
 import { WHOLE_ACCOUNT, type OpenAccount } from '@companion/client';
 import { z } from 'zod';
 import { preferences } from '@/device/preferences';
+import { calendarKeyOf } from '@/shared/calendar-key';
 
 const eventIdsSchema = z.record(z.string(), z.string());
 
@@ -10,18 +11,14 @@ export type EventIds = z.infer<typeof eventIdsSchema>;
 /** Where release 0.1.0 kept them, in the account's database. */
 const KEPT_KEY = 'calendar events';
 
-function keyOf(accountId: string): string {
-  return `calendar-events:${accountId}`;
-}
-
 /** They are kept outside the account's database, since the events outlast a sign-out. */
 export function saveEventIds(accountId: string, eventIds: EventIds): Promise<void> {
-  const key = keyOf(accountId);
+  const key = calendarKeyOf(accountId);
   return Object.keys(eventIds).length > 0 ? preferences.write(key, JSON.stringify(eventIds)) : preferences.remove(key);
 }
 
 export async function savedEventIds(accountId: string): Promise<EventIds> {
-  return eventIdsSchema.parse(JSON.parse((await preferences.read(keyOf(accountId))) ?? '{}'));
+  return eventIdsSchema.parse(JSON.parse((await preferences.read(calendarKeyOf(accountId))) ?? '{}'));
 }
 
 /** Also takes over any that are still in the account's database. */

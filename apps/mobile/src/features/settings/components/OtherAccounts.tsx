@@ -2,6 +2,7 @@ import { askToConfirm, Notice, showToast } from '@companion/ui';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useSessionKeeper } from '@/shared/app-state';
+import { forgetCalendarEvents } from '@/shared/calendar-key';
 import { FailureNotice } from '@/shared/failures';
 import { counted } from '@/shared/wording';
 
@@ -15,6 +16,7 @@ export function OtherAccounts(): ReactNode {
         onlyHere > 0 ? `${counted(onlyHere, 'change')} that never synced will be lost.` : 'All of it is synced.';
       if (!(await askToConfirm({ title: 'Remove its data?', text, confirmLabel: 'Remove', destructive: true }))) return;
       await session.removeOtherAccount(id);
+      await forgetCalendarEvents(id);
       showToast("The other account's data was removed");
       await others.refetch();
     },
