@@ -2,14 +2,14 @@ import type { Dealer } from '@companion/domain';
 import { Button, ButtonRow, Card, SectionHeading, showToast, ValueRow } from '@companion/ui';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { DealerFinder } from '@/features/dealers';
+import { DealerFinder, dealerName } from '@/features/dealers';
 import { callOrShow } from '@/shared/call-or-show';
 import type { Draft } from '../use-draft';
 
 export function ShopsStep({ draft: { report, vehicle, change } }: { draft: Draft }): ReactNode {
   const { lat, lng, repairShop } = report;
   function choose({ id, name, address, phone, sample }: Dealer): void {
-    change({ repairShop: { id, name: sample ? `${name} (sample)` : name, address, phone } });
+    change({ repairShop: { id, name: dealerName({ name, sample }), address, phone } });
     showToast(`${name} is in your report`);
   }
   return (

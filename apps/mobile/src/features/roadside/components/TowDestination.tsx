@@ -3,7 +3,7 @@ import { ListRow, RowGroup, ValueRow } from '@companion/ui';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { usePreferredDealer } from '@/features/dealers';
+import { dealerName, usePreferredDealer } from '@/features/dealers';
 import { CopyButton } from '@/shared/CopyButton';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
@@ -17,7 +17,7 @@ export function TowDestination({ vehicle }: { vehicle: OwnedVehicle | undefined 
       {dealer && (
         <ValueRow
           label="Tow to your dealer"
-          value={dealer.sample ? `${dealer.name} (sample)` : dealer.name}
+          value={dealerName(dealer)}
           detail={`${dealer.address}\n${openingStatus(dealer, now).text}`}
           trailing={<CopyButton what="dealer's address" text={`${dealer.name}, ${dealer.address}`} />}
         />
