@@ -151,6 +151,11 @@ test('the camera, a caption, the card for the other driver and a repair shop', a
   await button(page, 'The whole scene: open photo 1').click();
   await field(page, 'Caption').fill('Looking north');
   await screenshot(page, 'accident-photo');
+  await button(page, 'Delete photo').click();
+  await expect(shown(page, 'Delete this photo?')).toBeVisible();
+  await screenshot(page, 'accident-delete-photo');
+  await button(page, 'Cancel').click();
+  await expect(shown(page, 'Delete this photo?')).toBeHidden();
   await button(page, 'Close').click();
 
   await step(page, 'Shops');
@@ -176,6 +181,10 @@ test('the camera, a caption, the card for the other driver and a repair shop', a
   await page.goto('/accident');
   await expect(shown(page, 'Continuing your unfinished report')).toBeVisible();
   await screenshot(page, 'accident-resumed');
+  await button(page, 'Delete report').click();
+  await expect(shown(page, 'Delete this report?')).toBeVisible();
+  await screenshot(page, 'accident-delete');
+  await button(page, 'Cancel').click();
   await step(page, 'Shops');
   await expect(shown(page, "You're offline")).toBeVisible();
   await screenshot(page, 'accident-shops-offline');

@@ -109,3 +109,26 @@ test('a request shows in Maintenance, and once declined it stays on top and lead
   await button(page, 'Choose another time').click();
   await expect(page.getByRole('checkbox', { name: 'Oil change' })).toBeChecked();
 });
+
+test('with two vehicles it asks which, and a dealer with no free times offers a call', async ({ page }) => {
+  const { dealers } = await callApi<{ dealers: [{ name: string }] }>(page, 'GET', '/dealers?zip=85004');
+  await seedVehicle(page);
+  await seedSampleVehicle(page, 'Parts not yet available', { nickname: 'The long-suffering family car' });
+  await page.route('**/api/dealers/*/slots*', async (route) => {
+    const free = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...free, slots: [] } });
+  });
+  await page.goto('/bookings');
+  await button(page, /^Book service/).click();
+  await expect(shown(page, 'Which vehicle?')).toBeVisible();
+  await screenshot(page, 'which-vehicle');
+  await button(page, /^Daily/).click();
+  await button(page, 'Choose a dealer').click();
+  await page.getByRole('textbox', { name: /ZIP/ }).fill('85004');
+  await page.keyboard.press('Enter');
+  await shown(page, dealers[0].name).click();
+  await button(page, 'Book here').click();
+  await expect(shown(page, 'No times to book online')).toBeVisible();
+  await button(page, /^Call \d/).scrollIntoViewIfNeeded();
+  await screenshot(page, 'book-no-times');
+});

@@ -32,6 +32,13 @@ test('a new phone has its Garage after the first page of a long history, and sho
   await button(secondPhone, /^Roadside/).click();
   await expect(shown(secondPhone, 'Read this to the agent')).toBeVisible();
   await button(secondPhone, 'Back').click();
+  await button(secondPhone, /^Renamed/).click();
+  await button(secondPhone, /^Maintenance/).click();
+  await expect(shown(secondPhone, 'Your records are still on their way')).toBeVisible();
+  await screenshot(secondPhone, 'maintenance-first-sync');
+  await button(secondPhone, 'Back').click();
+  await button(secondPhone, 'Back').click();
+  await expect(progress).toBeVisible();
 
   laterPages.resolve();
   await expect(progress).toBeHidden();

@@ -52,6 +52,8 @@ test('Edit saves the details, and asks before it loses them', async ({ page }) =
   await expect(shown(page, 'Enter a nickname.')).toBeVisible();
   await screenshot(page, 'edit-vehicle');
   await button(page, 'Close').click();
+  await expect(shown(page, 'Discard your changes?')).toBeVisible();
+  await screenshot(page, 'discard-question');
   await button(page, 'Keep editing').click();
   await field(page, 'Nickname').fill('Weekend');
   await button(page, 'Save').click();
@@ -128,6 +130,13 @@ test('an expired sign-in keeps each vehicle and its help in view', async ({ page
   await expect(shown(page, /^Sign in again/)).toBeVisible();
   await expect(button(page, 'Accident for Daily')).toBeVisible();
   await screenshot(page, 'sign-in-again');
+
+  await page.unroute('**/api/sync');
+  await button(page, /^Sign in/).click();
+  await button(page, 'Continue as guest').click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Remove it').scrollIntoViewIfNeeded();
+  await screenshot(page, 'settings-other-account');
 });
 
 test('a screen that throws gives way to the roadside number and Retry', async ({ page }) => {

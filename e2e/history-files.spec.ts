@@ -20,8 +20,12 @@ test.use({ timezoneId: 'Pacific/Honolulu' });
 
 test('offline, a spreadsheet is questioned, imported and exported, and its export adds nothing', async ({ page }) => {
   await signInAsGuest(page);
-  await seedVehicle(page);
+  const id = await seedVehicle(page);
   await blockApi(page);
+  await page.goto(`/vehicle/${id}/export-history`);
+  await expect(shown(page, 'Nothing to export yet')).toBeVisible();
+  await screenshot(page, 'history-export-empty');
+  await page.goto(`/vehicle/${id}`);
   await button(page, /^Maintenance/).click();
   await page.getByRole('tab', { name: 'History' }).click();
   await button(page, /^Import/).click();

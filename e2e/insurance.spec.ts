@@ -29,4 +29,11 @@ test('a policy and its card are saved offline, and an end before the start is re
   await expect(shown(page, 'Jan 1, 2091')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Photo 1' }).first()).toBeAttached();
   await screenshot(page, 'insurance');
+
+  await button(page, 'Edit policy').click();
+  await page.getByLabel('Start date', { exact: true }).fill('2020-01-01');
+  await page.getByLabel('End date', { exact: true }).fill('2021-01-01');
+  await button(page, 'Save').click();
+  await expect(shown(page, /^Ended$/)).toBeVisible();
+  await screenshot(page, 'insurance-ended');
 });

@@ -176,10 +176,14 @@ test('the owner changes an interval, adds an item and switches one off, with no 
   await button(page, /^Wax, Due on/).click();
   await button(page, 'Remove from schedule').click();
   await expect(shown(page, 'Remove Wax from the schedule?')).toBeVisible();
+  const waxPage = page.url();
   await screenshot(page, 'maintenance-remove');
   await button(page, 'Remove').click();
   await expect(button(page, 'Track another service')).toBeVisible();
   await expect(button(page, /^Wax/)).toHaveCount(0);
+  await page.goto(waxPage);
+  await expect(shown(page, "This isn't on the schedule")).toBeVisible();
+  await screenshot(page, 'maintenance-item-gone');
 });
 
 test('a record and its receipt, saved with no signal, reach a second phone', async ({ page, secondPhone }) => {

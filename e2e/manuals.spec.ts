@@ -42,6 +42,15 @@ function longPdf(pageCount: number): string {
   return `${pdf}${table}trailer\n<</Size ${objects.length + 1} /Root 1 0 R>>\nstartxref\n${pdf.length}\n%%EOF\n`;
 }
 
+test('a vehicle with no manuals is sent to its dealer', async ({ page }) => {
+  await page.route('**/api/vehicles/*/manuals', (route) => route.fulfill({ json: { manuals: [] } }));
+  await signInAsGuest(page);
+  await seedVehicle(page);
+  await button(page, /^Manuals/).click();
+  await expect(shown(page, 'No manuals yet')).toBeVisible();
+  await screenshot(page, 'manuals-empty');
+});
+
 test('a sample manual is downloaded, read offline and removed', async ({ page }) => {
   const refused: string[] = [];
   page.on('console', (message) => /Content Security Policy/i.test(message.text()) && refused.push(message.text()));
