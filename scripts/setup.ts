@@ -1,5 +1,6 @@
-import { existsSync, globSync, mkdirSync, rmSync } from 'node:fs';
+import { existsSync, globSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { brotliCompressSync, constants } from 'node:zlib';
 import { fingerprint } from './fingerprint.ts';
 import { installFromNpm } from './launcher/downloads.js';
 import { runOrFail } from './launcher/run.js';
@@ -80,6 +81,16 @@ export async function exportApp(folder: string, options: string[]): Promise<void
   });
 }
 
+/** What the first screen waits for is compressed once here, and not for each browser that asks. */
+function compressStartUpFiles(): void {
+  for (const file of inWorkspace('apps/mobile/dist/_expo/**/{entry,worker}-*.js')) {
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(readFileSync(file), { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+  }
+}
+
 export async function buildWebApp(): Promise<void> {
   const settings = Object.entries(process.env).filter(([name]) => BUILT_INTO_THE_APP.test(name));
   const profile = process.env.MAKER_PROFILE ? [process.env.MAKER_PROFILE] : [];
@@ -88,7 +99,7 @@ export async function buildWebApp(): Promise<void> {
     title: 'Building the web app',
     folder: WEB_BUILD,
     fingerprint: fingerprint([LOCKFILE, MOBILE, path.join(ROOT, 'packages'), ...profile], settings.sort()),
-    build: () => exportApp(WEB_BUILD, ['--platform', 'web']),
+    build: () => exportApp(WEB_BUILD, ['--platform', 'web']).then(compressStartUpFiles),
   });
 }
 

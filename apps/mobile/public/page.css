@@ -24,6 +24,12 @@ body {
   display: flex;
 }
 
+/* A covered screen keeps its layout, as on a phone. With no size, a long list would render every row that it has. */
+[inert][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 body :focus-visible {
   outline: 2px solid rgb(var(--color-action));
   outline-offset: 2px;

@@ -9,6 +9,7 @@ import { deleteAccountDatabase, openAccountDatabase } from '@/device/database';
 import { accountFiles } from '@/device/files';
 import { onForeground } from '@/device/foreground';
 import { newId, sha256Hex } from '@/device/ids';
+import { clearNotifications } from '@/device/notifications';
 import { preferences } from '@/device/preferences';
 import { serverAddress } from '@/device/server-address';
 import { tokenVault } from '@/device/token-vault';
@@ -71,7 +72,9 @@ export function wireApp(onAccountGone?: (accountId: string) => void): WiredApp {
     },
     onAccountGone,
     onChange(view) {
-      if (view.account !== state.getState().account) {
+      const { account: before } = state.getState();
+      if (view.account !== before) {
+        if (before) clearNotifications().catch(() => undefined);
         queries.clear();
         setCrashReportUser(view.account?.id);
         view.account?.store.onChange(({ topics }) => refreshLocalQueries(queries, topics));

@@ -146,7 +146,7 @@ export class LocalStore {
   }
 
   /** Keeps a value on this device only, for as long as the row that owns it. Undefined removes it. */
-  async keep(ownerId: string, key: string, value: unknown, { isShown = true } = {}): Promise<void> {
+  async keep(ownerId: string, key: string, value: unknown): Promise<void> {
     const db = await this.db();
     await db.transaction().execute(async (trx) => {
       await trx.deleteFrom('deviceValues').where('ownerId', '=', ownerId).where('key', '=', key).execute();
@@ -155,7 +155,7 @@ export class LocalStore {
       const saved = { ownerId, key, value: JSON.stringify(value), savedAt: this.device.now().toISOString() };
       await trx.insertInto('deviceValues').values(saved).execute();
     });
-    if (isShown) this.announce([keptBy(ownerId)]);
+    this.announce([keptBy(ownerId)]);
   }
 
   async kept<Value>(ownerId: string, key: string, schema: z.ZodType<Value>): Promise<DeviceValue<Value> | null> {

@@ -24,7 +24,7 @@ async function readTyping(store: LocalStore, id: string): Promise<Record<string,
 }
 
 export async function keepTyping(store: LocalStore, id: string, changed: Typing): Promise<void> {
-  await store.keep(id, TYPING_KEY, { ...(await readTyping(store, id)), ...changed }, { isShown: false });
+  await store.keep(id, TYPING_KEY, { ...(await readTyping(store, id)), ...changed });
 }
 
 export async function settleTyping(store: LocalStore, id: string): Promise<void> {
@@ -39,7 +39,7 @@ export async function settleTyping(store: LocalStore, id: string): Promise<void>
       if (typeof caption === 'string') await editor.update('accidentPhoto', photo.id, { caption });
     }
   });
-  await store.keep(id, TYPING_KEY, undefined, { isShown: false });
+  await store.keep(id, TYPING_KEY, undefined);
 }
 
 /** With what was typed just before the app last ended. */

@@ -5,7 +5,7 @@ import type { FastifyReply } from 'fastify';
 import type { ServerContext, ServerFeature } from '../../feature.ts';
 import { sendProblem } from '../../http/problem.ts';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br)?$/;
 
 /** Where a miss is an error. A script of an older build that was answered with the page would fail obscurely. */
 const NOT_A_SCREEN = /^\/(api|auth|assets|_expo)([/?]|$)/;
@@ -37,6 +37,7 @@ export const webAppFeature: ServerFeature = {
       index: false,
       // The build files its libraries' assets under `.pnpm`.
       dotfiles: 'allow',
+      preCompressed: true,
       acceptRanges: false,
       cacheControl: false,
       allowedPath: (path) => !path.endsWith('/') && !/^\/(api\/|auth\/|index\.html$)/.test(path),

@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { brotliCompressSync, gunzipSync } from 'node:zlib';
 import { PROFILE_ELEMENT_ID } from '@companion/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import type { TestServerOptions } from '../../testing/index.ts';
@@ -50,6 +50,18 @@ test('hashed files are compressed and cached for good, and other files are check
   const { headers } = await app.inject('/page.css');
   expect(headers['cache-control']).toBe('no-cache');
   expect((await app.inject({ url: '/page.css', headers: { 'if-none-match': headers.etag } })).statusCode).toBe(304);
+});
+
+test('a script that the build compressed is sent as it is', async () => {
+  const packed = brotliCompressSync(BUILD[SCRIPT]);
+  const app = await serve({ ...BUILD, [`${SCRIPT}.br`]: packed });
+  const { rawPayload, headers } = await app.inject({ url: SCRIPT, headers: { 'accept-encoding': 'gzip, br' } });
+  expect(rawPayload).toEqual(packed);
+  expect(headers).toMatchObject({
+    'content-encoding': 'br',
+    'content-type': expect.stringContaining('javascript'),
+    'cache-control': expect.stringContaining('immutable'),
+  });
 });
 
 test('an unknown call, account page or build file is a problem document', async () => {

@@ -12,7 +12,7 @@ import { ScrollView, View } from 'react-native';
 import { Loaded } from '@/shared/failures';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
-import { useHistory, type HistoryView } from '../queries';
+import { useHistory, useRecordedServices, type HistoryView } from '../queries';
 import { HistoryHeader } from './HistoryHeader';
 import { RecordRow } from './RecordRow';
 
@@ -57,6 +57,13 @@ function NoRecords({ vehicleId }: { vehicleId: string }): ReactNode {
       </EmptyState>
     </ScrollView>
   );
+}
+
+/** Renders nothing. It has the first page ready for when the owner turns to History. */
+export function HistoryReadAhead({ vehicleId }: { vehicleId: string }): null {
+  useHistory(vehicleId, {});
+  useRecordedServices(vehicleId);
+  return null;
 }
 
 export function HistoryTab({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {

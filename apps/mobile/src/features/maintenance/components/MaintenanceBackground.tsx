@@ -1,10 +1,10 @@
 import { refreshScheduleTemplate, type OpenAccount } from '@companion/client';
 import { useQueries, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { use, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { onForeground } from '@/device/foreground';
-import { clearNotifications, onNotificationTap, replaceNotifications } from '@/device/notifications';
-import { useAppState, WiredAppContext } from '@/shared/app-state';
+import { onNotificationTap, replaceNotifications } from '@/device/notifications';
+import { useAppState } from '@/shared/app-state';
 import { useOwnedVehicles } from '@/shared/queries';
 import { useLocalQuery } from '@/shared/use-local-query';
 import { useToday } from '@/shared/use-today';
@@ -33,9 +33,8 @@ function useCachedTemplates(account: OpenAccount): void {
   );
 }
 
-function usePlannedReminders(account: OpenAccount): void {
+function usePlannedReminders(): void {
   const queries = useQueryClient();
-  const app = use(WiredAppContext);
   const today = useToday();
   const reminders = useLocalQuery({
     key: ['reminders', today],
@@ -54,13 +53,6 @@ function usePlannedReminders(account: OpenAccount): void {
     plan();
     return onForeground(plan);
   }, [reminders]);
-
-  useEffect(() => {
-    return () => {
-      // Android also unmounts the app when the owner merely leaves it, and then the reminders must stay.
-      if (app?.state.getState().account !== account) clearNotifications().catch(() => undefined);
-    };
-  }, [app, account]);
 }
 
 function useReminderTaps(): void {
@@ -78,7 +70,7 @@ function useReminderTaps(): void {
 
 function AccountUpkeep({ account }: { account: OpenAccount }): ReactNode {
   useCachedTemplates(account);
-  usePlannedReminders(account);
+  usePlannedReminders();
   useReminderTaps();
   return null;
 }

@@ -7,13 +7,11 @@ import {
   type RecordFormValues,
   type TypedRecord,
 } from '@companion/domain';
-import { Button, FlowShell, FormTextField, Text } from '@companion/ui';
+import { Button, FlowShell, Text } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { DayPicker } from '@/device/date-picker';
+import { useForm } from 'react-hook-form';
 import { newId } from '@/device/ids';
 import { FailureNotice } from '@/shared/failures';
 import { PhotoField } from '@/shared/photos/PhotoField';
@@ -23,8 +21,8 @@ import { useToday } from '@/shared/use-today';
 import { useKnownServices } from '../queries';
 import { useDeleteRecord, useSaveRecord, type OpenedRecord } from '../record-edits';
 import { useReceiptDrafts } from '../use-receipt-drafts';
-import { RecordOdometerField, ShopField } from './record-fields';
-import { ServicesField, withTypedService } from './ServicesField';
+import { RecordFields } from './RecordFields';
+import { withTypedService } from './ServicesField';
 
 export interface RecordStart {
   serviceType?: string;
@@ -91,8 +89,10 @@ export function RecordForm({ vehicle, opened, start, onClose }: Props): ReactNod
   }
 
   function submit(): Promise<void> {
-    setValue('serviceTypes', withTypedService(getValues('serviceTypes'), typedService, known), { shouldDirty: true });
-    setTypedService('');
+    if (typedService) {
+      setValue('serviceTypes', withTypedService(getValues('serviceTypes'), typedService, known), { shouldDirty: true });
+      setTypedService('');
+    }
     return handleSubmit((values) =>
       save.mutate({ id, before: valuesOf(opened), values, receipts, others: opened.odometer }, { onSuccess }),
     )();
@@ -116,45 +116,14 @@ export function RecordForm({ vehicle, opened, start, onClose }: Props): ReactNod
       onClose={onClose}
       footer={footer}
     >
-      <Controller
+      <RecordFields
         control={control}
-        name="date"
-        render={({ field, fieldState }) => (
-          <DayPicker
-            label="Date"
-            max={latestDay}
-            value={field.value || null}
-            error={fieldState.error?.message}
-            onChange={(day) => field.onChange(day ?? '')}
-          />
-        )}
+        vehicle={vehicle}
+        latestDay={latestDay}
+        latest={opened.odometer}
+        typedService={typedService}
+        onTypedService={setTypedService}
       />
-      <RecordOdometerField control={control} latest={opened.odometer} />
-      <Controller
-        control={control}
-        name="serviceTypes"
-        render={({ field, fieldState }) => (
-          <ServicesField
-            known={known}
-            chosen={field.value}
-            onChange={field.onChange}
-            typedName={typedService}
-            onTypedName={setTypedService}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <FormTextField
-        optional
-        tabular
-        control={control}
-        name="costCents"
-        label="Cost"
-        inputMode="decimal"
-        icon={DollarSign}
-      />
-      <ShopField control={control} />
-      <FormTextField optional multiline control={control} name="notes" label="Notes" />
       <PhotoField
         label="Receipts"
         photos={receipts.shown}

@@ -1,6 +1,7 @@
 import type { HistoryRecord } from '@companion/client';
 import { formatDay, formatMileage, odometerIn, serviceTypeLabel } from '@companion/domain';
 import { Card, IconCircle, Pill, spoken, Text } from '@companion/ui';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { memo, type ReactNode } from 'react';
@@ -60,4 +61,5 @@ function Row({ vehicle, record }: { vehicle: OwnedVehicle; record: HistoryRecord
   );
 }
 
-export const RecordRow = memo(Row);
+// Reading the list again makes every record anew, though few have changed.
+export const RecordRow = memo(Row, (before, after) => replaceEqualDeep(before, after) === before);

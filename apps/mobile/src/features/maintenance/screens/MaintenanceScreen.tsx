@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { VehicleRoute } from '@/shared/VehicleRoute';
-import { HistoryTab } from '../components/HistoryTab';
+import { HistoryReadAhead, HistoryTab } from '../components/HistoryTab';
 import { ScheduleReady } from '../components/ScheduleReady';
 import { UpcomingTab } from '../components/UpcomingTab';
 
@@ -53,6 +53,7 @@ function Maintenance({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
           {(schedule) => <UpcomingTab vehicle={vehicle} schedule={schedule} />}
         </ScheduleReady>
       )}
+      <HistoryReadAhead vehicleId={vehicle.id} />
     </Screen>
   );
 }

@@ -1,0 +1,123 @@
+import {
+  formatDay,
+  formatMileage,
+  readWholeDistance,
+  type CalendarDay,
+  type CurrentOdometer,
+  type RecordFormValues,
+  type TypedRecord,
+} from '@companion/domain';
+import { Chip, FormTextField } from '@companion/ui';
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
+import { memo, type ReactNode } from 'react';
+import { Controller, useController, useWatch, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+import { DayPicker } from '@/device/date-picker';
+import { OdometerField } from '@/shared/OdometerField';
+import type { OwnedVehicle } from '@/shared/queries';
+import { useKnownServices, useRecentShops } from '../queries';
+import { ServicesField } from './ServicesField';
+
+const MOST_SHOPS = 3;
+
+type FieldProps = { control: Control<TypedRecord, unknown, RecordFormValues> };
+
+/** A figure under the latest is allowed without a question, but says that the odometer will stay. */
+function RecordOdometerField({ control, latest }: FieldProps & { latest: CurrentOdometer }): ReactNode {
+  const typed = readWholeDistance(useWatch({ control, name: 'odometer' }));
+  const figure = formatMileage(latest.value, latest.unit);
+  const usualHint = latest.date ? `Latest: ${figure} on ${formatDay(latest.date)}` : undefined;
+  const isLower = typed !== null && typed < latest.value;
+  return (
+    <OdometerField
+      selectTextOnFocus
+      control={control}
+      unit={latest.unit}
+      hint={isLower ? `Lower than the latest reading, so the odometer stays at ${figure}.` : usualHint}
+    />
+  );
+}
+
+/** Offers the shops of earlier records, narrowed by what is typed. */
+function ShopField({ control }: FieldProps): ReactNode {
+  const { field } = useController({ control, name: 'performedBy' });
+  const typed = field.value.trim().toLowerCase();
+  const shops = useRecentShops().filter((shop) => shop !== field.value && shop.toLowerCase().includes(typed));
+  return (
+    <View className="gap-2">
+      <FormTextField
+        optional
+        control={control}
+        name="performedBy"
+        label="Where it was done"
+        placeholder="Shop, dealer or yourself"
+        autoCapitalize="words"
+      />
+      {shops.length > 0 && (
+        <View role="group" aria-label="Recent shops" className="flex-row flex-wrap gap-2">
+          {shops.slice(0, MOST_SHOPS).map((shop) => (
+            <Chip key={shop} label={shop} onPress={() => field.onChange(shop)} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface Props extends FieldProps {
+  vehicle: OwnedVehicle;
+  latestDay: CalendarDay;
+  latest: CurrentOdometer;
+  typedService: string;
+  onTypedService: (name: string) => void;
+}
+
+function Fields({ control, vehicle, latestDay, latest, typedService, onTypedService }: Props): ReactNode {
+  const known = useKnownServices(vehicle);
+  return (
+    <>
+      <Controller
+        control={control}
+        name="date"
+        render={({ field, fieldState }) => (
+          <DayPicker
+            label="Date"
+            max={latestDay}
+            value={field.value || null}
+            error={fieldState.error?.message}
+            onChange={(day) => field.onChange(day ?? '')}
+          />
+        )}
+      />
+      <RecordOdometerField control={control} latest={latest} />
+      <Controller
+        control={control}
+        name="serviceTypes"
+        render={({ field, fieldState }) => (
+          <ServicesField
+            known={known}
+            chosen={field.value}
+            onChange={field.onChange}
+            typedName={typedService}
+            onTypedName={onTypedService}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <FormTextField
+        optional
+        tabular
+        control={control}
+        name="costCents"
+        label="Cost"
+        inputMode="decimal"
+        icon={DollarSign}
+      />
+      <ShopField control={control} />
+      <FormTextField optional multiline control={control} name="notes" label="Notes" />
+    </>
+  );
+}
+
+/** Saving renders the form several times, and none of that concerns its fields. */
+export const RecordFields = memo(Fields);
