@@ -61,14 +61,14 @@ export async function readSchedule(
   today: CalendarDay,
 ): Promise<VehicleSchedule | null> {
   const db = await store.db();
-  const [{ syncedAt }, cached, choices, odometer, recent] = await Promise.all([
-    db.selectFrom('syncState').select('syncedAt').executeTakeFirstOrThrow(),
+  const { syncedAt } = await db.selectFrom('syncState').select('syncedAt').executeTakeFirstOrThrow();
+  if (syncedAt === null) return null;
+  const [cached, choices, odometer, recent] = await Promise.all([
     store.kept(vehicle.id, TEMPLATE_KEY, scheduleTemplateSchema),
     store.list('scheduleChoice', vehicle.id),
     readOdometer(store, vehicle),
     recentEntries(db, vehicle.id),
   ]);
-  if (syncedAt === null) return null;
   const template = cached?.value ?? GENERAL_SCHEDULE;
   const rules = scheduleRules(template, choices, vehicle.odometerUnit);
   const [records, above] = await Promise.all([

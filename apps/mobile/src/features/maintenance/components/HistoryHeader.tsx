@@ -1,6 +1,6 @@
 import type { HistoryFilter, YearTotal } from '@companion/client';
 import { formatCents, serviceTypeLabel } from '@companion/domain';
-import { Button, ButtonRow, Card, Chip, Text, TextField } from '@companion/ui';
+import { Button, ButtonRow, Card, Chip, Text, TextField, useCramped } from '@companion/ui';
 import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -96,7 +96,7 @@ export function HistoryHeader({ vehicleId, totals, filter, onFilter }: Props): R
       <TextField
         hideLabel
         label="Search records"
-        placeholder="Search services, shops and notes"
+        placeholder={useCramped() ? 'Search' : 'Search services, shops and notes'}
         icon={Search}
         inputMode="search"
         autoCorrect={false}
