@@ -144,9 +144,12 @@ test('a screen that throws gives way to the roadside number and Retry', async ({
   await seedVehicle(page);
   // In one step, since any render after the break already crashes.
   await button(page, 'Back').evaluate((back) => {
-    const working = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
-    Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: null });
-    window.mend = () => void Object.defineProperty(Intl.NumberFormat.prototype, 'format', working);
+    const working = String.prototype.replace;
+    String.prototype.replace = function (...args) {
+      if (String(this) === '29700') throw new Error('The odometer cannot be written.');
+      return working.apply(this, args);
+    };
+    window.mend = () => void (String.prototype.replace = working);
     back.click();
   });
   await expect(button(page, /^Call roadside assistance/)).toBeVisible();
