@@ -56,9 +56,12 @@ test.describe('with the location allowed', () => {
     await page.goto('/find-dealer?mode=trouble');
     await expect(shown(page, 'Open now near you')).toBeVisible();
 
-    await onWednesday(page, 7);
+    await onWednesday(page, 3);
     await page.reload();
     await expect(shown(page, 'No dealer near here is open now')).toBeVisible();
+    await expect(shown(page, /The nearest is Detroit .+ mi away\. Opens Wednesday \d/)).toBeVisible();
+    await onWednesday(page, 7);
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await expect(shown(page, /The nearest is Detroit .+ mi away\. Opens today \d/)).toBeVisible();
     await screenshot(page, 'dealers-none-open');
     await button(page, 'Roadside assistance').click();

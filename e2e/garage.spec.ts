@@ -111,7 +111,8 @@ test('a VIN cannot be looked up offline, and stays typed for Retry', async ({ pa
 
 test('an unknown address and a missing vehicle both lead back to the Garage', async ({ page }) => {
   await signInAsGuest(page);
-  for (const [name, address] of Object.entries({ 'not-found': '/no-such-page', 'vehicle-gone': '/vehicle/gone' })) {
+  const addresses = { 'not-found': '/no-such-page', 'no-sitemap': '/_sitemap', 'vehicle-gone': '/vehicle/gone' };
+  for (const [name, address] of Object.entries(addresses)) {
     await page.goto(address);
     await expect(button(page, 'Open Garage')).toBeVisible();
     await screenshot(page, name);
@@ -144,12 +145,9 @@ test('a screen that throws gives way to the roadside number and Retry', async ({
   await seedVehicle(page);
   // In one step, since any render after the break already crashes.
   await button(page, 'Back').evaluate((back) => {
-    const working = String.prototype.replace;
-    String.prototype.replace = function (...args) {
-      if (String(this) === '29700') throw new Error('The odometer cannot be written.');
-      return working.apply(this, args);
-    };
-    window.mend = () => void (String.prototype.replace = working);
+    const working = window.String;
+    window.String = new Proxy(working, { apply: (_, __, [value]) => (value === 29_700 ? null : working(value)) });
+    window.mend = () => void (window.String = working);
     back.click();
   });
   await expect(button(page, /^Call roadside assistance/)).toBeVisible();

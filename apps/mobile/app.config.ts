@@ -129,9 +129,10 @@ export default function appConfig(): ExpoConfig {
       ],
     },
     web: { output: 'single', favicon: './assets/favicon.png' },
+    experiments: { reactCompiler: true },
     plugins: [
       // Screens loaded on demand would go blank with no signal.
-      ['expo-router', { asyncRoutes: false }],
+      ['expo-router', { asyncRoutes: false, sitemap: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
       ...CAPABILITIES,
       ...APPEARANCE,

@@ -19,7 +19,7 @@ function project(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const { [SOURCES]: babel, ...otherTransforms } = preset.transform;
   const babelOptions = {
-    caller: babel[1].caller,
+    caller: { ...babel[1].caller, supportsReactCompiler: true },
     configFile: path.join(__dirname, 'babel.config.js'),
     plugins: [require.resolve('./src/testing/jest/import-as-require.js')],
   };

@@ -11,10 +11,22 @@ import {
   showToast,
   Text,
   TextField,
+  Tile,
+  TileGrid,
+  ValueRow,
 } from '@companion/ui';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import Car from 'lucide-react-native/icons/car';
 import { useForm } from 'react-hook-form';
-import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform, ScrollView, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Dimensions,
+  Keyboard,
+  Platform,
+  ScrollView,
+  TextInput,
+} from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 const wrapper = ({ children }) => (
@@ -225,4 +237,24 @@ describe('the keyboard', () => {
     await ask(() => askToConfirm(DELETE));
     expect(dismiss).toHaveBeenCalled();
   });
+});
+
+test('rows and tiles widen when the text size changes while they show', async () => {
+  const window = Dimensions.get('window');
+  const widths = (name) =>
+    screen.container.queryAll(({ props }) => props.style?.[name] > 0).map(({ props }) => props.style[name]);
+  const setTextSize = (fontScale) => act(() => Dimensions.set({ window: { ...window, fontScale } }));
+  await show(
+    <>
+      <ValueRow label="Odometer" value="29,700 mi" />
+      <TileGrid>
+        <Tile icon={Car} title="Recalls" onPress={() => {}} />
+      </TileGrid>
+    </>,
+  );
+  await setTextSize(1);
+  expect([widths('flexBasis'), widths('minWidth')]).toEqual([[112], [128, 128]]);
+  await setTextSize(1.5);
+  expect([widths('flexBasis'), widths('minWidth')]).toEqual([[168], [192, 192]]);
+  await setTextSize(window.fontScale);
 });

@@ -7,7 +7,7 @@ export interface PickedDocument {
 }
 
 /** Its message is written for the owner. */
-export class DocumentTooLargeError extends Error {
+class DocumentTooLargeError extends Error {
   override name = 'DocumentTooLargeError';
 
   constructor(fileName: string, maxBytes: number) {

@@ -1,8 +1,6 @@
 import { File } from 'expo-file-system';
 import { chooseDocument, type PickedDocument } from './document-choice';
 
-export { DocumentTooLargeError } from './document-choice';
-
 /** Null when the owner cancels. */
 export function pickDocument(maxBytes: number): Promise<PickedDocument | null> {
   return chooseDocument(maxBytes, (asset) => new File(asset.uri));

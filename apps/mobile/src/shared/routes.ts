@@ -14,7 +14,6 @@ function ofVehicle(screen: string, id: string, params: Params = {}): Href {
 /** Every address that one feature links to in another. A feature keeps its inner addresses to itself. */
 export const routes = {
   garage: '/',
-  dealers: '/dealers',
   bookings: '/bookings',
   settings: '/settings',
   signIn: '/sign-in',

@@ -1,3 +1,4 @@
 export * from './derived-row-id.ts';
+export * from './policy.ts';
 export * from './relabel-distances.ts';
 export * from './vehicle-contents.ts';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Touchable } from '../controls/Touchable.tsx';
 import { useCramped } from '../theme/appearance.tsx';
 import { classes } from '../theme/classes.ts';
-import { textWidth } from '../theme/text-width';
+import { useTextWidth } from '../theme/text-width';
 import type { Tone } from '../theme/tones.ts';
 import { Card, Divider } from './Card.tsx';
 import { Icon, IconCircle, type Glyph } from './Icon.tsx';
@@ -29,11 +29,12 @@ export type RowWording = {
 
 export function RowContent({ title, detail, value, icon, tone }: RowWording): ReactNode {
   const cramped = useCramped();
+  const flexBasis = useTextWidth(96);
   return (
     <>
       {icon && !cramped && <IconCircle icon={icon} tone={tone} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3" style={cramped && MOST_OF_THE_ROW}>
-        <View className="grow" style={{ flexBasis: textWidth(96), flexShrink: 1 }}>
+        <View className="grow" style={{ flexBasis, flexShrink: 1 }}>
           <Text weight="medium" tone={tone === 'danger' ? 'danger' : 'ink'}>
             {title}
           </Text>
@@ -84,9 +85,10 @@ type ValueProps = { label: string; value: string; detail?: string; tabular?: boo
 
 /** A named fact, with room for an action such as Copy. */
 export function ValueRow({ label, value, detail, tabular, trailing }: ValueProps): ReactNode {
+  const flexBasis = useTextWidth(112);
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2.5">
-      <View className="grow gap-0.5" style={{ flexBasis: textWidth(112), flexShrink: 1 }}>
+      <View className="grow gap-0.5" style={{ flexBasis, flexShrink: 1 }}>
         <Text variant="label">{label}</Text>
         <Text selectable weight="semibold" tabular={tabular}>
           {value}

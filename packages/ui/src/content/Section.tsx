@@ -25,17 +25,9 @@ export function SectionHeading({ title, detail, trailing }: HeadingProps): React
   );
 }
 
-type FoldProps = RowWording & {
-  initiallyOpen?: boolean;
-  /** Holds it open, for as long as a field inside has an error. */
-  keepOpen?: boolean;
-  children: ReactNode;
-};
-
-export function FoldingSection({ initiallyOpen = false, keepOpen, children, ...wording }: FoldProps): ReactNode {
-  const [open, setOpen] = useState(initiallyOpen);
+export function FoldingSection({ children, ...wording }: RowWording & { children: ReactNode }): ReactNode {
+  const [open, setOpen] = useState(false);
   const layout = useRowLayout();
-  if (keepOpen && !open) setOpen(true);
   return (
     <Card variant="rows">
       <Touchable

@@ -2,7 +2,7 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../controls/Touchable.tsx';
 import { classes } from '../theme/classes.ts';
-import { textWidth } from '../theme/text-width';
+import { useTextWidth } from '../theme/text-width';
 import { TONES, type Tone } from '../theme/tones.ts';
 import { IconCircle, type Glyph } from './Icon.tsx';
 import { Text } from './Text.tsx';
@@ -60,12 +60,12 @@ export function Tile({
   );
 }
 
-const NARROWEST_COLUMN = { 2: 128, 3: 92 };
+const NARROWEST_COLUMN = 128;
 
-/** Columns of equal width and rows of equal height. Large text gets fewer columns. */
-export function TileGrid({ columns = 2, children }: { columns?: 2 | 3; children: ReactNode }): ReactNode {
-  // Just under a full share, so that rounding never pushes the last column onto a new row.
-  const cell = { flexBasis: `${99 / columns}%`, flexGrow: 1, minWidth: textWidth(NARROWEST_COLUMN[columns]) } as const;
+/** Two columns of equal width, and rows of equal height. Large text gets one column. */
+export function TileGrid({ children }: { children: ReactNode }): ReactNode {
+  // Just under half, so that rounding never pushes the second column onto a new row.
+  const cell = { flexBasis: '49.5%', flexGrow: 1, minWidth: useTextWidth(NARROWEST_COLUMN) } as const;
   const cells = Children.toArray(children).filter(isValidElement);
   return (
     <View className="-m-1.5 flex-row flex-wrap">
@@ -74,10 +74,8 @@ export function TileGrid({ columns = 2, children }: { columns?: 2 | 3; children:
           {child}
         </View>
       ))}
-      {/* Empty cells stop a short last row from stretching. */}
-      {Array.from({ length: columns - 1 }, (_, index) => (
-        <View key={index} className="px-1.5" style={cell} />
-      ))}
+      {/* An empty cell stops a last tile from stretching. */}
+      <View className="px-1.5" style={cell} />
     </View>
   );
 }

@@ -62,16 +62,16 @@ export function Labelled(props: LabelledProps): ReactNode {
   );
 }
 
-type Props = LabelledProps & { focused?: boolean; disabled?: boolean };
+type Props = LabelledProps & { focused?: boolean };
 
 /** A field's label, outlined box and message. The box is a row with no padding, so its control can fill it. */
-export function FieldFrame({ focused, disabled, children, ...wording }: Props): ReactNode {
+export function FieldFrame({ focused, children, ...wording }: Props): ReactNode {
   const colors = useColors();
   const emphasis = wording.error ? colors.danger : colors.action;
   return (
     <Labelled {...wording}>
       <View
-        className={classes('min-h-13 rounded-control flex-row items-center border', disabled ? 'bg-inset' : 'bg-card')}
+        className="min-h-13 rounded-control bg-card flex-row items-center border"
         style={{
           borderColor: focused || wording.error ? emphasis : colors['field-outline'],
           // Always set: a view that gains a shadow may be rebuilt on a phone, and its input would lose the focus.

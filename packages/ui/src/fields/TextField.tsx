@@ -43,10 +43,7 @@ export function TextField(props: TextFieldOptions): ReactNode {
   const messageId = useId();
   const message = error || hint;
   return (
-    <FieldFrame
-      {...{ label, hideLabel, optional, hint, error, counter, className, messageId, focused }}
-      disabled={input.readOnly}
-    >
+    <FieldFrame {...{ label, hideLabel, optional, hint, error, counter, className, messageId, focused }}>
       {icon && (
         <View className="-mr-1.5 pl-4">
           <Icon icon={icon} tone="faint" />

@@ -3,13 +3,13 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCramped } from '../theme/appearance.tsx';
 import { AboveKeyboard } from './AboveKeyboard.tsx';
-import { ScrollBody, type PullToRefresh } from './ScrollBody.tsx';
+import { ScrollBody } from './ScrollBody.tsx';
 import { StickyFooter } from './StickyFooter.tsx';
 import { useTabBarSpace } from './TabBar.tsx';
 
 const SHORT_WINDOW = 680;
 
-export type PageOptions = PullToRefresh & {
+export type PageOptions = {
   /** Stays in view under the header where there is room, such as tabs. */
   pinned?: ReactNode;
   /** Stays in view at the bottom, above the keyboard. */
@@ -59,12 +59,7 @@ export function Page(props: Props): ReactNode {
         {lead && !leadScrolls && <View className="px-gutter pb-2 pt-1">{lead}</View>}
         <View className="min-h-[25%] flex-1">
           {scroll ? (
-            <ScrollBody
-              key={bodyKey}
-              bottomSpace={footer ? 20 : bottomSpace + 8}
-              onRefresh={props.onRefresh}
-              refreshing={props.refreshing}
-            >
+            <ScrollBody key={bodyKey} bottomSpace={footer ? 20 : bottomSpace + 8}>
               {leadScrolls && lead}
               {children}
             </ScrollBody>

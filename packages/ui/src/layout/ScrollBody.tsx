@@ -1,6 +1,5 @@
 import { createContext, useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type TextInput } from 'react-native';
-import { useColors } from '../theme/appearance.tsx';
+import { ScrollView, View, type TextInput } from 'react-native';
 import { classes } from '../theme/classes.ts';
 import { revealField } from './reveal-field';
 
@@ -11,13 +10,10 @@ type Field = ComponentRef<typeof TextInput>;
 /** A field calls it on gaining the focus. Its own body then keeps it in view, until it calls what it got back. */
 export const KeepInViewContext = createContext<((field: Field) => () => void) | null>(null);
 
-export type PullToRefresh = { onRefresh?: () => void; refreshing?: boolean };
-
-type Props = PullToRefresh & { bottomSpace: number; children: ReactNode };
+type Props = { bottomSpace: number; children: ReactNode };
 
 /** The scrolling middle of a screen, flow or sheet: gutters at the sides and 16 px between its children. */
-export function ScrollBody({ bottomSpace, onRefresh, refreshing = false, children }: Props): ReactNode {
-  const colors = useColors();
+export function ScrollBody({ bottomSpace, children }: Props): ReactNode {
   const body = useRef<ComponentRef<typeof ScrollView>>(null);
   const offset = useRef(0);
   const height = useRef(0);
@@ -54,17 +50,6 @@ export function ScrollBody({ bottomSpace, onRefresh, refreshing = false, childre
           height.current = nativeEvent.layout.height;
           if (isShorter) revealFocused();
         }}
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={refreshing}
-              onRefresh={onRefresh}
-              tintColor={colors.action}
-              colors={[colors.action]}
-              progressBackgroundColor={colors.card}
-            />
-          )
-        }
         contentContainerStyle={{
           flexGrow: 1,
           gap: 16,

@@ -6,18 +6,17 @@ import { announce } from '../content/announce';
 import { IconCircle } from '../content/Icon.tsx';
 import { TONE_ICONS } from '../content/Notice.tsx';
 import { Text } from '../content/Text.tsx';
-import { Button, type ButtonAction } from '../controls/Button.tsx';
 import { useCramped } from '../theme/appearance.tsx';
 import { classes } from '../theme/classes.ts';
 import { FLOATING_SHADOW, TONES, type Tone } from '../theme/tones.ts';
 
-type Toast = { text: string; tone: Tone; action?: ButtonAction };
+type Toast = { text: string; tone: Tone };
 
 const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 /** Says briefly that something happened. A failure that needs the owner's action belongs in a `Notice`. */
-export function showToast(text: string, { tone = 'good', action }: Partial<Omit<Toast, 'text'>> = {}): void {
-  useToast.setState({ toast: { text, tone, action } });
+export function showToast(text: string, { tone = 'good' }: { tone?: Tone } = {}): void {
+  useToast.setState({ toast: { text, tone } });
   announce(text);
 }
 
@@ -25,8 +24,8 @@ export function hideToast(): void {
   useToast.setState({ toast: null });
 }
 
-function readingTime({ text, action }: Toast): number {
-  return Math.max(action ? 8000 : 3000, text.length * 70);
+function readingTime({ text }: Toast): number {
+  return Math.max(3000, text.length * 70);
 }
 
 /** At the top, where no keyboard, footer or tab bar can hide it. Taps pass through to the header beneath. */
@@ -41,12 +40,11 @@ export function ToastArea({ active }: { active: boolean }): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const action = toast?.action;
   return (
     <View
       testID="toasts"
       className="max-w-column absolute w-full self-center px-3"
-      style={{ top: top + 8, pointerEvents: action ? 'auto' : 'none' }}
+      style={{ top: top + 8, pointerEvents: 'none' }}
     >
       {toast && (
         <View
@@ -62,16 +60,6 @@ export function ToastArea({ active }: { active: boolean }): ReactNode {
           <Text weight="medium" className="shrink grow">
             {toast.text}
           </Text>
-          {action && (
-            <Button
-              variant="secondary"
-              label={action.label}
-              onPress={() => {
-                hideToast();
-                action.onPress();
-              }}
-            />
-          )}
         </View>
       )}
     </View>

@@ -1,7 +1,7 @@
 import { palettes, type Palette } from '@companion/config/tokens.ts';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
-import { textScale } from './text-width';
+import { useTextScale } from './text-width';
 
 const PaletteContext = createContext(palettes.light);
 const ReducedMotionContext = createContext(false);
@@ -14,7 +14,7 @@ const ROOMY_WIDTH = 280;
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   const palette = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
   const [reducedMotion, setReducedMotion] = useState(false);
-  const cramped = useWindowDimensions().width / textScale() < ROOMY_WIDTH;
+  const cramped = useWindowDimensions().width / useTextScale() < ROOMY_WIDTH;
 
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then((enabled) => enabled && setReducedMotion(true));

@@ -1,12 +1,12 @@
-import { PixelRatio } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 /** A width that grows with the owner's text size. As a minimum, it makes a row wrap before its words break. */
-export function textWidth(pixels: number): number {
-  return pixels * textScale();
+export function useTextWidth(pixels: number): number {
+  return pixels * useTextScale();
 }
 
-export function textScale(): number {
-  return PixelRatio.getFontScale();
+export function useTextScale(): number {
+  return useWindowDimensions().fontScale;
 }
 
 /** Phones obey `maxFontSizeMultiplier` by themselves. */

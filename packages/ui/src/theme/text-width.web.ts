@@ -1,8 +1,8 @@
-export function textWidth(pixels: number): string {
+export function useTextWidth(pixels: number): string {
   return `min(${pixels / 16}rem, 100%)`;
 }
 
-export function textScale(): number {
+export function useTextScale(): number {
   return parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 }
 

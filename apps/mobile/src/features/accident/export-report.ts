@@ -1,4 +1,4 @@
-import type { OpenAccount } from '@companion/client';
+import { readPolicy, type OpenAccount } from '@companion/client';
 import { accidentReportHtml, DRIVER_ROW_ID, formatSceneTime, SHOT_TITLES } from '@companion/domain';
 import { zipSync } from 'fflate';
 import { accountFileUri } from '@/device/files';
@@ -23,7 +23,7 @@ export async function shareReportPdf({ id: accountId, store }: OpenAccount, draf
     photos.push({ ...photo, dataUri: uri && (await scaledPhoto(uri, PRINTED_LONG_EDGE)).dataUri });
   }
   const driver = (await store.get('driver', DRIVER_ROW_ID)) ?? undefined;
-  const [policy] = vehicle ? await store.list('insurancePolicy', vehicle.id) : [];
+  const policy = (vehicle && (await readPolicy(store, vehicle.id))) ?? undefined;
   await sharePdf({ name: fileName(draft), html: accidentReportHtml({ report, vehicle, driver, policy, photos }) });
 }
 

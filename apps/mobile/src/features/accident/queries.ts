@@ -1,4 +1,4 @@
-import type { LocalStore } from '@companion/client';
+import { readPolicy, type LocalStore } from '@companion/client';
 import { SHOTS, type OwnerRow } from '@companion/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { OwnedVehicle } from '@/shared/queries';
@@ -50,7 +50,7 @@ export function usePolicyOf(vehicle: OwnedVehicle | undefined): UseQueryResult<O
   return useLocalQuery({
     key: ['policy', vehicle?.id],
     watch: ['insurancePolicy'],
-    read: vehicle && (async (store) => (await store.list('insurancePolicy', vehicle.id))[0] ?? null),
+    read: vehicle && ((store) => readPolicy(store, vehicle.id)),
   });
 }
 

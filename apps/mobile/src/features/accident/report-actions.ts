@@ -1,7 +1,8 @@
-import { describeVehicle, stillMissing } from '@companion/domain';
+import { stillMissing } from '@companion/domain';
 import { askToChoose, askToConfirm, showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useAccount } from '@/shared/app-state';
+import { askForVehicle } from '@/shared/choose-vehicle';
 import { goBack } from '@/shared/routes';
 import { shareReportPdf, shareReportPhotos } from './export-report';
 import { readPhotos } from './queries';
@@ -40,17 +41,10 @@ export function useReportActions(draft: Draft): UseMutationResult<void, Error, R
   }
 
   async function attach(): Promise<void> {
-    const vehicleId = await askToChoose({
-      title: 'Which vehicle was it?',
-      options: (await store.list('vehicle')).map((row) => ({
-        value: row.id,
-        label: row.nickname,
-        detail: describeVehicle(row),
-      })),
-    });
-    if (!vehicleId) return;
+    const vehicle = await askForVehicle(await store.list('vehicle'), 'Which vehicle was it?');
+    if (!vehicle) return;
     await draft.save();
-    await store.edit((editor) => editor.attach(id, vehicleId));
+    await store.edit((editor) => editor.attach(id, vehicle.id));
     showToast('Report saved with the vehicle');
   }
 

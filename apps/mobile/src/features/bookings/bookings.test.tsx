@@ -54,6 +54,13 @@ test('offline, the form says so and keeps what was entered', async () => {
   expect(onServer(id)).toHaveLength(1);
 });
 
+test('leaving a form that was filled in asks first', async () => {
+  await fillInBooking();
+  await press(/^(Back|Close)$/);
+  await press('Keep editing');
+  expect(await screen.findByLabelText('Comment')).toHaveDisplayValue('It runs hot.');
+});
+
 test('an empty form names what is missing', async () => {
   await launchApp(`/vehicle/${await ownerWithVehicle()}/book`);
   await press('Request booking');

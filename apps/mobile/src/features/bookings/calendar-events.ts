@@ -2,11 +2,9 @@ import { readSyncProgress, type OpenAccount } from '@companion/client';
 import { isCalledOff, SLOT_MS } from '@companion/domain';
 import { showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { addToCalendar, removeFromCalendar } from '@/device/calendar';
 import type { CalendarEntry, CalendarOutcome } from '@/device/calendar-types';
-import { onForeground } from '@/device/foreground';
-import { useAccount, useAppState } from '@/shared/app-state';
+import { useAccount } from '@/shared/app-state';
 import type { OwnedVehicle } from '@/shared/queries';
 import { servicesOf } from './copy';
 import { readEventIds, savedEventIds, saveEventIds, type EventIds } from './event-ids';
@@ -70,6 +68,10 @@ async function removeDeadEvents(account: OpenAccount): Promise<void> {
   });
 }
 
+export function useRemoveDeadEvents(): UseMutationResult<void, Error, OpenAccount> {
+  return useMutation({ scope, mutationFn: removeDeadEvents });
+}
+
 /** For an account that was deleted, which ends its bookings. A sign-out does not, and so leaves their events. */
 export async function removeAccountEvents(accountId: string): Promise<void> {
   try {
@@ -77,20 +79,4 @@ export async function removeAccountEvents(accountId: string): Promise<void> {
   } finally {
     await saveEventIds(accountId, {});
   }
-}
-
-/** Renders nothing. It takes cancelled, declined and deleted bookings out of the calendar; a failure waits for next time. */
-export function BookingsBackground(): null {
-  const account = useAppState((state) => state.account);
-  const { mutate } = useMutation({ scope, mutationFn: removeDeadEvents });
-  useEffect(() => {
-    if (!account) return undefined;
-    mutate(account);
-    const stops = [
-      account.store.onChange(({ topics }) => topics.has('booking') && mutate(account)),
-      onForeground(() => mutate(account)),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [account, mutate]);
-  return null;
 }

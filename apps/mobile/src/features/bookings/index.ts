@@ -1,4 +1,5 @@
-export { BookingsBackground, removeAccountEvents } from './calendar-events';
+export { removeAccountEvents } from './calendar-events';
+export { BookingsBackground } from './components/BookingsBackground';
 export { BookingsScreen } from './screens/BookingsScreen';
 export { BookServiceScreen } from './screens/BookServiceScreen';
 export { useBookingNoteOnDelete, useBookingStatus, useServiceBooking } from './status';

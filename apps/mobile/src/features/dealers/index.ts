@@ -1,4 +1,5 @@
 export { DealerFinder } from './components/DealerFinder';
+export { DealersBackground } from './components/DealersBackground';
 export { dealerName } from './copy';
-export { DealersBackground, useDealerStatus, usePreferredDealer, type PreferredDealer } from './preferred';
+export { useDealerStatus, usePreferredDealer, type PreferredDealer } from './preferred';
 export { DealersTabScreen, FindDealerScreen } from './screens/LocatorScreen';

@@ -43,12 +43,6 @@ export function useFreshPreferredDealers(): void {
   useEffect(() => (canFetch ? onForeground(() => void refetch()) : undefined), [canFetch, refetch]);
 }
 
-/** Renders nothing. Mount it while an account is open. */
-export function DealersBackground(): null {
-  useFreshPreferredDealers();
-  return null;
-}
-
 /** From the copy on this phone, so it needs no signal, no token and not even an open account. */
 export function usePreferredDealer(vehicle: OwnedVehicle | null | undefined): PreferredDealer {
   const [vehicleId, dealerId] = [vehicle?.id ?? '', vehicle?.preferredDealerId ?? ''];

@@ -1,4 +1,4 @@
-import { derivedRowId, type LocalStore } from '@companion/client';
+import { derivedRowId, readPolicy, type LocalStore } from '@companion/client';
 import { daysBetween, formatDay, type Fields, type OwnerRow } from '@companion/domain';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '@/shared/app-state';
@@ -19,7 +19,7 @@ export function useInsurance(vehicleId: string): UseQueryResult<Insurance> {
     key: ['insurance', vehicleId],
     watch: ['insurancePolicy', 'insuranceCard'],
     async read(store) {
-      const [policy = null] = await store.list('insurancePolicy', vehicleId);
+      const policy = await readPolicy(store, vehicleId);
       const cards = policy ? await store.list('insuranceCard', policy.id) : [];
       return { policy, cards: cards.sort((a, b) => a.takenAt.localeCompare(b.takenAt)) };
     },
@@ -32,7 +32,7 @@ export async function savePolicy(
   vehicleId: string,
   changed: Partial<Fields<'insurancePolicy'>>,
 ): Promise<string> {
-  const [existing] = await store.list('insurancePolicy', vehicleId);
+  const existing = await readPolicy(store, vehicleId);
   const id = existing?.id ?? (await derivedRowId(store.device, `${vehicleId} insurance`));
   return store.edit((editor) => editor.create('insurancePolicy', vehicleId, changed, id));
 }

@@ -1,2 +1,2 @@
-export { RoadsideBackground } from './queries';
+export { RoadsideBackground } from './components/RoadsideBackground';
 export { RoadsideScreen } from './screens/RoadsideScreen';

@@ -1,8 +1,9 @@
 import { discardNotSynced, listNotSynced, retryNotSynced, type NotSyncedItem } from '@companion/client';
-import { describeVehicle, rulesOf } from '@companion/domain';
-import { askToChoose, askToConfirm } from '@companion/ui';
+import { rulesOf } from '@companion/domain';
+import { askToConfirm } from '@companion/ui';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '@/shared/app-state';
+import { askForVehicle } from '@/shared/choose-vehicle';
 import { useLocalQuery } from '@/shared/use-local-query';
 
 export function useNotSynced(): UseQueryResult<NotSyncedItem[]> {
@@ -18,16 +19,12 @@ export function useRetry(item: NotSyncedItem): UseMutationResult<void, Error, vo
       const needsVehicle = item.action === 'create' && rulesOf(item.rows[0]?.entity ?? '')?.parent === 'vehicle';
       if (!needsVehicle || vehicles.some(({ id }) => id === item.parentId)) return retryNotSynced(store, item);
       if (vehicles.length === 0) throw new Error('Its vehicle is gone. Add a vehicle, and it can be saved there.');
-      const parentId = await askToChoose({
-        title: 'Save it to another vehicle?',
-        text: 'The vehicle that it belonged to is gone.',
-        options: vehicles.map((vehicle) => ({
-          value: vehicle.id,
-          label: vehicle.nickname,
-          detail: describeVehicle(vehicle),
-        })),
-      });
-      if (parentId) await retryNotSynced(store, item, parentId);
+      const vehicle = await askForVehicle(
+        vehicles,
+        'Save it to another vehicle?',
+        'The vehicle that it belonged to is gone.',
+      );
+      if (vehicle) await retryNotSynced(store, item, vehicle.id);
     },
   });
 }

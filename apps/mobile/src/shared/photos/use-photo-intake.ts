@@ -82,6 +82,7 @@ export function usePhotoIntake(): PhotoIntake {
     busy: isPending,
     outcome: data,
     error,
-    retry: batch?.waiting.length ? () => mutate(batch) : undefined,
+    // The batch changes in place, so only the error tells React to look at it again.
+    retry: error && batch?.waiting.length ? () => mutate(batch) : undefined,
   };
 }

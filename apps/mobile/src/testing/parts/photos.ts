@@ -1,4 +1,7 @@
+import { setTimeout } from 'node:timers/promises';
 import { fakeModule, fitPart, phone } from '../phone';
+
+const CHOOSING_MS = 100;
 
 /** A picture is its upright size, and its file holds that as JSON. `damaged` cannot be decoded. */
 type Picture = { width: number; height: number; label?: string } | 'damaged';
@@ -17,7 +20,9 @@ declare module '../phone' {
   }
 }
 
-function pickerResult(pictures: Picture[]): object {
+async function pickerResult(pictures: Picture[]): Promise<object> {
+  // The app renders while the owner chooses.
+  await setTimeout(CHOOSING_MS);
   const assets = pictures.map((picture) => ({
     uri: phone.disk.addToCache('picked.jpg', picture === 'damaged' ? 'not an image' : JSON.stringify(picture)),
   }));

@@ -31,7 +31,7 @@ function ReportFlow({ opened, step: wantedStep }: { opened: OpenedReport; step?:
   const draft = useDraft(opened);
   const intake = usePhotoIntake();
   const actions = useReportActions(draft);
-  useLeaveGuard(Boolean(draft.failure || (intake.error && intake.retry)) && !draft.isGone);
+  useLeaveGuard(Boolean(draft.failure || intake.retry) && !draft.isGone);
   const index = Math.max(
     0,
     STEPS.findIndex(({ value }) => value === wantedStep),

@@ -3,8 +3,8 @@ import { Button, Notice } from '@companion/ui';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { openAppSettings } from '@/device/links';
 import { FailureNotice } from '@/shared/failures';
+import { openSettingsOrTell } from '@/shared/open-settings';
 import type { OwnedVehicle } from '@/shared/queries';
 import { useAddToCalendar } from '../calendar-events';
 import { whenOf } from '../copy';
@@ -45,7 +45,7 @@ export function BookingActions({ booking, vehicle }: { booking: SavedBooking; ve
           tone="caution"
           title="Calendar access is off"
           text="The app needs it to add this booking, and to remove it if it is cancelled."
-          action={{ label: 'Open Settings', onPress: () => void openAppSettings() }}
+          action={{ label: 'Open Settings', onPress: () => void openSettingsOrTell() }}
         />
       )}
     </>

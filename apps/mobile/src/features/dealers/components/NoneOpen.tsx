@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { routes } from '@/shared/routes';
+import { useNow } from '@/shared/use-today';
 import type { FoundDealers } from '../use-dealer-search';
 
 interface Props {
@@ -13,11 +14,12 @@ interface Props {
 }
 
 export function NoneOpen({ found, unit, vehicleId }: Props): ReactNode {
+  const now = useNow();
   const [nearest] = found.dealers;
   const text =
     nearest &&
     `The nearest is ${nearest.name}, ${formatNearness(kmBetween(found.origin, nearest), unit)} away. ` +
-      `${openingStatus(nearest, new Date()).text}.`;
+      `${openingStatus(nearest, now).text}.`;
   return (
     <Notice tone="caution" title="No dealer near here is open now" text={text}>
       <Button

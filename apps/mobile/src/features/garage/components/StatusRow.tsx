@@ -32,7 +32,8 @@ export function StatusRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       </Card>
     );
   if (line.concern === 'unsafe') return <SafetyWarning vehicle={vehicle} />;
-  const { headline = line.text, icon, tone, to } = line;
+  const { icon, tone, to } = line;
+  const headline = line.headline ?? line.text;
   return (
     <Card
       variant="inset"

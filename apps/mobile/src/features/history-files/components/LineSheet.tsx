@@ -1,18 +1,16 @@
 import type { Answers } from '@companion/client/history-import';
-import { typedOdometerSchema, type DistanceUnit } from '@companion/domain';
+import type { DistanceUnit } from '@companion/domain';
 import { Button, FormTextField, Sheet } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { odometerFormSchema } from '@/shared/OdometerField';
 
 export interface OpenLine {
   line: number;
   odometer?: number | null;
   odometerUnit?: DistanceUnit;
 }
-
-const lineFormSchema = z.object({ odometer: typedOdometerSchema });
 
 interface Props {
   open: OpenLine | undefined;
@@ -22,7 +20,7 @@ interface Props {
 
 export function LineSheet({ open, onAnswer, onClose }: Props): ReactNode {
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(lineFormSchema),
+    resolver: zodResolver(odometerFormSchema),
     defaultValues: { odometer: '' },
   });
   useEffect(() => {

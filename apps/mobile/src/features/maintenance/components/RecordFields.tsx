@@ -1,5 +1,4 @@
 import {
-  formatDay,
   formatMileage,
   readWholeDistance,
   type CalendarDay,
@@ -9,11 +8,11 @@ import {
 } from '@companion/domain';
 import { Chip, FormTextField } from '@companion/ui';
 import DollarSign from 'lucide-react-native/icons/dollar-sign';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, useController, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { DayPicker } from '@/device/date-picker';
-import { OdometerField } from '@/shared/OdometerField';
+import { latestReadingHint, OdometerField } from '@/shared/OdometerField';
 import type { OwnedVehicle } from '@/shared/queries';
 import { useKnownServices, useRecentShops } from '../queries';
 import { ServicesField } from './ServicesField';
@@ -26,14 +25,13 @@ type FieldProps = { control: Control<TypedRecord, unknown, RecordFormValues> };
 function RecordOdometerField({ control, latest }: FieldProps & { latest: CurrentOdometer }): ReactNode {
   const typed = readWholeDistance(useWatch({ control, name: 'odometer' }));
   const figure = formatMileage(latest.value, latest.unit);
-  const usualHint = latest.date ? `Latest: ${figure} on ${formatDay(latest.date)}` : undefined;
   const isLower = typed !== null && typed < latest.value;
   return (
     <OdometerField
       selectTextOnFocus
       control={control}
       unit={latest.unit}
-      hint={isLower ? `Lower than the latest reading, so the odometer stays at ${figure}.` : usualHint}
+      hint={isLower ? `Lower than the latest reading, so the odometer stays at ${figure}.` : latestReadingHint(latest)}
     />
   );
 }
@@ -72,7 +70,7 @@ interface Props extends FieldProps {
   onTypedService: (name: string) => void;
 }
 
-function Fields({ control, vehicle, latestDay, latest, typedService, onTypedService }: Props): ReactNode {
+export function RecordFields({ control, vehicle, latestDay, latest, typedService, onTypedService }: Props): ReactNode {
   const known = useKnownServices(vehicle);
   return (
     <>
@@ -118,6 +116,3 @@ function Fields({ control, vehicle, latestDay, latest, typedService, onTypedServ
     </>
   );
 }
-
-/** Saving renders the form several times, and none of that concerns its fields. */
-export const RecordFields = memo(Fields);

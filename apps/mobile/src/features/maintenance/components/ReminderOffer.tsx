@@ -3,9 +3,9 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { openAppSettings } from '@/device/links';
 import { askForNotifications } from '@/device/notifications';
 import { FailureNotice } from '@/shared/failures';
+import { openSettingsOrTell } from '@/shared/open-settings';
 import { PERMISSION_KEY, useReminderPermission } from '../reminders';
 
 /** The system's question comes only after the owner asks for reminders. */
@@ -27,7 +27,7 @@ export function ReminderOffer(): ReactNode {
         icon={BellOff}
         title="Reminders are off"
         text="Allow notifications in Settings to hear when a service is due."
-        action={{ label: 'Open Settings', onPress: () => void openAppSettings() }}
+        action={{ label: 'Open Settings', onPress: () => void openSettingsOrTell() }}
       />
     );
   }

@@ -1,15 +1,11 @@
-import { formatDay, formatMileage, typedOdometerSchema } from '@companion/domain';
 import { Sheet } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
-import { OdometerField } from '@/shared/OdometerField';
+import { latestReadingHint, OdometerField, odometerFormSchema } from '@/shared/OdometerField';
 import { useOdometer, type OwnedVehicle } from '@/shared/queries';
 import { SaveFooter } from '@/shared/SaveFooter';
 import { useSaveOdometer } from '../queries';
-
-const readingFormSchema = z.object({ odometer: typedOdometerSchema });
 
 interface Props {
   vehicle: OwnedVehicle;
@@ -21,13 +17,11 @@ interface Props {
 function ReadingSheet({ vehicle, ...sheet }: Props): ReactNode {
   const latest = useOdometer(vehicle).data;
   const save = useSaveOdometer(vehicle);
-  const form = useForm({ resolver: zodResolver(readingFormSchema), defaultValues: { odometer: '' } });
+  const form = useForm({ resolver: zodResolver(odometerFormSchema), defaultValues: { odometer: '' } });
   const submit = form.handleSubmit(({ odometer }) =>
     save.mutate(odometer, { onSuccess: (saved) => saved && sheet.onClose() }),
   );
-  const hint = latest?.date
-    ? `Latest: ${formatMileage(latest.value, latest.unit)} on ${formatDay(latest.date)}`
-    : undefined;
+  const hint = latest && latestReadingHint(latest);
   return (
     <Sheet
       title="Update odometer"
