@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { UnattachedReports } from '@/features/accident';
 import { NotSyncedNotice, SyncSign } from '@/features/sync-status';
-import { useMakerProfile } from '@/shared/app-state';
+import { useAppState, useMakerProfile } from '@/shared/app-state';
 import { Loaded } from '@/shared/failures';
 import { HelpButtons } from '@/shared/HelpButtons';
 import { useOwnedVehicles } from '@/shared/queries';
@@ -12,10 +12,14 @@ import { routes } from '@/shared/routes';
 import { EmptyGarage, FirstPullProgress } from '../components/EmptyGarage';
 import { GarageCard } from '../components/GarageCard';
 
+/** As many as a phone shows at once. The others wait until these are filled. */
+const FIRST_CARDS = 3;
+
 export function GarageScreen(): ReactNode {
   const { brandName } = useMakerProfile();
   const vehicles = useOwnedVehicles();
   const hasVehicles = Boolean(vehicles.data?.length);
+  const mostCards = useAppState((state) => (state.launched ? Infinity : FIRST_CARDS));
   return (
     <Screen
       underTabBar
@@ -29,7 +33,11 @@ export function GarageScreen(): ReactNode {
       {hasVehicles && <FirstPullProgress />}
       <Loaded query={vehicles} what="your garage">
         {(owned) =>
-          hasVehicles ? owned.map((vehicle) => <GarageCard key={vehicle.id} vehicle={vehicle} />) : <EmptyGarage />
+          hasVehicles ? (
+            owned.slice(0, mostCards).map((vehicle) => <GarageCard key={vehicle.id} vehicle={vehicle} />)
+          ) : (
+            <EmptyGarage />
+          )
         }
       </Loaded>
       <UnattachedReports />
