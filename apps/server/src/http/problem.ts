@@ -8,6 +8,8 @@ const { STATUS_CODES } = process.getBuiltinModule('node:http');
 export class HttpProblem extends Error {
   readonly statusCode: number;
   readonly headers: Record<string, string>;
+  /** Set where the app must tell this problem from others of its status. */
+  type: string | undefined;
 
   constructor(statusCode: number, detail: string, headers: Record<string, string> = {}) {
     super(detail);
@@ -16,8 +18,8 @@ export class HttpProblem extends Error {
   }
 }
 
-export function sendProblem(reply: FastifyReply, status: number, detail: string): FastifyReply {
-  const problem: Problem = { type: 'about:blank', title: STATUS_CODES[status] ?? 'Error', status, detail };
+export function sendProblem(reply: FastifyReply, status: number, detail: string, type = 'about:blank'): FastifyReply {
+  const problem: Problem = { type, title: STATUS_CODES[status] ?? 'Error', status, detail };
   return reply.code(status).type('application/problem+json').send(JSON.stringify(problem));
 }
 
@@ -37,6 +39,6 @@ export function problemOf(error: FastifyError, request: FastifyRequest): HttpPro
 }
 
 export function answerWithProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { statusCode, message, headers } = problemOf(error, request);
-  sendProblem(reply.headers(headers), statusCode, message);
+  const { statusCode, message, headers, type } = problemOf(error, request);
+  sendProblem(reply.headers(headers), statusCode, message, type);
 }

@@ -7,6 +7,8 @@ export type FailureKind = 'offline' | 'timeout' | 'signedOut' | 'accountGone' | 
 export class CallFailure extends Error {
   readonly kind: FailureKind;
   readonly status: number | undefined;
+  /** The `type` of the server's problem document, if it sent one. */
+  problemType: string | undefined;
 
   constructor(kind: FailureKind, message: string, status?: number) {
     super(message);
@@ -33,6 +35,11 @@ export function unreadableFailure(status: number): CallFailure {
 
 const KIND_BY_STATUS: Record<number, FailureKind> = { 401: 'signedOut', 404: 'notFound', 410: 'accountGone' };
 
-export function problemFailure({ status, detail }: Pick<Problem, 'status' | 'detail'>): CallFailure {
-  return new CallFailure(KIND_BY_STATUS[status] ?? (status >= 500 ? 'server' : 'refused'), detail, status);
+export function problemFailure({
+  status,
+  detail,
+  type,
+}: Pick<Problem, 'status' | 'detail'> & Partial<Problem>): CallFailure {
+  const kind = KIND_BY_STATUS[status] ?? (status >= 500 ? 'server' : 'refused');
+  return Object.assign(new CallFailure(kind, detail, status), { problemType: type });
 }

@@ -108,15 +108,15 @@ export class LocalStore {
     );
   }
 
-  /** Saves files, then the rows that are named like them. */
+  /** Saves files, then the rows that are named like them. A function in place of bytes is read only in its turn. */
   async withNewFiles<Result>(
-    files: Map<string, Uint8Array>,
+    files: Map<string, Uint8Array | (() => Promise<Uint8Array>)>,
     work: (editor: RowEditor) => Promise<Result>,
   ): Promise<Result> {
     for (const id of files.keys()) this.#awaitingRow.add(id);
     let isSaved = false;
     try {
-      for (const [id, bytes] of files) await this.files.write(id, bytes);
+      for (const [id, bytes] of files) await this.files.write(id, typeof bytes === 'function' ? await bytes() : bytes);
       const result = await this.edit(work);
       isSaved = true;
       return result;
@@ -130,7 +130,7 @@ export class LocalStore {
   /** Deletes the files that neither a live row nor a "Not synced" item owns. */
   async sweepFiles(): Promise<void> {
     const ownerOf = (name: string): string => name.split('.')[0] ?? name;
-    const names = (await this.files.list()).filter((name) => !this.#awaitingRow.has(ownerOf(name)));
+    const names = (await this.files.list()).filter((name) => !this.#awaitingRow.has(name));
     if (names.length === 0) return;
     const db = await this.db();
     const owners = await db.transaction().execute(async (trx) => {

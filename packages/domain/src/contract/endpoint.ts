@@ -34,6 +34,9 @@ export const noContentSchema = z.void();
 export const bytesSchema = z.custom<Uint8Array>((value) => value instanceof Uint8Array, 'Send the file as bytes.');
 
 /** RFC 9457. `detail` is written for the owner to read. */
+/** The `type` of a 401 whose token names no account that the server has, as after a restore from an older backup. */
+export const UNKNOWN_ACCOUNT_PROBLEM = '/problems/unknown-account';
+
 export const problemSchema = z.object({
   type: z.string().default('about:blank'),
   title: z.string(),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { UNKNOWN_ACCOUNT_PROBLEM } from '@companion/domain';
 import type { Db } from '../../db/tables.ts';
 import type { ServerContext } from '../../feature.ts';
 import { HttpProblem } from '../../http/problem.ts';
@@ -14,18 +15,25 @@ function signedOut(): HttpProblem {
   return new HttpProblem(401, 'You are signed out. Sign in again.', { 'www-authenticate': 'Bearer' });
 }
 
+/** No one can sign in to it, so its phone may offer to move the saved data into another account. */
+function accountUnknown(): HttpProblem {
+  return Object.assign(signedOut(), { type: UNKNOWN_ACCOUNT_PROBLEM });
+}
+
 export function accountGone(): HttpProblem {
   return new HttpProblem(410, 'This account was deleted.');
 }
 
 export async function identify(db: Db, tokens: Tokens, authorization = ''): Promise<Owner> {
   const claims = await tokens.read(/^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '');
-  if (!claims) throw signedOut();
+  if (!claims) throw authorization ? accountUnknown() : signedOut();
   const { accountId, sessionId, expired } = claims;
   const session = db.selectFrom('sessions').select('id').where('id', '=', sessionId).where('userId', '=', accountId);
   if (!expired && (await session.executeTakeFirst())) return { accountId, sessionId };
   const deleted = await db.selectFrom('deletedAccounts').select('id').where('id', '=', accountId).executeTakeFirst();
-  throw deleted ? accountGone() : signedOut();
+  if (deleted) throw accountGone();
+  const user = await db.selectFrom('users').select('id').where('id', '=', accountId).executeTakeFirst();
+  throw user ? signedOut() : accountUnknown();
 }
 
 /** Extends the session and signs for it. Its earlier tokens stay good, so a lost reply costs nothing. */
