@@ -135,6 +135,7 @@ test.describe('with an imported list', () => {
     await expect(button(page, /^1, Lakeside Auto Center/)).toBeVisible();
     await screenshot(page, 'dealers-left');
     await button(page, 'Clear preferred').click();
+    await expect(shown(page, 'No preferred dealer yet')).toBeVisible();
     await expect(shown(page, 'has left the network')).toBeHidden();
   });
 });

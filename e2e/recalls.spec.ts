@@ -22,7 +22,11 @@ test('a clear vehicle says so with its time, offline too', async ({ page }) => {
   await expect(shown(page, /^Checked .*\sRecall data as of/)).toBeVisible();
   await screenshot(page, 'recalls-offline');
   await restoreApi(page);
+  const answer = page.waitForResponse('**/api/vehicles/*/recalls');
   await button(page, 'Retry').click();
+  await answer;
+  // The notice is also away while a check runs.
+  await expect(button(page, 'Check again')).toBeEnabled();
   await expect(page.getByText('Showing the last check')).toHaveCount(0);
 });
 

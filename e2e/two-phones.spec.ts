@@ -81,5 +81,7 @@ test('deleting the account wipes the other phone when it reconnects', async ({ p
 
   await secondPhone.reload();
   await expect(shown(secondPhone, 'Know about recalls')).toBeVisible();
+  // A garage that was kept would show only once it is read, so the phone's own note of the account is checked too.
+  await expect.poll(() => secondPhone.evaluate(() => localStorage.getItem('account-id'))).toBeNull();
   await expect(secondPhone.getByText('Daily')).toHaveCount(0);
 });

@@ -4,6 +4,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press, restartApp } from '@/testing/app';
 import { putBooking } from '@/testing/bookings';
+import { holdReads } from '@/testing/held-reads';
 import { phone } from '@/testing/phone';
 import { renderGrowth } from '@/testing/render-growth';
 
@@ -117,7 +118,42 @@ test('a service that is booked says so in Maintenance, until the booking is decl
 
   putBooking(id, 'declined', DAY, bookingId);
   await restartApp(`/vehicle/${id}/service?serviceType=oil_change`);
-  await screen.findByText('Track this service');
-  await waitFor(() => expect(screen.queryByText(/^Confirmed · /)).toBeNull());
-  expect(screen.getByRole('button', { name: 'Book: Oil change' })).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Book: Oil change' });
+  expect(screen.queryByText(/^Confirmed · /)).toBeNull();
+});
+
+test('Book is not offered before the bookings are read', async () => {
+  const id = await ownerWithVehicle();
+  putBooking(id, 'confirmed', DAY);
+  const bookings = holdReads('list', 'booking');
+  await launchApp(`/vehicle/${id}/service?serviceType=oil_change`);
+  await screen.findByRole('button', { name: 'Mark done: Oil change' });
+  expect(screen.queryByRole('button', { name: 'Book: Oil change' })).toBeNull();
+  bookings.release();
+  await screen.findByRole('button', { name: 'See booking: Oil change' });
+});
+
+test('the list does not ask for a vehicle before the garage is read', async () => {
+  await ownerWithVehicle();
+  await launchApp();
+  await screen.findByText('Daily');
+  const vehicles = holdReads('list', 'vehicle');
+  const asked = jest.spyOn(phone.backend, 'transport');
+  await restartApp('/bookings');
+  // The server is asked only after the phone's own bookings have been read.
+  await waitFor(() => expect(asked.mock.calls.map(([name]) => name)).toContain('sync'));
+  expect(screen.getByText('Opening your bookings…')).toBeOnTheScreen();
+  vehicles.release();
+  await screen.findByRole('button', { name: 'Book service' });
+});
+
+test('the form does not call its dealer or recall missing before they are read', async () => {
+  const id = await fillInBooking();
+  const saved = holdReads('kept');
+  await restartApp(`/vehicle/${id}/book?recallId=none`);
+  await screen.findByText('Recall attached');
+  expect(screen.queryByText(/^(Choose a dealer|Its details aren't on this phone)$/)).toBeNull();
+  saved.release();
+  await screen.findByText('Phoenix Motors (sample)');
+  await screen.findByText("Its details aren't on this phone");
 });

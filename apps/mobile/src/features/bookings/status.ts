@@ -17,11 +17,13 @@ export function useBookingNoteOnDelete(vehicle: OwnedVehicle): string | undefine
   return noteOnDelete(useSavedBookings(vehicle.id).data ?? [], useNow(), useOnline());
 }
 
-/** The vehicle's next booking that includes this service, if it has one. */
-export function useServiceBooking(vehicleId: string, serviceType: string): StatusLine | undefined {
+/** The vehicle's next booking that includes this service. Null if it has none, and undefined until that is known. */
+export function useServiceBooking(vehicleId: string, serviceType: string): StatusLine | null | undefined {
   const now = useNow();
-  const booked = useSavedBookings(vehicleId).data?.find(
+  const bookings = useSavedBookings(vehicleId).data;
+  if (!bookings) return undefined;
+  const booked = bookings.find(
     (booking) => isUpcoming(booking, now) && booking.serviceTypes.map(serviceKey).includes(serviceKey(serviceType)),
   );
-  return booked && bookingLine([booked], now);
+  return booked ? bookingLine([booked], now) : null;
 }

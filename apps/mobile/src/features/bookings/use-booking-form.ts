@@ -19,7 +19,8 @@ export type BookingWish = { recallId?: string; serviceType?: string; againId?: s
 
 interface BookingForm {
   form: UseFormReturn<z.input<typeof bookingFormSchema>, unknown, z.output<typeof bookingFormSchema>>;
-  dealer: Dealer | null;
+  /** Undefined while the preferred dealer is being read. */
+  dealer: Dealer | null | undefined;
   chooseDealer: (dealer: Dealer) => void;
   free: UseQueryResult<FreeSlots>;
   submit: () => void;
@@ -31,8 +32,8 @@ export function useBookingForm(vehicle: OwnedVehicle, { recallId, serviceType, a
   // One id for every try, so that a retry after a timeout cannot book twice.
   const [id] = useState(newId);
   const [chosenDealer, chooseDealer] = useState<Dealer | null>(null);
-  const preferred = usePreferredDealer(vehicle).dealer;
-  const dealer = chosenDealer ?? preferred;
+  const preferred = usePreferredDealer(vehicle);
+  const dealer = chosenDealer ?? (preferred.status === 'loading' ? undefined : preferred.dealer);
   const dealerId = dealer?.id ?? '';
   const free = useFreeSlots(dealerId);
   const request = useRequestBooking();

@@ -18,8 +18,9 @@ test('a leap asks first and is allowed, and correcting it puts the odometer back
   await press('Oil change', 'checkbox');
   await press('Save');
   await press('No, let me fix it');
-  expect(onServer(id)).toEqual([]);
   await press('Save');
+  await findButton('Yes, use 301,000 mi');
+  expect(onServer(id)).toEqual([]);
   await press('Yes, use 301,000 mi');
   await press(/^Oil change.*Due at 306,000 mi/);
 

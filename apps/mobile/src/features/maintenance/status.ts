@@ -7,7 +7,8 @@ import { useSchedule } from './queries';
 /** The next service, such as "Oil change in 300 mi". An item with no record yet is never called overdue here. */
 export function useMaintenanceStatus(vehicle: OwnedVehicle): StatusLine | undefined {
   const schedule = useSchedule(vehicle).data;
-  if (!schedule) return undefined;
+  if (schedule === undefined) return undefined;
+  if (schedule === null) return { text: 'Records on their way' };
   const { attention, later, unrecorded } = groupSchedule(schedule.items);
   // Until it passes its first interval a vehicle is new, and counting from zero is right.
   const isNew = unrecorded.every(({ state }) => state === 'ok');

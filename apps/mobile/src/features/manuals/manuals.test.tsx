@@ -101,6 +101,7 @@ test('a download outlives its place in the list, but not its vehicle', async () 
   await restartApp(`/vehicle/${id}/manuals`);
   await screen.findByText('No longer offered');
   expect(screen.queryByText("Owner's manual")).toBeNull();
+  expect(manualFiles()).toHaveLength(1);
 
   await onOtherPhone((other) => other.store.edit((editor) => editor.remove(id)));
   await restartApp();

@@ -11,7 +11,8 @@ interface Props {
 }
 
 export function AttachedRecall({ vehicleId, recallId, onRemove }: Props): ReactNode {
-  const recall = useSavedRecalls(vehicleId).data?.value.recalls.find(({ id }) => id === recallId);
+  const saved = useSavedRecalls(vehicleId);
+  const recall = saved.data?.value.recalls.find(({ id }) => id === recallId);
   const cramped = useCramped();
   const caution = recall && bookingCaution(recall);
   return (
@@ -19,7 +20,7 @@ export function AttachedRecall({ vehicleId, recallId, onRemove }: Props): ReactN
       <View className={cramped ? 'items-start gap-2' : 'flex-row items-center gap-3'}>
         <View className="max-w-full shrink grow gap-0.5">
           <Text variant="label">Recall attached</Text>
-          <Text weight="semibold">{recall?.title ?? "Its details aren't on this phone"}</Text>
+          <Text weight="semibold">{recall?.title ?? (saved.isPending ? '…' : "Its details aren't on this phone")}</Text>
         </View>
         <RoundButton icon={X} label="Remove the recall" onPress={onRemove} />
       </View>

@@ -5,7 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { DealerFinder, dealerName } from '@/features/dealers';
 
 interface Props {
-  dealer: Dealer | null;
+  /** Undefined while the preferred dealer is being read. */
+  dealer: Dealer | null | undefined;
   unit: DistanceUnit;
   error?: string;
   onChange: (dealer: Dealer) => void;
@@ -13,6 +14,7 @@ interface Props {
 
 export function DealerField({ dealer, unit, error, onChange }: Props): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
+  if (dealer === undefined) return null;
   return (
     <Labelled label="Dealer" error={error}>
       <RowGroup>

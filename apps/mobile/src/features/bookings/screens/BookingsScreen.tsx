@@ -30,11 +30,12 @@ function underHeadings(earliestFirst: SavedBooking[], now: Date): Line[] {
 
 export function BookingsScreen(): ReactNode {
   const bookings = useSavedBookings();
-  const vehicles = useOwnedVehicles().data ?? [];
+  const garage = useOwnedVehicles();
+  const vehicles = garage.data ?? [];
   const now = useNow();
   const poll = useStatusPoll(bookings.data ?? [], now);
   const padding = useListPadding({ underTabBar: true });
-  const hasAny = Boolean(bookings.data?.length);
+  const hasAny = Boolean(garage.data && bookings.data?.length);
 
   async function book(): Promise<void> {
     const vehicle = await chooseVehicle(vehicles);
@@ -62,11 +63,11 @@ export function BookingsScreen(): ReactNode {
       scroll={!hasAny}
       trailing={hasAny && <RoundButton icon={CalendarPlus} {...firstStep} />}
     >
-      <Loaded query={bookings} what="your bookings">
-        {(all) =>
+      <Loaded<unknown> query={garage.data ? bookings : garage} what="your bookings">
+        {() =>
           hasAny ? (
             <FlashList
-              data={underHeadings(all, now)}
+              data={underHeadings(bookings.data ?? [], now)}
               keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
               getItemType={(line) => typeof line}
               renderItem={({ item }) => <View className="pb-3">{draw(item)}</View>}

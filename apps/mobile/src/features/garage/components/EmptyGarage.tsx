@@ -21,15 +21,18 @@ function FirstPull(): ReactNode {
 }
 
 export function EmptyGarage(): ReactNode {
-  const progress = useSyncProgress().data;
-  if (!progress?.syncedAt) return <FirstPull />;
-  return (
+  const empty = (
     <EmptyState
       icon={Car}
       title="Add your first vehicle"
       text="Scan the barcode on the driver's door frame to see recalls and service due."
       action={{ label: 'Scan VIN', icon: ScanBarcode, onPress: () => router.push(routes.addVehicle) }}
     />
+  );
+  return (
+    <Loaded query={useSyncProgress()} what="your garage">
+      {({ syncedAt }) => (syncedAt ? empty : <FirstPull />)}
+    </Loaded>
   );
 }
 

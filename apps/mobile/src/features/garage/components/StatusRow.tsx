@@ -24,7 +24,8 @@ export function StatusRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const service = linked(useMaintenanceStatus(vehicle), Wrench, routes.maintenance(vehicle.id));
   const accident = linked(useAccidentStatus(vehicle), FilePen, routes.accidentReports(vehicle.id));
   const cramped = useCramped();
-  const line = mostPressing([recalls, service, accident]) ?? recalls;
+  // Good news waits until nothing that is still being read could contradict it.
+  const line = mostPressing([recalls, service, accident]) ?? (service && accident && recalls);
   if (!line)
     return (
       <Card variant="inset" className="min-h-12">

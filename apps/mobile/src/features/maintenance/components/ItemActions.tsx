@@ -32,7 +32,7 @@ export function ItemActions({ vehicleId, serviceType, leads }: Props): ReactNode
           spokenLabel={`Mark done: ${name}`}
           onPress={() => router.push(routes.record(vehicleId, { serviceType }))}
         />
-        <Button variant="secondary" spokenLabel={`${book.label}: ${name}`} {...book} />
+        {booking !== undefined && <Button variant="secondary" spokenLabel={`${book.label}: ${name}`} {...book} />}
       </ButtonRow>
     </>
   );
