@@ -1,13 +1,13 @@
 import { httpTransport, SessionKeeper, type DevicePorts, type SessionView } from '@companion/client';
 import type { MakerProfile } from '@companion/domain';
-import { QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import { builtInProfile } from '@/device/built-in-profile';
 import { watchConnectivity } from '@/device/connectivity';
 import { setCrashReportUser, startCrashReports } from '@/device/crash-reports';
 import { deleteAccountDatabase, openAccountDatabase } from '@/device/database';
 import { accountFiles } from '@/device/files';
-import { onForeground } from '@/device/foreground';
+import { isInFront, onForeground, watchFront } from '@/device/foreground';
 import { newId, sha256Hex } from '@/device/ids';
 import { clearNotifications } from '@/device/notifications';
 import { preferences } from '@/device/preferences';
@@ -77,6 +77,7 @@ export function wireApp(onAccountGone?: (accountId: string) => void): WiredApp {
         if (before) clearNotifications().catch(() => undefined);
         queries.clear();
         setCrashReportUser(view.account?.id);
+        view.account?.freshness.setInFront(isInFront());
         view.account?.store.onChange(({ topics }) => refreshLocalQueries(queries, topics));
         // It opens while the first screen renders. That screen's own read reports a failure.
         view.account?.store.db().catch(() => undefined);
@@ -107,10 +108,16 @@ export function wireApp(onAccountGone?: (accountId: string) => void): WiredApp {
       if (online && !state.getState().online) catchUpQuietly();
       state.setState({ online });
     });
+    const stopPacing = watchFront(() => {
+      state.getState().account?.freshness.setInFront(isInFront());
+      // On a phone, a query with an interval knows no other way that the app has left the front.
+      focusManager.setFocused(isInFront());
+    });
     const stopListening = onForeground(catchUpQuietly);
     return () => {
       void restoring.then((cancel) => cancel());
       stopWatching();
+      stopPacing();
       stopListening();
       queries.clear();
       session.close().catch(() => undefined);

@@ -1,16 +1,24 @@
 import { EmptyState, Screen } from '@companion/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Loaded } from './failures';
 import { useOwnedVehicles, type OwnedVehicle } from './queries';
 import { goBack, routes } from './routes';
 
+interface Props {
+  /** The form keeps the vehicle as it opened, so no pull changes its unit or closes it on typed text. */
+  forForm?: boolean;
+  children: (vehicle: OwnedVehicle) => ReactNode;
+}
+
 /** For a screen under `/vehicle/[id]`: gives the vehicle, or says that it is loading, unreadable or gone. */
-export function VehicleRoute({ children }: { children: (vehicle: OwnedVehicle) => ReactNode }): ReactNode {
+export function VehicleRoute({ forForm, children }: Props): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const vehicles = useOwnedVehicles();
-  const vehicle = vehicles.data?.find((candidate) => candidate.id === id);
+  const [opened, setOpened] = useState<OwnedVehicle>();
+  const vehicle = opened?.id === id ? opened : vehicles.data?.find((candidate) => candidate.id === id);
+  if (forForm && vehicle && vehicle !== opened) setOpened(vehicle);
   if (vehicle) return children(vehicle);
   return (
     <Screen title="Vehicle" onBack={() => goBack()}>

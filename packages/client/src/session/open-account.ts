@@ -1,23 +1,35 @@
 import type { Api } from '../api/api.ts';
-import { CallFailure, isFailure } from '../api/call-failure.ts';
+import { CallFailure, isFailure, timeoutFailure } from '../api/call-failure.ts';
 import type { DevicePorts } from '../ports.ts';
 import { LocalStore } from '../store/local-store.ts';
 import { exchangeRows } from '../sync/exchange-rows.ts';
 import { moveFiles } from '../sync/move-files.ts';
 import { RetryingTask } from '../sync/retrying-task.ts';
+import { Freshness } from './freshness.ts';
 
 /** One account on this device. Its `api` only ever carries that account's token. */
 export interface OpenAccount {
   id: string;
   api: Api;
   store: LocalStore;
+  freshness: Freshness;
   /** Syncs in the background. */
   requestSync(): void;
   /** Resolves once the outbox is sent and every newer row is here. */
   syncRows(): Promise<void>;
+  /** Like `syncRows` for an owner who is waiting: it fails with no sign-in, and gives up after `waitMs` if given. */
+  pullNow(waitMs?: number): Promise<void>;
   /** For a call that makes a row on the server: it goes after the outbox, and its row is here when this resolves. */
   online<Result>(call: (api: Api) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
+}
+
+/** The work goes on after the wait ends. */
+function within(waitMs: number, work: Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(timeoutFailure()), waitMs);
+    void work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
 export function openAccount(id: string, api: Api, device: DevicePorts, hasToken: () => boolean): OpenAccount {
@@ -26,14 +38,33 @@ export function openAccount(id: string, api: Api, device: DevicePorts, hasToken:
   const files = new RetryingTask(async () => {
     if (hasToken()) await moveFiles(api, store);
   });
+  // A run that nobody asked for only keeps the screens fresh.
+  let isAskedFor = false;
   const rows = new RetryingTask(async () => {
-    if (!hasToken()) return;
-    await exchangeRows(api, store);
-    files.request();
+    const isRoutine = !isAskedFor;
+    if (!hasToken() || (isRoutine && !freshness.inFront)) return freshness.notePull(false);
+    isAskedFor = false;
+    try {
+      await exchangeRows(api, store);
+    } catch (error) {
+      isAskedFor ||= !isRoutine;
+      freshness.notePull(false);
+      throw error;
+    }
+    freshness.notePull(true);
+    if (!(isRoutine && files.isBackingOff)) files.request();
   });
+  const freshness = new Freshness(() => {
+    if (!rows.running) rows.request();
+  }, device.now);
+  function askForRun(): Promise<void> {
+    isAskedFor = true;
+    return rows.run();
+  }
+  const requestSync = (): void => void askForRun().catch(() => undefined);
   let hasSwept = false;
   store.onChange(({ topics, byOwner }) => {
-    if (byOwner) rows.request();
+    if (byOwner) requestSync();
     // The first sweep clears what a killed app left behind.
     if (topics.has('erased') || !hasSwept) sweep.request();
     hasSwept = true;
@@ -43,14 +74,19 @@ export function openAccount(id: string, api: Api, device: DevicePorts, hasToken:
     await rows.running?.catch((error: unknown) => {
       if (isFailure(error, 'timeout')) throw error;
     });
-    await rows.run();
+    await askForRun();
   }
   return {
     id,
     api,
     store,
-    requestSync: () => rows.request(),
+    freshness,
+    requestSync,
     syncRows,
+    async pullNow(waitMs) {
+      await (waitMs === undefined ? syncRows() : within(waitMs, syncRows()));
+      if (!hasToken()) throw new CallFailure('signedOut', 'Sign in to sync.');
+    },
     async online(call) {
       await syncRows();
       const result = await call(api);
@@ -64,6 +100,7 @@ export function openAccount(id: string, api: Api, device: DevicePorts, hasToken:
       return result;
     },
     close() {
+      freshness.setInFront(false);
       for (const task of [rows, files, sweep]) task.stop();
       return store.close();
     },

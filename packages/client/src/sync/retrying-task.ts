@@ -16,6 +16,11 @@ export class RetryingTask {
     this.#work = work;
   }
 
+  /** The last run failed, so the next one has its own time. */
+  get isBackingOff(): boolean {
+    return this.#failures > 0;
+  }
+
   /** Settles with a run that began after this call. Calls made meanwhile share that run. */
   run(): Promise<void> {
     const start = (): Promise<void> => this.#attempt();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCramped } from '../theme/appearance.tsx';
 import { AboveKeyboard } from './AboveKeyboard.tsx';
@@ -18,6 +18,8 @@ export type PageOptions = {
   scroll?: boolean;
   /** The floating tab bar lies over this screen. */
   underTabBar?: boolean;
+  /** Pull-to-refresh for the body. A list that fills the screen takes its own. */
+  refreshControl?: ScrollViewProps['refreshControl'];
   testID?: string;
   children: ReactNode;
 };
@@ -59,7 +61,7 @@ export function Page(props: Props): ReactNode {
         {lead && !leadScrolls && <View className="px-gutter pb-2 pt-1">{lead}</View>}
         <View className="min-h-[25%] flex-1">
           {scroll ? (
-            <ScrollBody key={bodyKey} bottomSpace={footer ? 20 : bottomSpace + 8}>
+            <ScrollBody key={bodyKey} refreshControl={props.refreshControl} bottomSpace={footer ? 20 : bottomSpace + 8}>
               {leadScrolls && lead}
               {children}
             </ScrollBody>

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, View, type TextInput } from 'react-native';
+import { ScrollView, View, type ScrollViewProps, type TextInput } from 'react-native';
 import { classes } from '../theme/classes.ts';
 import { revealField } from './reveal-field';
 
@@ -10,10 +10,10 @@ type Field = ComponentRef<typeof TextInput>;
 /** A field calls it on gaining the focus. Its own body then keeps it in view, until it calls what it got back. */
 export const KeepInViewContext = createContext<((field: Field) => () => void) | null>(null);
 
-type Props = { bottomSpace: number; children: ReactNode };
+type Props = Pick<ScrollViewProps, 'refreshControl'> & { bottomSpace: number; children: ReactNode };
 
 /** The scrolling middle of a screen, flow or sheet: gutters at the sides and 16 px between its children. */
-export function ScrollBody({ bottomSpace, children }: Props): ReactNode {
+export function ScrollBody({ bottomSpace, refreshControl, children }: Props): ReactNode {
   const body = useRef<ComponentRef<typeof ScrollView>>(null);
   const offset = useRef(0);
   const height = useRef(0);
@@ -39,6 +39,7 @@ export function ScrollBody({ bottomSpace, children }: Props): ReactNode {
       <ScrollView
         ref={body}
         tabIndex={0}
+        refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => {

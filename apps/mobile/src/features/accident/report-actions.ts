@@ -3,7 +3,9 @@ import { askToChoose, askToConfirm, showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useAccount } from '@/shared/app-state';
 import { askForVehicle } from '@/shared/choose-vehicle';
+import { UNCOUNTED_NOTE, usePullBeforeAsking } from '@/shared/freshness';
 import { goBack } from '@/shared/routes';
+import { counted } from '@/shared/wording';
 import { shareReportPdf, shareReportPhotos } from './export-report';
 import { readPhotos } from './queries';
 import type { Draft } from './use-draft';
@@ -15,6 +17,7 @@ export function useReportActions(draft: Draft): UseMutationResult<void, Error, R
   const account = useAccount();
   const { store } = account;
   const { id } = draft.report;
+  const pullFirst = usePullBeforeAsking();
 
   async function share(): Promise<void> {
     const options = [
@@ -49,10 +52,12 @@ export function useReportActions(draft: Draft): UseMutationResult<void, Error, R
   }
 
   async function remove(): Promise<void> {
-    const question = {
-      title: 'Delete this report?',
-      text: "It goes from all your devices, with its photos. It can't be undone.",
-    };
+    // A report with no vehicle is on no other phone.
+    const pull = draft.vehicle && (await pullFirst());
+    if (pull === 'left') return;
+    const photos = (await readPhotos(store, id)).length;
+    const text = `It goes from all your devices${photos > 0 ? `, with ${counted(photos, 'photo')}` : ''}. It can't be undone.`;
+    const question = { title: 'Delete this report?', text: pull === 'failed' ? `${text} ${UNCOUNTED_NOTE}` : text };
     if (!(await askToConfirm({ ...question, confirmLabel: 'Delete report', destructive: true }))) return;
     await store.edit((editor) => editor.remove(id));
     goBack();

@@ -2,4 +2,4 @@ export { removeAccountEvents } from './calendar-events';
 export { BookingsBackground } from './components/BookingsBackground';
 export { BookingsScreen } from './screens/BookingsScreen';
 export { BookServiceScreen } from './screens/BookServiceScreen';
-export { useBookingNoteOnDelete, useBookingStatus, useServiceBooking } from './status';
+export { readBookingNoteOnDelete, useBookingStatus, useServiceBooking } from './status';

@@ -1,4 +1,4 @@
-import { CallFailure, isFailure } from '@companion/client';
+import { CallFailure, isFailure, type LocalStore } from '@companion/client';
 import {
   isUpcoming,
   statusRefusal,
@@ -19,12 +19,15 @@ export type SavedBooking = OwnerRow<'booking'>;
 const POLL_MS = { sampleDesk: 2_500, dealer: 30_000 };
 
 /** One vehicle's bookings or everyone's, earliest first. */
+export async function readBookings(store: LocalStore, vehicleId?: string): Promise<SavedBooking[]> {
+  return (await store.list('booking', vehicleId)).sort((a, b) => Date.parse(a.slotStart) - Date.parse(b.slotStart));
+}
+
 export function useSavedBookings(vehicleId?: string): UseQueryResult<SavedBooking[]> {
   return useLocalQuery({
     key: ['bookings', vehicleId],
     watch: ['booking'],
-    read: async (store) =>
-      (await store.list('booking', vehicleId)).sort((a, b) => Date.parse(a.slotStart) - Date.parse(b.slotStart)),
+    read: (store) => readBookings(store, vehicleId),
   });
 }
 

@@ -1,10 +1,10 @@
+import type { LocalStore } from '@companion/client';
 import { isUpcoming, serviceKey } from '@companion/domain';
-import { useOnline } from '@/shared/app-state';
 import type { OwnedVehicle } from '@/shared/queries';
 import type { StatusLine } from '@/shared/status-line';
 import { useNow } from '@/shared/use-today';
 import { bookingLine, noteOnDelete } from './copy';
-import { useSavedBookings } from './queries';
+import { readBookings, useSavedBookings } from './queries';
 
 export function useBookingStatus(vehicle: OwnedVehicle): StatusLine | undefined {
   const bookings = useSavedBookings(vehicle.id).data;
@@ -13,8 +13,12 @@ export function useBookingStatus(vehicle: OwnedVehicle): StatusLine | undefined 
 }
 
 /** For the question before deleting a vehicle: what becomes of its upcoming bookings. */
-export function useBookingNoteOnDelete(vehicle: OwnedVehicle): string | undefined {
-  return noteOnDelete(useSavedBookings(vehicle.id).data ?? [], useNow(), useOnline());
+export async function readBookingNoteOnDelete(
+  store: LocalStore,
+  vehicleId: string,
+  online: boolean,
+): Promise<string | undefined> {
+  return noteOnDelete(await readBookings(store, vehicleId), new Date(), online);
 }
 
 /** The vehicle's next booking that includes this service. Null if it has none, and undefined until that is known. */

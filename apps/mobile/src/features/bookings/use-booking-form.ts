@@ -5,7 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { newId } from '@/device/ids';
 import { usePreferredDealer } from '@/features/dealers';
@@ -48,6 +48,9 @@ export function useBookingForm(vehicle: OwnedVehicle, { recallId, serviceType, a
       comment: '',
     },
   });
+  // Once a time is picked, no news of the preferred dealer may take it away.
+  const hasTime = useWatch({ control: form.control, name: 'slotStart' }) !== '';
+  if (hasTime && dealer && !chosenDealer) chooseDealer(dealer);
   const releaseGuard = useLeaveGuard(Object.keys(form.formState.dirtyFields).some((name) => name !== 'dealerId'));
 
   useEffect(() => {

@@ -11,8 +11,10 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 import { haptics } from '@/device/haptics';
 import { useAccount } from '@/shared/app-state';
 import { confirmOdometer } from '@/shared/confirm-odometer';
+import { UNCOUNTED_NOTE, usePullBeforeAsking } from '@/shared/freshness';
 import type { OwnedVehicle } from '@/shared/queries';
 import { useLocalQuery } from '@/shared/use-local-query';
+import { counted } from '@/shared/wording';
 import { useHistoryCatchUp } from './queries';
 import type { ReceiptChanges } from './use-receipt-drafts';
 
@@ -81,11 +83,20 @@ export function useSaveRecord(vehicle: OwnedVehicle): UseMutationResult<boolean,
 /** Gives false when the owner keeps it. */
 export function useDeleteRecord(): UseMutationResult<boolean, Error, string> {
   const { store } = useAccount();
+  const pullFirst = usePullBeforeAsking();
   return useMutation({
     async mutationFn(id) {
+      const pull = await pullFirst();
+      if (pull === 'left') return false;
+      const receipts = (await store.list('receiptPhoto', id)).length;
+      const sentences = [
+        receipts > 0 && `This also deletes ${counted(receipts, 'receipt')}.`,
+        'The schedule and the odometer will follow the other records.',
+        pull === 'failed' && UNCOUNTED_NOTE,
+      ];
       const confirmed = await askToConfirm({
         title: 'Delete this record?',
-        text: 'Its receipts go with it. The schedule and the odometer will follow the other records.',
+        text: sentences.filter(Boolean).join(' '),
         confirmLabel: 'Delete record',
         destructive: true,
       });

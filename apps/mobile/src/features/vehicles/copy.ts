@@ -9,7 +9,7 @@ type Question<Value> = Parameters<typeof askToChoose<Value>>[0];
 export function deleteQuestion(
   vehicle: OwnedVehicle,
   contents: VehicleContents,
-  bookingNote?: string,
+  notes: (string | undefined)[],
 ): Question<'delete' | 'export'> {
   const { record = 0, accidentReport = 0, receiptPhoto = 0, accidentPhoto = 0, insuranceCard = 0 } = contents;
   const counts: [number, string][] = [
@@ -21,7 +21,7 @@ export function deleteQuestion(
   const what = listed([...going, going.length > 0 ? 'everything else saved for it' : 'everything saved for it']);
   return {
     title: `Delete ${vehicle.nickname}?`,
-    text: [`This removes the vehicle from all your devices, with ${what}. It can't be undone.`, bookingNote]
+    text: [`This removes the vehicle from all your devices, with ${what}. It can't be undone.`, ...notes]
       .filter(Boolean)
       .join(' '),
     options: [

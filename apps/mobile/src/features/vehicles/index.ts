@@ -1,3 +1,3 @@
 export { OdometerSheet } from './components/OdometerSheet';
-export { useDeleteVehicle } from './queries';
+export { saveVehicleEdit, useDeleteVehicle } from './queries';
 export { EditVehicleScreen } from './screens/EditVehicleScreen';

@@ -1,10 +1,11 @@
-import { countVehicleContents, readOdometer, relabelDistances, saveReading } from '@companion/client';
+import { countVehicleContents, readOdometer, relabelDistances, saveReading, type LocalStore } from '@companion/client';
 import { formatMileage, localDay, type CurrentOdometer, type Fields } from '@companion/domain';
 import { askToChoose, showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useAccount } from '@/shared/app-state';
 import { confirmOdometer } from '@/shared/confirm-odometer';
+import { UNCOUNTED_NOTE, usePullBeforeAsking } from '@/shared/freshness';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import { deleteQuestion } from './copy';
@@ -33,30 +34,42 @@ export interface VehicleEdit {
 }
 
 /** Gives false when the owner goes back to fix the odometer. */
-export function useSaveVehicle({ id }: OwnedVehicle): UseMutationResult<boolean, Error, VehicleEdit> {
-  const { store } = useAccount();
-  return useMutation({
-    async mutationFn({ changed, relabel, before, odometer }) {
-      const now = new Date();
-      if (!(await confirmOdometer(before, odometer, localDay(now)))) return false;
-      await store.edit(async (editor) => {
-        await editor.update('vehicle', id, changed);
-        if (relabel) await relabelDistances(editor, id, before.unit);
-        if (odometer !== before.value) await saveReading(editor, { id, odometerUnit: before.unit }, odometer, now);
-      });
-      showToast('Vehicle saved');
-      return true;
-    },
+export async function saveVehicleEdit(
+  store: LocalStore,
+  id: string,
+  { changed, relabel, before, odometer }: VehicleEdit,
+): Promise<boolean> {
+  const now = new Date();
+  if (!(await confirmOdometer(before, odometer, localDay(now)))) return false;
+  await store.edit(async (editor) => {
+    await editor.update('vehicle', id, changed);
+    if (relabel) await relabelDistances(editor, id, before.unit);
+    if (odometer !== before.value) await saveReading(editor, { id, odometerUnit: before.unit }, odometer, now);
   });
+  showToast('Vehicle saved');
+  return true;
 }
 
-/** Asks first, counting what will go. `bookingNote` says what becomes of upcoming bookings. */
-export function useDeleteVehicle(vehicle: OwnedVehicle, bookingNote?: string): UseMutationResult<void, Error, void> {
+export function useSaveVehicle({ id }: OwnedVehicle): UseMutationResult<boolean, Error, VehicleEdit> {
   const { store } = useAccount();
+  return useMutation({ mutationFn: (edit) => saveVehicleEdit(store, id, edit) });
+}
+
+/** Says what becomes of a vehicle's upcoming bookings. */
+type BookingNote = (store: LocalStore, vehicleId: string, online: boolean) => Promise<string | undefined>;
+
+/** Asks first, counting what will go. */
+export function useDeleteVehicle({ id }: OwnedVehicle, bookingNote: BookingNote): UseMutationResult<void, Error, void> {
+  const { store } = useAccount();
+  const pullFirst = usePullBeforeAsking();
   return useMutation({
     async mutationFn() {
-      const contents = await countVehicleContents(store, vehicle.id);
-      const answer = await askToChoose(deleteQuestion(vehicle, contents, bookingNote));
+      const pull = await pullFirst();
+      const vehicle = await store.get('vehicle', id);
+      if (pull === 'left' || !vehicle) return;
+      const contents = await countVehicleContents(store, id);
+      const notes = [pull === 'failed' ? UNCOUNTED_NOTE : undefined, await bookingNote(store, id, pull === 'pulled')];
+      const answer = await askToChoose(deleteQuestion(vehicle, contents, notes));
       if (answer === 'export') router.push(routes.exportHistory(vehicle.id));
       if (answer !== 'delete') return;
       await store.edit((editor) => editor.remove(vehicle.id));

@@ -93,6 +93,7 @@ function ReportFlow({ opened, step: wantedStep }: { opened: OpenedReport; step?:
           tone="danger"
           icon={Trash}
           label="Delete report"
+          busy={actions.isPending && actions.variables === 'delete'}
           onPress={() => actions.mutate('delete')}
         />
       )}

@@ -2,7 +2,9 @@ import { Button, EmptyState, Screen } from '@companion/ui';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
+import { SyncSign } from '@/features/sync-status';
 import { Loaded } from '@/shared/failures';
+import { pullToRefresh } from '@/shared/pull-to-refresh';
 import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { VehicleRoute } from '@/shared/VehicleRoute';
@@ -16,6 +18,7 @@ function Reports({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
     <Screen
       label={vehicle.nickname}
       title="Accident reports"
+      refreshControl={pullToRefresh}
       onBack={() => goBack(routes.hub(vehicle.id))}
       footer={<Button size="large" label="Start a report" onPress={start} />}
     >
@@ -33,6 +36,7 @@ function Reports({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
           )
         }
       </Loaded>
+      <SyncSign />
     </Screen>
   );
 }

@@ -115,5 +115,5 @@ function BookService({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
 }
 
 export function BookServiceScreen(): ReactNode {
-  return <VehicleRoute>{(vehicle) => <BookService vehicle={vehicle} />}</VehicleRoute>;
+  return <VehicleRoute forForm>{(vehicle) => <BookService vehicle={vehicle} />}</VehicleRoute>;
 }

@@ -6,9 +6,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SyncSign } from '@/features/sync-status';
 import { chooseVehicle } from '@/shared/choose-vehicle';
 import { FailureNotice, Loaded } from '@/shared/failures';
-import { useOwnedVehicles } from '@/shared/queries';
+import { pullToRefresh } from '@/shared/pull-to-refresh';
+import { useOwnedVehicles, useSyncProgress } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import { useNow } from '@/shared/use-today';
 import { BookingCard } from '../components/BookingCard';
@@ -26,6 +28,13 @@ function underHeadings(earliestFirst: SavedBooking[], now: Date): Line[] {
     ...section('Upcoming', earliestFirst.filter(isAhead)),
     ...section('Past and cancelled', earliestFirst.filter((booking) => !isAhead(booking)).reverse()),
   ];
+}
+
+/** Any later pull has brought the answers that the failed check was after. */
+function PollFailure({ failedAt, ...notice }: { error: Error; failedAt: number; onRetry: () => void }): ReactNode {
+  const syncedAt = useSyncProgress().data?.syncedAt;
+  if (syncedAt && Date.parse(syncedAt) > failedAt) return null;
+  return <FailureNotice title="Couldn't check for updates" {...notice} />;
 }
 
 export function BookingsScreen(): ReactNode {
@@ -50,7 +59,7 @@ export function BookingsScreen(): ReactNode {
   }
 
   const failure = poll.error && (
-    <FailureNotice title="Couldn't check for updates" error={poll.error} onRetry={() => void poll.refetch()} />
+    <PollFailure error={poll.error} failedAt={poll.errorUpdatedAt} onRetry={() => void poll.refetch()} />
   );
   const firstStep =
     vehicles.length > 0
@@ -61,6 +70,7 @@ export function BookingsScreen(): ReactNode {
       underTabBar
       title="Bookings"
       scroll={!hasAny}
+      refreshControl={pullToRefresh}
       trailing={hasAny && <RoundButton icon={CalendarPlus} {...firstStep} />}
     >
       <Loaded<unknown> query={garage.data ? bookings : garage} what="your bookings">
@@ -72,6 +82,8 @@ export function BookingsScreen(): ReactNode {
               getItemType={(line) => typeof line}
               renderItem={({ item }) => <View className="pb-3">{draw(item)}</View>}
               ListHeaderComponent={failure ? <View className="pb-2">{failure}</View> : null}
+              ListFooterComponent={SyncSign}
+              refreshControl={pullToRefresh}
               maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={padding}
             />
@@ -84,6 +96,7 @@ export function BookingsScreen(): ReactNode {
                 text="Ask a dealer for a service time, and see the answer here."
                 action={firstStep}
               />
+              <SyncSign />
             </>
           )
         }

@@ -7,6 +7,7 @@ import { NotSyncedNotice, SyncSign } from '@/features/sync-status';
 import { useAppState, useMakerProfile } from '@/shared/app-state';
 import { Loaded } from '@/shared/failures';
 import { HelpButtons } from '@/shared/HelpButtons';
+import { pullToRefresh } from '@/shared/pull-to-refresh';
 import { useOwnedVehicles } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import { EmptyGarage, FirstPullProgress } from '../components/EmptyGarage';
@@ -24,6 +25,7 @@ export function GarageScreen(): ReactNode {
     <Screen
       underTabBar
       title="Garage"
+      refreshControl={pullToRefresh}
       label={brandName}
       trailing={
         hasVehicles && <RoundButton icon={Plus} label="Add vehicle" onPress={() => router.push(routes.addVehicle)} />
@@ -41,7 +43,8 @@ export function GarageScreen(): ReactNode {
         }
       </Loaded>
       <UnattachedReports />
-      {hasVehicles ? <SyncSign /> : <HelpButtons />}
+      {!hasVehicles && <HelpButtons />}
+      <SyncSign />
     </Screen>
   );
 }

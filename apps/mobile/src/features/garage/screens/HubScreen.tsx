@@ -5,12 +5,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useBookingNoteOnDelete } from '@/features/bookings';
+import { readBookingNoteOnDelete } from '@/features/bookings';
 import { SafetyWarning } from '@/features/recalls';
 import { SyncSign } from '@/features/sync-status';
 import { useDeleteVehicle } from '@/features/vehicles';
 import { CopyButton } from '@/shared/CopyButton';
 import { FailureNotice } from '@/shared/failures';
+import { pullToRefresh } from '@/shared/pull-to-refresh';
 import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { VehicleRoute } from '@/shared/VehicleRoute';
@@ -19,13 +20,14 @@ import { HubTiles } from '../components/HubTiles';
 import { OdometerLine } from '../components/OdometerLine';
 
 function Hub({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
-  const deletion = useDeleteVehicle(vehicle, useBookingNoteOnDelete(vehicle));
+  const deletion = useDeleteVehicle(vehicle, readBookingNoteOnDelete);
   const details = [vehicle.trim, vehicle.color, vehicle.plate].filter(Boolean).join(' · ');
   const edit = (): void => router.push(routes.editVehicle(vehicle.id));
   return (
     <Screen
       label="Vehicle"
       title={vehicle.nickname}
+      refreshControl={pullToRefresh}
       onBack={() => goBack()}
       trailing={<RoundButton icon={Pencil} label="Edit vehicle" onPress={edit} />}
     >
@@ -52,7 +54,14 @@ function Hub({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       <HubTiles vehicle={vehicle} />
       <SyncSign />
       <FailureNotice title="Couldn't delete" error={deletion.error} />
-      <Button variant="quiet" tone="danger" icon={Trash} label="Delete vehicle" onPress={() => deletion.mutate()} />
+      <Button
+        variant="quiet"
+        tone="danger"
+        icon={Trash}
+        label="Delete vehicle"
+        busy={deletion.isPending}
+        onPress={() => deletion.mutate()}
+      />
     </Screen>
   );
 }

@@ -103,5 +103,5 @@ function Import({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
 }
 
 export function ImportScreen(): ReactNode {
-  return <VehicleRoute>{(vehicle) => <Import vehicle={vehicle} />}</VehicleRoute>;
+  return <VehicleRoute forForm>{(vehicle) => <Import vehicle={vehicle} />}</VehicleRoute>;
 }

@@ -4,11 +4,13 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import type { ReactNode } from 'react';
+import { SyncSign } from '@/features/sync-status';
 import { useAccount } from '@/shared/app-state';
 import { CopyButton } from '@/shared/CopyButton';
 import { Loaded } from '@/shared/failures';
 import { PhotoField } from '@/shared/photos/PhotoField';
 import type { KeepPhoto } from '@/shared/photos/use-photo-intake';
+import { pullToRefresh } from '@/shared/pull-to-refresh';
 import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { VehicleRoute } from '@/shared/VehicleRoute';
@@ -58,6 +60,7 @@ function Insurance({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
     <Screen
       label={vehicle.nickname}
       title="Insurance"
+      refreshControl={pullToRefresh}
       onBack={() => goBack(routes.hub(vehicle.id))}
       trailing={insurance.data?.policy && <RoundButton icon={Pencil} label="Edit policy" onPress={edit} />}
     >
@@ -84,6 +87,7 @@ function Insurance({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
           </>
         )}
       </Loaded>
+      <SyncSign />
     </Screen>
   );
 }

@@ -77,5 +77,5 @@ function OpenPolicy({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
 }
 
 export function PolicyFormScreen(): ReactNode {
-  return <VehicleRoute>{(vehicle) => <OpenPolicy vehicle={vehicle} />}</VehicleRoute>;
+  return <VehicleRoute forForm>{(vehicle) => <OpenPolicy vehicle={vehicle} />}</VehicleRoute>;
 }

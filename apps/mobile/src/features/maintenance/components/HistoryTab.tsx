@@ -9,7 +9,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { SyncSign } from '@/features/sync-status';
 import { Loaded } from '@/shared/failures';
+import { pullToRefresh } from '@/shared/pull-to-refresh';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import { useHistory, useRecordedServices, type HistoryView } from '../queries';
@@ -40,7 +42,7 @@ function YearHeading({ year, cents }: YearTotal): ReactNode {
 
 function NoRecords({ vehicleId }: { vehicleId: string }): ReactNode {
   return (
-    <ScrollView contentContainerStyle={[useListPadding(), { flexGrow: 1 }]}>
+    <ScrollView refreshControl={pullToRefresh} contentContainerStyle={[useListPadding(), { flexGrow: 1 }]}>
       <EmptyState
         icon={NotebookText}
         title="No records yet"
@@ -55,6 +57,7 @@ function NoRecords({ vehicleId }: { vehicleId: string }): ReactNode {
           onPress={() => router.push(routes.importHistory(vehicleId))}
         />
       </EmptyState>
+      <SyncSign />
     </ScrollView>
   );
 }
@@ -93,6 +96,8 @@ export function HistoryTab({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
             <HistoryHeader vehicleId={vehicle.id} totals={view.totals} filter={filter} onFilter={setFilter} />
           }
           ListEmptyComponent={nothingFound}
+          ListFooterComponent={SyncSign}
+          refreshControl={pullToRefresh}
           onEndReached={() => {
             if (history.hasNextPage && !history.isFetching) void history.fetchNextPage();
           }}

@@ -138,6 +138,7 @@ export function RecordForm({ vehicle, opened, start, onClose }: Props): ReactNod
           tone="danger"
           icon={Trash}
           label="Delete"
+          busy={deletion.isPending}
           onPress={() => deletion.mutate(id, { onSuccess })}
         />
       )}

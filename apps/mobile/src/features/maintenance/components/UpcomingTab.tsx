@@ -4,6 +4,7 @@ import { Button, ListRow, RowGroup, SectionHeading, Text } from '@companion/ui';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { SyncSign } from '@/features/sync-status';
 import type { OwnedVehicle } from '@/shared/queries';
 import { addresses } from '../addresses';
 import { describeDue, describeInterval, SOURCE_NOTES, WHEN_LAST_DONE } from '../copy';
@@ -67,6 +68,7 @@ export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; sche
       <Text variant="small" tone="secondary">
         {SOURCE_NOTES[schedule.source]}
       </Text>
+      <SyncSign />
     </>
   );
 }

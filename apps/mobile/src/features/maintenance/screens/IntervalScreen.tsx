@@ -9,7 +9,7 @@ import {
 import { Button, Chip, FlowShell, FormTextField, SectionHeading, showToast } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import type { OwnedVehicle } from '@/shared/queries';
@@ -31,7 +31,9 @@ interface Props {
   onClose: () => void;
 }
 
-function IntervalForm({ vehicle, schedule, item, onClose }: Props): ReactNode {
+function IntervalForm({ vehicle, schedule, onClose, ...props }: Props): ReactNode {
+  // It stays the same form if another phone removes the item meanwhile.
+  const [item] = useState(props.item);
   const known = useKnownServices(vehicle);
   const { control, formState, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(intervalFormSchema),
@@ -118,5 +120,5 @@ function Interval({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
 }
 
 export function IntervalScreen(): ReactNode {
-  return <VehicleRoute>{(vehicle) => <Interval vehicle={vehicle} />}</VehicleRoute>;
+  return <VehicleRoute forForm>{(vehicle) => <Interval vehicle={vehicle} />}</VehicleRoute>;
 }

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { pullToRefresh } from '@/shared/pull-to-refresh';
 import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { VehicleRoute } from '@/shared/VehicleRoute';
@@ -44,6 +45,7 @@ function Maintenance({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       onBack={() => goBack(routes.hub(vehicle.id))}
       trailing={!titleNeedsRoom && add}
       pinned={tabs}
+      refreshControl={pullToRefresh}
       scroll={tab === 'upcoming'}
     >
       {tab === 'history' ? (

@@ -10,10 +10,9 @@ import { DealerRecord } from '../components/DealerRecord';
 import { RecordForm } from '../components/RecordForm';
 import { useOpenedRecord } from '../record-edits';
 
-function RecordOf(props: { vehicle: OwnedVehicle }): ReactNode {
+function RecordOf({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const { recordId, ...start } = useLocalSearchParams<{ recordId?: string; serviceType?: string; when?: 'past' }>();
-  // What sync brings while the form is open is not the owner's edit, so the form keeps the unit and values it began with.
-  const [vehicle] = useState(props.vehicle);
+  // What sync brings while the form is open is not the owner's edit, so the form keeps the values it began with.
   const query = useOpenedRecord(vehicle, recordId);
   const [opened, setOpened] = useState(query.data);
   if (!opened && query.data) setOpened(query.data);
@@ -44,5 +43,5 @@ function RecordOf(props: { vehicle: OwnedVehicle }): ReactNode {
 }
 
 export function RecordScreen(): ReactNode {
-  return <VehicleRoute>{(vehicle) => <RecordOf vehicle={vehicle} />}</VehicleRoute>;
+  return <VehicleRoute forForm>{(vehicle) => <RecordOf vehicle={vehicle} />}</VehicleRoute>;
 }

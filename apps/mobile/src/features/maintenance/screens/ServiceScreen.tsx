@@ -7,7 +7,9 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { SyncSign } from '@/features/sync-status';
 import { FailureNotice } from '@/shared/failures';
+import { pullToRefresh } from '@/shared/pull-to-refresh';
 import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { VehicleRoute } from '@/shared/VehicleRoute';
@@ -91,7 +93,12 @@ function Service({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const { serviceType = '' } = useLocalSearchParams<{ serviceType?: string }>();
   const close = (): void => goBack(routes.maintenance(vehicle.id));
   return (
-    <Screen label={vehicle.nickname} title={serviceTypeLabel(serviceType) || 'Service'} onBack={close}>
+    <Screen
+      label={vehicle.nickname}
+      title={serviceTypeLabel(serviceType) || 'Service'}
+      onBack={close}
+      refreshControl={pullToRefresh}
+    >
       <ScheduleReady vehicle={vehicle}>
         {(schedule) => {
           const item = findItem(schedule, serviceType);
@@ -107,6 +114,7 @@ function Service({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
           );
         }}
       </ScheduleReady>
+      <SyncSign />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { RecallsBackground } from '@/features/recalls';
 import { RoadsideBackground } from '@/features/roadside';
 import { AccountDetailsBackground } from '@/shared/account-details';
 import { useAppState } from '@/shared/app-state';
+import { FreshScreens } from '@/shared/freshness';
 
 /** The features' work that belongs to no screen, for as long as an account is open. */
 export function AccountBackground(): ReactNode {
@@ -15,6 +16,7 @@ export function AccountBackground(): ReactNode {
   if (!launched) return null;
   return (
     <>
+      <FreshScreens />
       <MaintenanceBackground />
       <DealersBackground />
       <AccidentBackground />

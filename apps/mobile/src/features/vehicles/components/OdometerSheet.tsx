@@ -43,7 +43,8 @@ function ReadingSheet({ vehicle, ...sheet }: Props): ReactNode {
 /** Open for as long as it is given a vehicle. Each opening starts with an empty field. */
 export function OdometerSheet({ vehicle, onClose }: { vehicle: OwnedVehicle | null; onClose: () => void }): ReactNode {
   const [shown, setShown] = useState(vehicle);
-  if (vehicle && vehicle !== shown) setShown(vehicle);
+  // A pull must not change the unit beside a figure that is being typed.
+  if (vehicle && vehicle.id !== shown?.id) setShown(vehicle);
   return (
     shown && <ReadingSheet vehicle={shown} open={vehicle !== null} onClose={onClose} onClosed={() => setShown(null)} />
   );

@@ -27,9 +27,7 @@ const editFormSchema = vehicleEntity.schema
   .pick({ nickname: true, trim: true, plate: true, color: true })
   .extend({ odometer: typedOdometerSchema });
 
-function EditForm({ opened, ...props }: { vehicle: OwnedVehicle; opened: CurrentOdometer }): ReactNode {
-  // Like the odometer, the details stay as they were when the form opened.
-  const [vehicle] = useState(props.vehicle);
+function EditForm({ vehicle, opened }: { vehicle: OwnedVehicle; opened: CurrentOdometer }): ReactNode {
   const [shown, setShown] = useState({ before: opened, relabel: false });
   const { nickname, trim, plate, color } = vehicle;
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
@@ -98,5 +96,5 @@ function EditVehicle({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
 }
 
 export function EditVehicleScreen(): ReactNode {
-  return <VehicleRoute>{(vehicle) => <EditVehicle vehicle={vehicle} />}</VehicleRoute>;
+  return <VehicleRoute forForm>{(vehicle) => <EditVehicle vehicle={vehicle} />}</VehicleRoute>;
 }
