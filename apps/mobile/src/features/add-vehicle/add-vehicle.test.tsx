@@ -1,7 +1,8 @@
-import { expect, test } from '@jest/globals';
-import { CANNED_VINS } from '@companion/client/testing';
+import { expect, jest, test } from '@jest/globals';
+import { timeoutFailure } from '@companion/client';
+import { addTestVehicle, CANNED_VINS } from '@companion/client/testing';
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillIn, launchApp, ownerWithVehicle, press, signedIn } from '@/testing/app';
+import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press, signedIn } from '@/testing/app';
 import { phone } from '@/testing/phone';
 
 const vehicles = () => phone.backend.world.owner.list('vehicle', null);
@@ -82,4 +83,92 @@ test('for a VIN newer than the data, the owner gives the make and the model', as
   await press('Save');
   await screen.findByRole('button', { name: 'Edit vehicle' });
   expect(vehicles()).toMatchObject([{ year: 2027, make: 'Jeep', model: 'Recon', modelFromOwner: true }]);
+});
+
+async function typeJeep(odometer, nickname) {
+  await openFlow();
+  await fillIn('VIN', CANNED_VINS.jeep2016);
+  await fillIn('Odometer', odometer);
+  if (nickname) await fillIn('Nickname', nickname);
+}
+
+/** Saves, and the server adds the vehicle, but its reply is lost. */
+async function saveAndLoseReply() {
+  const { transport } = phone.backend;
+  const lossy = jest.spyOn(phone.backend, 'transport').mockImplementation(async (name, ...rest) => {
+    const reply = await transport(name, ...rest);
+    return name === 'addVehicle' ? Promise.reject(timeoutFailure()) : reply;
+  });
+  await press('Save');
+  await screen.findByText("Couldn't add the vehicle");
+  lossy.mockRestore();
+}
+
+async function expectHub(nickname, odometer) {
+  await screen.findByRole('button', { name: `Update odometer of ${nickname}` });
+  await screen.findByText(odometer);
+  await waitFor(() => expect(vehicles()).toMatchObject([{ nickname }]));
+}
+
+test.each([
+  ['Use what I typed, Weekend · 30,100 mi', 'Weekend', '30,100 mi'],
+  ['Use only my odometer, Daily · 30,100 mi', 'Daily', '30,100 mi'],
+  ['Keep what is saved, Daily · 29,700 mi', 'Daily', '29,700 mi'],
+])('a VIN that another phone just added says so, and offers "%s"', async (answer, nickname, odometer) => {
+  await typeJeep('30100', 'Weekend');
+  await onOtherPhone(addTestVehicle);
+  await press('Save');
+  await screen.findByText('It was added on another phone, with other details.');
+  await press(answer);
+  await expectHub(nickname, odometer);
+  expect(screen.queryByText('Added to your garage')).toBeNull();
+});
+
+test('a pull that brings the VIN leaves the form open, and the figure gets the usual checks', async () => {
+  await typeJeep('301000');
+  await onOtherPhone(addTestVehicle);
+  phone.app.bringToFront();
+  await screen.findByText('It was added on another phone. What you typed is still here.');
+  phone.network.setAirplaneMode(true);
+  await press('Continue');
+  // The suggested nickname was not typed, so it renames nothing.
+  await press('Use what I typed, Daily · 301,000 mi');
+  await press('No, let me fix it');
+  await fillIn('Odometer', '30100');
+  await press('Continue');
+  await press('Use what I typed, Daily · 30,100 mi');
+  await expectHub('Daily', '30,100 mi');
+});
+
+test('Retry after a lost reply offers the corrected form, unit included', async () => {
+  await typeJeep('48000', 'Wekend');
+  await saveAndLoseReply();
+  await fillIn('Nickname', 'Weekend');
+  await press('Kilometers', 'radio');
+  await press('Retry');
+  await screen.findByText('Your earlier try reached the server, with other details.');
+  await press('Use what I typed, Weekend · 48,000 km');
+  await press('Yes, use 48,000 km');
+  await expectHub('Weekend', '48,000 km');
+});
+
+test('Retry after a lost reply asks nothing when the form is as it was', async () => {
+  await typeJeep('48000');
+  await saveAndLoseReply();
+  await press('Retry');
+  await screen.findByText('Added to your garage');
+  await expectHub('Grand Cherokee', '48,000 mi');
+});
+
+test('a corrected model cannot be taken, and it says what to do', async () => {
+  await openFlow();
+  await fillIn('VIN', CANNED_VINS.newerThanData);
+  await fillIn('Odometer', '12');
+  await fillIn('Nickname', 'New one');
+  await press('Jeep', 'radio');
+  await fillIn('Model', 'Rcon');
+  await saveAndLoseReply();
+  await fillIn('Model', 'Recon');
+  await press('Retry');
+  await screen.findByText(/It is saved as a 2027 Jeep Rcon\. To change that, delete it and add it again\.$/);
 });

@@ -17,3 +17,7 @@ export function detailsSchemaFor(decoded: DecodedVin | undefined): z.ZodType<Veh
     })
     .refine(({ model }) => decoded?.model || model, { path: ['model'], message: 'Enter the model.' });
 }
+
+export function suggestedNickname({ make, model }: Pick<DecodedVin, 'make' | 'model'>): string {
+  return model ?? make ?? '';
+}

@@ -3,6 +3,9 @@ import { skipToken, useMutation, useQuery, type UseMutationResult, type UseQuery
 import { useState } from 'react';
 import { newId } from '@/device/ids';
 import { useAccount, useMakerProfile } from '@/shared/app-state';
+import type { OwnedVehicle } from '@/shared/queries';
+import { settleTypedDetails } from './already-added';
+import { suggestedNickname, type VehicleDetails } from './details-form';
 
 export function useDecodedVin(vin: string | undefined): UseQueryResult<DecodedVin> {
   const { id, api } = useAccount();
@@ -22,16 +25,39 @@ export function useSampleVins(): UseQueryResult<EndpointReply<Endpoints['listSam
   });
 }
 
-/** Gives the vehicle's id, which is an existing one's for a duplicate. Every retry for a VIN sends the same id. */
-export function useSaveNewVehicle(): UseMutationResult<string, Error, Omit<NewVehicle, 'id'>> {
+interface VehicleSaving {
+  /** Gives false when the owner goes back to the form. */
+  saving: UseMutationResult<boolean, Error, { vin: string; decoded: DecodedVin; typed: VehicleDetails }>;
+  isFromThisForm: (vehicle: OwnedVehicle) => boolean;
+}
+
+/** Every try for a VIN sends the same id, which also tells this form's vehicle from another phone's. */
+export function useSaveNewVehicle(): VehicleSaving {
   const account = useAccount();
-  const [ids] = useState(() => new Map<string, string>());
-  return useMutation({
-    async mutationFn(vehicle) {
-      const id = ids.get(vehicle.vin) ?? newId();
-      ids.set(vehicle.vin, id);
-      const body = { ...vehicle, id, odometerDate: localDay(new Date()) };
-      return (await account.online((api) => api.addVehicle({ body }))).id;
+  const [ids, setIds] = useState<Record<string, string>>({});
+  const inGarage = async (vin: string): Promise<OwnedVehicle | undefined> =>
+    (await account.store.list('vehicle')).find((vehicle) => vehicle.vin === vin);
+
+  async function add(body: NewVehicle): Promise<OwnedVehicle> {
+    await account.online((api) => api.addVehicle({ body }));
+    const vehicle = await inGarage(body.vin);
+    if (!vehicle) throw new Error('This vehicle was deleted on another phone just now.');
+    return vehicle;
+  }
+
+  const saving: VehicleSaving['saving'] = useMutation({
+    async mutationFn({ vin, decoded, typed }) {
+      const id = ids[vin] ?? newId();
+      setIds({ ...ids, [vin]: id });
+      const vehicle = (await inGarage(vin)) ?? (await add({ ...typed, vin, id, odometerDate: localDay(new Date()) }));
+      const arrival = {
+        vehicle,
+        typed,
+        isFromThisForm: vehicle.id === id,
+        suggestedNickname: suggestedNickname(decoded),
+      };
+      return settleTypedDetails(account.store, arrival);
     },
   });
+  return { saving, isFromThisForm: ({ id, vin }) => ids[vin] === id };
 }

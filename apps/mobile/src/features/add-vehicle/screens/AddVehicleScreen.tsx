@@ -1,3 +1,4 @@
+import { CallFailure } from '@companion/client';
 import { readTypedVin, whyNotSupported } from '@companion/domain';
 import { Button, FlowShell, LoadingState, Notice, showToast } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -9,12 +10,13 @@ import { FailureNotice } from '@/shared/failures';
 import { useOwnedVehicles } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
 import { useLeaveGuard } from '@/shared/use-leave-guard';
+import { ALREADY_ADDED, howItWasAdded } from '../already-added';
 import { DetailFields } from '../components/DetailFields';
 import { SampleVins } from '../components/SampleVins';
 import { VinField } from '../components/VinField';
 import { VinScanner } from '../components/VinScanner';
 import { WhereToLook } from '../components/WhereToLook';
-import { detailsSchemaFor } from '../details-form';
+import { detailsSchemaFor, suggestedNickname } from '../details-form';
 import { useDecodedVin, useSaveNewVehicle } from '../queries';
 
 export function AddVehicleScreen(): ReactNode {
@@ -22,7 +24,7 @@ export function AddVehicleScreen(): ReactNode {
   const [text, setText] = useState('');
   const { vin } = readTypedVin(text);
   const decoding = useDecodedVin(vin);
-  const saving = useSaveNewVehicle();
+  const { saving, isFromThisForm } = useSaveNewVehicle();
   const owned = useOwnedVehicles().data?.find((vehicle) => vehicle.vin === vin);
   const found = decoding.data?.supported ? decoding.data : undefined;
   const { control, formState, getFieldState, handleSubmit, setValue } = useForm({
@@ -33,33 +35,45 @@ export function AddVehicleScreen(): ReactNode {
   const release = useLeaveGuard(formState.isDirty || (text !== '' && !isUnsupported));
 
   useEffect(() => {
-    if (found && !getFieldState('nickname').isDirty) setValue('nickname', found.model ?? found.make ?? '');
+    if (found && !getFieldState('nickname').isDirty) setValue('nickname', suggestedNickname(found));
   }, [found, getFieldState, setValue]);
 
-  // A duplicate and a vehicle just saved both turn up in the garage, and either way its Hub opens.
+  // A duplicate opens its Hub at once, unless that would drop something typed.
+  const isPlainDuplicate = saving.isIdle && !(found && formState.isDirty);
+  const finishedId = saving.data || isPlainDuplicate ? owned?.id : undefined;
   const openHub = useEffectEvent((id: string) => {
-    showToast(saving.isIdle ? 'This vehicle is already in your garage' : 'Added to your garage');
+    if (isPlainDuplicate) showToast(ALREADY_ADDED);
     release();
     router.replace(routes.hub(id));
   });
-  const ownedId = owned?.id;
   useEffect(() => {
-    if (ownedId) openHub(ownedId);
-  }, [ownedId]);
+    if (finishedId) openHub(finishedId);
+  }, [finishedId]);
 
-  const save = handleSubmit((details) => vin && saving.mutate({ ...details, vin }));
+  const save = handleSubmit((typed) => vin && found && saving.mutate({ vin, decoded: found, typed }));
   const startOver = (): void => {
     saving.reset();
     setText('');
   };
+  const isBusy = saving.isPending || saving.data;
+  const arrived = isBusy || finishedId ? undefined : owned;
+  // A call that failed no longer matters once the vehicle is here.
+  const failure = arrived && saving.error instanceof CallFailure ? null : saving.error;
   const footer = (
     <>
-      <FailureNotice title="Couldn't add the vehicle" error={saving.error} />
+      {arrived && (
+        <Notice
+          tone="action"
+          title="Already in your garage"
+          text={`${howItWasAdded(isFromThisForm(arrived))}. What you typed is still here.`}
+        />
+      )}
+      <FailureNotice title={arrived ? "Couldn't save" : "Couldn't add the vehicle"} error={failure} />
       <Button
         size="large"
-        label={saving.isError ? 'Retry' : 'Save'}
+        label={failure ? 'Retry' : arrived ? 'Continue' : 'Save'}
         disabled={!found}
-        busy={saving.isPending}
+        busy={isBusy}
         onPress={save}
       />
     </>
