@@ -61,6 +61,15 @@ export function readSettings(environment: Record<string, string | undefined>): S
   return parsed.data;
 }
 
+/** Only serving needs mail. The other commands run without it. */
+export function requireMailInRealMode({ MAKER_PROFILE, SMTP_URL }: Settings): void {
+  if (!MAKER_PROFILE || SMTP_URL) return;
+  throw new OperatorError(
+    'SMTP_URL: must be set in real mode, along with MAIL_FROM and PUBLIC_URL, because owners confirm their email ' +
+      'with a mailed code. See "Settings" in docs/operators.md. Nothing changed.',
+  );
+}
+
 export function readMakerProfile({ MAKER_PROFILE }: Settings): MakerProfile {
   if (!MAKER_PROFILE) return sampleProfile;
   try {

@@ -1,5 +1,6 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -34,6 +35,15 @@ test('a bad setting ends the command with its name and no stack', () => {
   expect(status).toBe(1);
   expect(stderr).toContain('SMTP_URL: must be an smtp://');
   expect(stderr).not.toContain('    at ');
+});
+
+test('real mode refuses to serve without mail, before it touches the database', async () => {
+  const { environment, remove } = await scratchInstallation();
+  onTestFinished(remove);
+  const env = { ...environment, MAKER_PROFILE: join(import.meta.dirname, '../../../../examples/profile.json') };
+  const { status, stderr } = spawnSync(process.execPath, [MAIN, 'serve'], { env, encoding: 'utf8', timeout: 60_000 });
+  expect([status, readdirSync(environment.DATA_DIR)]).toEqual([1, []]);
+  expect(stderr).toMatch(/^SMTP_URL: must be set in real mode, along with MAIL_FROM and PUBLIC_URL/);
 });
 
 test('status names each kind of file, with the age of what is loaded', async () => {

@@ -25,6 +25,11 @@ const program = new Command('vehicle-companion')
 program
   .command('serve')
   .description("serve the API and the app's web build")
+  // Before the database is migrated, so that the earlier release can still serve it.
+  .hook('preAction', async () => {
+    const { readSettings, requireMailInRealMode } = await import('../settings.ts');
+    requireMailInRealMode(readSettings(process.env));
+  })
   .action(onDatabase(async () => (await import('./serve.ts')).serve));
 
 const imports = program.command('import').description('replace reference data with the contents of a file');
@@ -68,6 +73,19 @@ keys
   .argument('<dealer>', "the dealer's id")
   .action(onDatabase(async () => (await import('../features/bookings/commands.ts')).revokeKey));
 
+const accounts = program.command('account').description('help an owner who cannot reset their password');
+accounts
+  .command('find')
+  .description("show the id, name and vehicles of each account that gave an email, to check a caller's claim")
+  .argument('<email>', 'as the owner typed it')
+  .action(onDatabase(async () => (await import('../features/accounts/commands.ts')).findAccounts));
+accounts
+  .command('set-email')
+  .description("set and confirm an account's email; whoever reads that mailbox can then reset the password")
+  .argument('<id>', 'the id that "account find" shows')
+  .argument('<email>', "the owner's address")
+  .action(onDatabase(async () => (await import('../features/accounts/commands.ts')).setEmail));
+
 program
   .command('backup')
   .description('save the whole database in one new file; the server may keep running')
@@ -75,7 +93,7 @@ program
   .action(onDatabase(async () => (await import('../features/backup/commands.ts')).backUp));
 program
   .command('restore')
-  .description('replace the whole database with a backup and sign everyone out; stop the server first')
+  .description('replace the database with a backup, keeping newer accounts and passwords; stop the server first')
   .argument('<file>', 'a file made by "backup", on either kind of database')
   .action(onDatabase(async () => (await import('../features/backup/commands.ts')).restore));
 program

@@ -41,9 +41,6 @@ export async function serve(context: ServerContext): Promise<void> {
     const { port } = app.server.address() as AddressInfo;
     const mode = context.profile.sample ? ' in sample mode' : '';
     console.log(`${context.profile.brandName} is running${mode} at http://${HOST}:${port}`);
-    if (!context.profile.sample && !context.settings.SMTP_URL) {
-      console.warn('SMTP_URL is not set, so owners cannot reset a forgotten password.');
-    }
     // Node saves what it has compiled only at a clean end, and the start after a crash is the one that must be quick.
     flushCompileCache();
     await stopped;

@@ -7,11 +7,17 @@ import { serverWithRouteTable } from '../testing/server-for-test.ts';
 // Opening one more route to everyone takes an edit here, or `open` in the contract.
 const OPEN_ROUTES = [
   ...Object.values<Endpoint>(endpoints).flatMap(({ open, method, path }) => (open ? `${method} /api${path}` : [])),
-  ...['sign-in', 'create-account', 'forgot-password', 'reset-password', 'delete-account'].flatMap((page) => [
-    `GET /auth/${page}`,
-    `POST /auth/${page}`,
-  ]),
+  ...[
+    'sign-in',
+    'create-account',
+    'forgot-password',
+    'reset-password',
+    'delete-account',
+    'confirm-email',
+    'email-code',
+  ].flatMap((page) => [`GET /auth/${page}`, `POST /auth/${page}`]),
   'POST /auth/guest',
+  'POST /auth/confirm-later',
   'GET /api/openapi.json',
   'GET /*',
 ];

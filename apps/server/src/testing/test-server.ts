@@ -9,6 +9,7 @@ import type { ServerContext } from '../feature.ts';
 import { issueToken, openSession } from '../features/accounts/sessions.ts';
 import { openTokens } from '../features/accounts/tokens.ts';
 import { readSettings } from '../settings.ts';
+import { openMailbox, type TestMailbox } from './mailbox.ts';
 import { watchPlans, type PlanWatch } from './query-plans.ts';
 import { scratchInstallation, type ScratchInstallation } from './scratch-installation.ts';
 import { grantFromPage, newTestAccount, type TestAccount } from './sign-in-pages.ts';
@@ -26,9 +27,11 @@ export interface TestServer {
   environment: Record<string, string>;
   /** Watches the statements of the server's own work, and not those that a test makes through `context`. */
   plans: PlanWatch;
+  /** In real mode, what the server has mailed. */
+  mailbox?: TestMailbox;
   withToken(token: string): TestOwner;
   signInAsGuest(): Promise<TestOwner>;
-  /** Through the real page, so it works in real mode too. */
+  /** Through the real pages, so it works in real mode too. */
   signUp(account?: TestAccount): Promise<TestOwner>;
   signIn(account: Omit<TestAccount, 'name'>): Promise<TestOwner>;
   /** One more session for any account, a guest's too, without the cost of checking a password. */
@@ -46,8 +49,16 @@ export interface TestServerOptions {
   now?: () => Date;
 }
 
-async function serveFrom(scratch: ScratchInstallation, options: TestServerOptions): Promise<TestServer> {
-  const environment = { ...scratch.environment, ...options.environment };
+async function serveFrom(
+  scratch: ScratchInstallation,
+  options: TestServerOptions,
+  mailbox?: TestMailbox,
+): Promise<TestServer> {
+  const environment: Record<string, string> = {
+    ...scratch.environment,
+    ...mailbox?.environment,
+    ...options.environment,
+  };
   if (options.profile) {
     environment.MAKER_PROFILE = join(readSettings(environment).DATA_DIR, 'profile.json');
     await writeFile(environment.MAKER_PROFILE, JSON.stringify(options.profile));
@@ -86,9 +97,11 @@ async function serveFrom(scratch: ScratchInstallation, options: TestServerOption
     context,
     environment,
     plans,
+    mailbox,
     withToken,
     signInAsGuest: () => exchange({ guest: true }),
-    signUp: async (account = newTestAccount()) => exchange(await grantFromPage(app, '/auth/create-account', account)),
+    signUp: async (account = newTestAccount()) =>
+      exchange(await grantFromPage(app, '/auth/create-account', account, mailbox)),
     signIn: async (account) => exchange(await grantFromPage(app, SIGN_IN_PAGE_PATH, account)),
     async addSession(accountId) {
       const sessionId = await openSession(context.db, accountId, context.now());
@@ -101,6 +114,10 @@ async function serveFrom(scratch: ScratchInstallation, options: TestServerOption
 
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const scratch = await scratchInstallation();
+  const mailbox = options.profile && (await openMailbox());
+  const remove = (): Promise<void> => scratch.remove().finally(() => mailbox?.close());
   // A server that fails to start is never closed by its test.
-  return serveFrom(scratch, options).catch((error: unknown) => scratch.remove().then(() => Promise.reject(error)));
+  return serveFrom({ ...scratch, remove }, options, mailbox).catch((error: unknown) =>
+    remove().then(() => Promise.reject(error)),
+  );
 }

@@ -15,6 +15,8 @@ export const ownerAccountSchema = z.object({
   displayName: z.string(),
   /** Null for a guest. */
   email: z.string().nullable(),
+  /** False asks the owner to confirm the address. Null in sample mode, and where the server did not say. */
+  emailConfirmed: z.boolean().nullable().default(null),
   createdAt: instantSchema,
 });
 export type OwnerAccount = z.infer<typeof ownerAccountSchema>;
@@ -51,6 +53,14 @@ export const accountEndpoints = {
   },
   endSession: { method: 'DELETE', path: '/auth/session', summary: 'Sign out', reply: noContentSchema },
   getAccount: { method: 'GET', path: '/account', summary: "The account's details", reply: ownerAccountSchema },
+  beginEmailConfirmation: {
+    method: 'POST',
+    path: '/account/email-confirmation',
+    summary: "The page on which the owner confirms or corrects the account's email",
+    body: z.object({}).nullish(),
+    /** A path on this server, or null when there is nothing to confirm. */
+    reply: z.object({ pagePath: z.string().startsWith('/').nullable() }),
+  },
   deleteAccount: {
     method: 'DELETE',
     path: '/account',

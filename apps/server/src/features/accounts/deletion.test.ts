@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { beginSignIn, newTestAccount, postForm, type TestOwner, type TestServer } from '../../testing/index.ts';
 import { serverForTest } from '../../testing/server-for-test.ts';
-import { repeatDeletions } from './index.ts';
+import { repeatDeletions } from './deletion.ts';
 
 const statusOf = async (owner: TestOwner) => (await owner.call('GET', '/account')).statusCode;
 const idOf = async (owner: TestOwner) => (await owner.call('GET', '/account')).json<{ id: string }>().id;

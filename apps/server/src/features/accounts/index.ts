@@ -1,7 +1,6 @@
 import type { ServerFeature } from '../../feature.ts';
 
-export { repeatDeletions } from './deletion.ts';
-export { endAllSessions } from './sessions.ts';
+export { carryAccounts, type Carried } from './carry-over.ts';
 
 export const accountsFeature: ServerFeature = {
   async routes(app, context): Promise<void> {

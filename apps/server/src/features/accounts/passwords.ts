@@ -1,17 +1,17 @@
-import { AsyncLocalStorage } from 'node:async_hooks';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { betterAuth } from 'better-auth';
 import { isAPIError } from 'better-auth/api';
-import { hashPassword } from 'better-auth/crypto';
+import { hashPassword, verifyPassword } from 'better-auth/crypto';
 import type { ServerContext } from '../../feature.ts';
 import type { Owner } from '../../http/serve-endpoint.ts';
+import { confirmationOf, describeAccount } from './addresses.ts';
+import { RESET_LINK_MINUTES, type Mailer } from './mail.ts';
 import { countTry, forgetCounts } from './rate-limits.ts';
-import { RESET_LINK_MINUTES, type SendResetLink } from './reset-mail.ts';
-import { closeSession, UNCLAIMED_SESSION_SECONDS } from './sessions.ts';
+import { closeSession, openSession, UNCLAIMED_SESSION_SECONDS } from './sessions.ts';
 
 /** Emails arrive in lower case. A method resolves to nothing, or false, where the owner's input is refused. */
 export interface Passwords {
-  signUp(details: { name: string; email: string; password: string }): Promise<Owner | undefined>;
+  hash(password: string): Promise<string>;
   signIn(details: { email: string; password: string }): Promise<Owner | undefined>;
   requestReset(email: string): Promise<void>;
   emailToReset(token: string): Promise<string | undefined>;
@@ -29,9 +29,8 @@ async function unless<Result>(code: string, call: Promise<Result>): Promise<Resu
 }
 
 /** better-auth, behind our own pages and rate limits. None of its HTTP routes is served. */
-export function createPasswords(context: ServerContext, sendResetLink: SendResetLink): Passwords {
+export function createPasswords(context: ServerContext, mailer: Mailer): Passwords {
   const { db } = context;
-  const readyHash = new AsyncLocalStorage<string>();
   const auth = betterAuth({
     // 'sqlite' selects text times and 0/1 booleans, which our one schema has on both engines.
     database: { db, type: 'sqlite', transaction: true },
@@ -48,10 +47,14 @@ export function createPasswords(context: ServerContext, sendResetLink: SendReset
     verification: { modelName: 'resetLinks', storeIdentifier: 'hashed', disableCleanup: true },
     emailAndPassword: {
       enabled: true,
-      password: { hash: async (password) => readyHash.getStore() ?? hashPassword(password) },
       resetPasswordTokenExpiresIn: RESET_LINK_MINUTES * 60,
       revokeSessionsOnPasswordReset: true,
-      sendResetPassword: async ({ user, token }) => sendResetLink(user.email, token),
+      sendResetPassword: async ({ user, token }) => {
+        // The mailbox may be a stranger's, so by itself it opens nothing.
+        if (confirmationOf(context, { emailVerified: Number(user.emailVerified) }) === false)
+          mailer.sendResetRefusal(user.email);
+        else mailer.sendResetLink(user.email, token);
+      },
       async onPasswordReset({ user }) {
         // Again, after the commit: a sign-in may have added a session while the old password was still visible to it.
         await db.deleteFrom('sessions').where('userId', '=', user.id).execute();
@@ -79,25 +82,29 @@ export function createPasswords(context: ServerContext, sendResetLink: SendReset
       .executeTakeFirst();
   }
 
+  /** Success clears no count, or it would buy more guesses at the account that has the address now. */
+  async function signInByLostEmail(email: string, password: string): Promise<Owner | undefined> {
+    const candidates = await db
+      .selectFrom('users')
+      .innerJoin('credentials', 'credentials.userId', 'users.id')
+      .select(['users.id as accountId', 'password as hash'])
+      .where('lostEmail', '=', email)
+      .execute();
+    for (const { accountId, hash } of candidates) {
+      if (!hash || !(await verifyPassword({ hash, password }))) continue;
+      return { accountId, sessionId: await openSession(db, accountId, context.now()) };
+    }
+    return undefined;
+  }
+
   return {
-    async signUp(body) {
-      // Sign-up would hash inside its transaction, and hold SQLite's lock for all that time.
-      const hash = await hashPassword(body.password);
-      try {
-        const { token } = await readyHash.run(hash, () => auth.api.signUpEmail({ body }));
-        return await ownerOf(token);
-      } catch (error) {
-        // Losing a race for the email has the same error code as a database fault.
-        if (isAPIError(error) && (await storedHash(body.email))) return undefined;
-        throw isAPIError(error) ? new Error(error.message) : error;
-      }
-    },
+    hash: hashPassword,
     async signIn(body) {
       await countTry(context, 'passwordsPerEmail', body.email);
       const checkedHash = await storedHash(body.email);
       const signedIn = await unless('INVALID_EMAIL_OR_PASSWORD', auth.api.signInEmail({ body }));
       const owner = signedIn && (await ownerOf(signedIn.token));
-      if (!owner) return undefined;
+      if (!owner) return signInByLostEmail(body.email, body.password);
       // A reset that finished during the slow check of the old password could not end this session.
       if ((await storedHash(body.email)) !== checkedHash)
         return closeSession(db, owner.sessionId).then(() => undefined);
@@ -112,7 +119,8 @@ export function createPasswords(context: ServerContext, sendResetLink: SendReset
       const { internalAdapter } = await auth.$context;
       const link = await internalAdapter.findVerificationValue(`reset-password:${token}`);
       if (!link || link.expiresAt < context.now()) return undefined;
-      return (await internalAdapter.findUserById(link.value))?.email;
+      const { email, emailConfirmed } = await describeAccount(context, link.value);
+      return email && emailConfirmed !== false ? email : undefined;
     },
     async reset(token, newPassword) {
       return Boolean(await unless('INVALID_TOKEN', auth.api.resetPassword({ body: { token, newPassword } })));

@@ -9,9 +9,13 @@ import { digest } from './digest.ts';
 export const RATE_LIMITS = {
   passwordsPerEmail: { most: 10, minutes: 15 },
   resetMailsPerEmail: { most: 5, minutes: 60 },
+  // Above one visit's share, so that someone who mistyped does not use up the mails of the address's owner.
+  codeMailsPerEmail: { most: 10, minutes: 60 },
+  codeMailsPerVisit: { most: 5, minutes: 60 },
   requestsPerAccount: { most: 3000, minutes: 1 },
   passwordsPerAddress: { most: 300, minutes: 15 },
   resetMailsPerAddress: { most: 60, minutes: 60 },
+  codeMailsPerAddress: { most: 200, minutes: 60 },
   newAccountsPerAddress: { most: 100, minutes: 60 },
   codesPerAddress: { most: 600, minutes: 15 },
 };
@@ -58,7 +62,7 @@ export async function addToCount(
     )
     .returning(['count', 'expiresAt'])
     .executeTakeFirstOrThrow();
-  return count > most * settings.RATE_LIMIT_SCALE ? new Date(expiresAt) : undefined;
+  return count > Math.max(1, most * settings.RATE_LIMIT_SCALE) ? new Date(expiresAt) : undefined;
 }
 
 /** Throws a 429 past the limit. */

@@ -2,11 +2,13 @@ import { endpoints, type EndpointRequest } from '@companion/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../../feature.ts';
 import { serveEndpoint } from '../../http/serve-endpoint.ts';
+import { describeAccount } from './addresses.ts';
 import { eraseAccount } from './deletion.ts';
+import { beginProof, CONFIRM_PAGE_PATH, newTicket } from './email-proofs.ts';
 import { admitGuest } from './guests.ts';
 import { countTryFrom, isLocalTrial } from './rate-limits.ts';
 import { createRequestMeter } from './request-meter.ts';
-import { accountGone, closeSession, identify, issueToken } from './sessions.ts';
+import { closeSession, identify, issueToken } from './sessions.ts';
 import { redeemCode } from './sign-in-codes.ts';
 import { openTokens } from './tokens.ts';
 
@@ -37,12 +39,13 @@ export async function serveAccountCalls(app: FastifyInstance, context: ServerCon
     { bodyLimit: 4096 },
   );
   serveEndpoint(app, endpoints.endSession, ({ sessionId }) => closeSession(db, sessionId));
-  serveEndpoint(app, endpoints.getAccount, ({ accountId }) =>
-    db
-      .selectFrom('users')
-      .select(['id', 'name as displayName', 'email', 'createdAt'])
-      .where('id', '=', accountId)
-      .executeTakeFirstOrThrow(accountGone),
-  );
+  serveEndpoint(app, endpoints.getAccount, ({ accountId }) => describeAccount(context, accountId));
+  serveEndpoint(app, endpoints.beginEmailConfirmation, async ({ accountId, sessionId }) => {
+    const { email, emailConfirmed } = await describeAccount(context, accountId);
+    if (!email || emailConfirmed !== false) return { pagePath: null };
+    const ticket = newTicket();
+    await beginProof(context, ticket, { sessionId, email });
+    return { pagePath: `${CONFIRM_PAGE_PATH}?ticket=${ticket}` };
+  });
   serveEndpoint(app, endpoints.deleteAccount, ({ accountId }) => eraseAccount(context, accountId));
 }

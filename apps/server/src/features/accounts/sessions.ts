@@ -6,7 +6,7 @@ import { HttpProblem } from '../../http/problem.ts';
 import type { Owner } from '../../http/serve-endpoint.ts';
 import type { Tokens } from './tokens.ts';
 
-const TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
+export const TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
 
 /** How long a new session is kept while no token has been issued for it. */
 export const UNCLAIMED_SESSION_SECONDS = 5 * 60;
@@ -62,10 +62,4 @@ export async function openSession(db: Db, userId: string, now: Date): Promise<st
 
 export async function closeSession(db: Db, sessionId: string): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-}
-
-/** Signs everyone out, and voids every sign-in code and reset link, which a restored backup could bring back. */
-export async function endAllSessions({ db }: Pick<ServerContext, 'db'>): Promise<void> {
-  await db.deleteFrom('sessions').execute();
-  await db.deleteFrom('resetLinks').execute();
 }

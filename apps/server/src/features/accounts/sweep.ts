@@ -1,20 +1,22 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../feature.ts';
 import { emptyWriteAheadLog } from './deletion.ts';
+import { deleteDepartedGuests, selectGuests } from './guests.ts';
 
 const SWEEP_INTERVAL_MS = 5 * 60 * 1000;
 
 async function sweep(context: ServerContext): Promise<void> {
   const { db, now } = context;
-  for (const table of ['sessions', 'signInCodes', 'resetLinks', 'rateCounts'] as const) {
+  for (const table of ['sessions', 'signInCodes', 'resetLinks', 'emailProofs', 'rateCounts'] as const) {
     await db.deleteFrom(table).where('expiresAt', '<=', now().toISOString()).execute();
   }
   // A guest with no session can never return. The id is not kept as deleted, since a 410 would wipe the phone's copy.
-  await db
-    .deleteFrom('users')
-    .where('email', 'is', null)
-    .where((eb) => eb.not(eb.exists(eb.selectFrom('sessions').select('id').whereRef('userId', '=', 'users.id'))))
-    .execute();
+  const stranded = selectGuests(db)
+    .select('id')
+    .where((eb) => eb.not(eb.exists(eb.selectFrom('sessions').select('id').whereRef('userId', '=', 'users.id'))));
+  const noted = db.insertInto('departedGuests').columns(['id']).expression(stranded);
+  await noted.onConflict((conflict) => conflict.doNothing()).execute();
+  await deleteDepartedGuests(db);
   await emptyWriteAheadLog(context);
 }
 

@@ -1,4 +1,4 @@
-import type { CreateTableBuilder, Kysely } from 'kysely';
+import { sql, type CreateTableBuilder, type Generated, type Kysely } from 'kysely';
 import type { SchemaChanges } from '../../db/migrate.ts';
 
 interface Stamped {
@@ -10,15 +10,37 @@ interface Stamped {
 // better-auth dictates the columns of the first four tables. Only those that our own queries use are typed.
 declare module '../../db/tables.ts' {
   interface Tables {
-    /** A guest has no email. Deleting a row erases the account, since all its data cascades from here. */
-    users: Stamped & { name: string; email: string | null };
-    credentials: Stamped & { userId: string; password: string | null };
+    /** Deleting a row erases the account, since all its data cascades from here. */
+    users: Stamped & {
+      name: string;
+      email: string | null;
+      emailVerified: Generated<number>;
+      /** Stands in for `email` once that belongs to another account. A guest has neither. */
+      lostEmail: string | null;
+    };
+    credentials: Stamped & { userId: string; accountId: string; providerId: string; password: string | null };
     sessions: Stamped & { userId: string; token: string; expiresAt: string };
     /** `value` is the account's id. */
     resetLinks: Stamped & { identifier: string; value: string; expiresAt: string };
     signInCodes: { codeHash: string; sessionId: string; challenge: string; expiresAt: string };
     rateCounts: { key: string; count: number; expiresAt: string };
     deletedAccounts: { id: string };
+    /** Guests whom the sweep removed, so that a restore does not bring them back. */
+    departedGuests: { id: string };
+    /** An unfinished sign-up has a name and a password hash. Any other proof has a session. */
+    emailProofs: {
+      secretHash: string;
+      sessionId: string | null;
+      name: string | null;
+      passwordHash: string | null;
+      email: string;
+      seed: string;
+      /** Null until a code has been mailed to `email`. */
+      codeExpiresAt: string | null;
+      tries: number;
+      finished: number;
+      expiresAt: string;
+    };
   }
 }
 
@@ -92,7 +114,34 @@ async function indexExpiries(db: Kysely<unknown>): Promise<void> {
   }
 }
 
+async function addEmailProofs(db: Kysely<unknown>): Promise<void> {
+  await db.schema.alterTable('users').addColumn('lostEmail', 'text').execute();
+  const byLostEmail = db.schema.createIndex('users_by_lostEmail').on('users').column('lostEmail');
+  await byLostEmail.where(sql.ref('lostEmail'), 'is not', null).execute();
+  await db.schema
+    .createTable('emailProofs')
+    .addColumn('secretHash', 'text', (column) => column.primaryKey())
+    .addColumn('sessionId', 'text', (column) => column.references('sessions.id').onDelete('cascade'))
+    .addColumn('name', 'text')
+    .addColumn('passwordHash', 'text')
+    .addColumn('email', 'text', (column) => column.notNull())
+    .addColumn('seed', 'text', (column) => column.notNull())
+    .addColumn('codeExpiresAt', 'text')
+    .addColumn('tries', 'integer', (column) => column.notNull())
+    .addColumn('finished', 'integer', (column) => column.notNull())
+    .addColumn('expiresAt', 'text', (column) => column.notNull())
+    .execute();
+  for (const column of ['sessionId', 'expiresAt']) {
+    await db.schema.createIndex(`emailProofs_by_${column}`).on('emailProofs').column(column).execute();
+  }
+  await db.schema
+    .createTable('departedGuests')
+    .addColumn('id', 'text', (column) => column.primaryKey())
+    .execute();
+}
+
 export const accountMigrations: SchemaChanges = {
   '0002-accounts': createAccountTables,
   '0009-expiry-indexes': indexExpiries,
+  '0011-email-proofs': addEmailProofs,
 };

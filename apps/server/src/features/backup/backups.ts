@@ -9,7 +9,7 @@ import { refuseIfInUse } from '../../db/in-use.ts';
 import type { Db } from '../../db/tables.ts';
 import type { ServerContext } from '../../feature.ts';
 import { OperatorError } from '../../operator-error.ts';
-import { endAllSessions, repeatDeletions } from '../accounts/index.ts';
+import { carryAccounts, type Carried } from '../accounts/index.ts';
 import { startEpoch } from '../sync/index.ts';
 import { copyTables, planTables } from './copy-tables.ts';
 
@@ -75,32 +75,20 @@ function checkBackup(copy: string, file: string): void {
   }
 }
 
-/** Each instance lists only the deletions that it carried out, but the database being replaced knows them all. */
-async function carryDeletions(replaced: Db, restored: Db): Promise<void> {
-  const deleted = replaced.selectFrom('deletedAccounts').select('id').orderBy('id').limit(1_000);
-  for (let ids = await deleted.execute(); ids.length > 0;) {
-    const insert = restored.insertInto('deletedAccounts').values(ids);
-    await insert.onConflict((conflict) => conflict.doNothing()).execute();
-    ids = await deleted.where('id', '>', ids.at(-1)?.id ?? '').execute();
-  }
-  await restored.deleteFrom('users').where('id', 'in', restored.selectFrom('deletedAccounts').select('id')).execute();
-}
-
 /** All is prepared in a copy, so no moment shows the old rows under the old epoch, or a deleted account alive. */
-export async function restoreBackup(context: ServerContext, file: string): Promise<void> {
+export async function restoreBackup(context: ServerContext, file: string): Promise<Carried> {
   const { db, settings, now } = context;
-  await withWorkFolder(settings.DATA_DIR, async (folder) => {
+  return withWorkFolder(settings.DATA_DIR, async (folder) => {
     await copyFile(file, sqliteFileIn(folder)).catch((error: Error) => {
       throw new OperatorError(`Cannot read ${file}: ${error.message}`);
     });
     await chmod(sqliteFileIn(folder), 0o600);
     checkBackup(sqliteFileIn(folder), file);
-    await withSqlite(context, folder, async (restored) => {
+    return withSqlite(context, folder, async (restored) => {
       await startEpoch(restored, db, now());
-      await endAllSessions({ db: restored });
-      await carryDeletions(db, restored);
-      await repeatDeletions({ db: restored, settings: { ...settings, DATABASE_URL: undefined } });
+      const carried = await carryAccounts(context, restored);
       await copyTables(await planTables(restored), restored, 'sqlite', db);
+      return carried;
     });
   });
 }

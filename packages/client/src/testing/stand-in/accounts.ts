@@ -17,7 +17,11 @@ export const accountCalls: StandInCalls<typeof accountEndpoints> = {
     ...(account === world.owner
       ? { displayName: 'Owner', email: 'owner@example.com' }
       : { displayName: 'Guest', email: null }),
+    emailConfirmed: account.emailConfirmed,
     createdAt: '2026-01-01T00:00:00.000Z',
+  }),
+  beginEmailConfirmation: ({ account }) => ({
+    pagePath: account.emailConfirmed === false ? '/auth/confirm-email?ticket=stand-in' : null,
   }),
   deleteAccount({ world, account }) {
     account.deleted = true;

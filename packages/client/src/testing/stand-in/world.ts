@@ -15,6 +15,7 @@ export class StandInAccount {
   readonly files = new Map<string, Uint8Array>();
   counter = 0;
   deleted = false;
+  emailConfirmed: boolean | null = null;
 
   put(row: Omit<SyncedRow, 'version'>): void {
     this.rows.set(row.id, { ...row, version: ++this.counter });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 export interface Field {
   label: string;
-  type: 'text' | 'email' | 'password' | 'checkbox';
+  type: 'text' | 'email' | 'password' | 'checkbox' | 'hidden';
   attributes?: Html;
   hint?: string;
   rule: z.ZodType<string, string>;
@@ -49,6 +49,7 @@ export interface FieldState {
 
 export function renderField(name: string, field: Field, { typed, error, focused }: FieldState): Html {
   const { label, type, attributes, hint } = field;
+  if (type === 'hidden') return html`<input type="hidden" name="${name}" value="${typed}" />`;
   const remark = error ?? hint;
   const remarkId = `${name}-remark`;
   const content = {

@@ -3,6 +3,7 @@ import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from
 import { z } from 'zod';
 import type { ServerContext } from '../../../feature.ts';
 import { problemOf } from '../../../http/problem.ts';
+import type { Mailer } from '../mail.ts';
 import type { Passwords } from '../passwords.ts';
 import { renderField, type Field } from './fields.ts';
 import { sendPage, type Page } from './layout.ts';
@@ -10,12 +11,13 @@ import { sendPage, type Page } from './layout.ts';
 export interface PageTools {
   pages: FastifyInstance;
   context: ServerContext;
+  mailer: Mailer;
   passwords: () => Promise<Passwords>;
 }
 
 type ByField<Name extends string> = Partial<Record<Name, string>>;
 
-type Outcome<Name extends string> = { errors: ByField<Name> } | { page: Page } | { redirect: string };
+export type Outcome<Name extends string> = { errors: ByField<Name> } | { page: Page } | { redirect: string };
 
 interface Form<Name extends string> extends Omit<Page, 'body'> {
   fields: Record<Name, Field>;

@@ -2,8 +2,9 @@ import formBody from '@fastify/formbody';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../../feature.ts';
 import { problemOf } from '../../../http/problem.ts';
+import { createMailer } from '../mail.ts';
 import type { Passwords } from '../passwords.ts';
-import { createResetMailer } from '../reset-mail.ts';
+import { serveConfirmationPages } from './confirm-email.ts';
 import { serveDeletionPage } from './delete-account.ts';
 import type { PageTools } from './form.ts';
 import { DeadEnd, sendPage, WEB_APP_LINK } from './layout.ts';
@@ -24,14 +25,15 @@ export async function serveAccountPages(pages: FastifyInstance, context: ServerC
     return sendPage(reply.code(statusCode).headers(headers), context.profile, page);
   });
 
-  const sendResetLink = createResetMailer(pages, context);
+  const mailer = createMailer(pages, context);
   let loading: Promise<Passwords> | undefined;
   // better-auth is slow to import, so it waits for the first password.
   const passwords = (): Promise<Passwords> =>
-    (loading ??= import('../passwords.ts').then(({ createPasswords }) => createPasswords(context, sendResetLink)));
+    (loading ??= import('../passwords.ts').then(({ createPasswords }) => createPasswords(context, mailer)));
 
-  const tools: PageTools = { pages, context, passwords };
+  const tools: PageTools = { pages, context, mailer, passwords };
   serveSignInPages(tools);
+  serveConfirmationPages(tools);
   serveResetPages(tools);
   serveDeletionPage(tools);
 }

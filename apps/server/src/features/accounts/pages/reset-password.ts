@@ -1,8 +1,7 @@
 import { html, SIGN_IN_PAGE_PATH, type Html } from '@companion/domain';
 import { z } from 'zod';
-import { HttpProblem } from '../../../http/problem.ts';
+import { RESET_LINK_MINUTES, RESET_PAGE_PATH } from '../mail.ts';
 import { countTryFrom } from '../rate-limits.ts';
-import { canSendResetLinks, RESET_LINK_MINUTES, RESET_PAGE_PATH } from '../reset-mail.ts';
 import { addressWith, findAppReturn, type AppReturn } from './app-return.ts';
 import { emailField, newPasswordField } from './fields.ts';
 import { serveForm, type PageTools } from './form.ts';
@@ -28,9 +27,6 @@ export function serveResetPages(tools: PageTools): void {
   const { context, passwords } = tools;
 
   serveForm<'email'>(tools, FORGOT_PAGE_PATH, (request) => {
-    if (!canSendResetLinks(context)) {
-      throw new HttpProblem(503, `This service cannot send email yet. For help, visit ${context.profile.ownerWebsite}`);
-    }
     const appReturn = findAppReturn(context, request);
     const back =
       appReturn && html`<a class="outlined" href="${addressWith(SIGN_IN_PAGE_PATH, appReturn)}">Back to sign in</a>`;
@@ -44,9 +40,9 @@ export function serveResetPages(tools: PageTools): void {
         await countTryFrom(context, 'resetMailsPerAddress', request);
         await (await passwords()).requestReset(email);
         const [title, whereabouts] = context.settings.SMTP_URL
-          ? ['Check your email', "is on its way. If it doesn't arrive, check your spam folder"]
-          : ['Check the console', "is in the server's console, since this sample sends no email"];
-        const lead = html`If <strong>${email}</strong> has an account, a link ${whereabouts}. It works for
+          ? ['Check your email', "an email is on its way. If it doesn't arrive, check your spam folder"]
+          : ['Check the console', "a link is in the server's console, since this sample sends no email"];
+        const lead = html`If <strong>${email}</strong> has an account, ${whereabouts}. A link works for
           ${String(RESET_LINK_MINUTES)} minutes.`;
         return { page: { title, lead, body: back } };
       },
