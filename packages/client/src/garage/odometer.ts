@@ -11,6 +11,8 @@ import {
   type OwnerRow,
 } from '@companion/domain';
 import { sql } from 'kysely';
+import { isReadableEntry } from '../store/format-2.ts';
+import { fieldOf } from '../store/local-rows.ts';
 import type { LocalStore } from '../store/local-store.ts';
 import { IS_ODOMETER_ENTRY } from '../store/maintenance-tables.ts';
 import type { RowEditor } from '../store/row-editor.ts';
@@ -20,21 +22,24 @@ export type VehicleKey = Pick<OwnerRow<'vehicle'>, 'id' | 'odometerUnit'>;
 
 const UNITS = distanceUnitSchema.options;
 
-const IS_ENTRY = sql.raw(IS_ODOMETER_ENTRY);
+const IS_ENTRY = sql.raw(`${IS_ODOMETER_ENTRY} and ${isReadableEntry('fields')}`);
 
-export const ENTRY_COLUMNS = sql.raw(`id, fields ->> 'date' as date, fields ->> 'odometer' as odometer,
-  fields ->> 'odometerUnit' as odometerUnit`);
+const DATE = fieldOf('reading', 'date');
+const FIGURE = fieldOf('reading', 'odometer');
+const UNIT = fieldOf('reading', 'odometerUnit');
 
-const STILL_COUNTS = sql.raw(`not exists (select 1 from overriddenEntries
-  where entryId = rows.id and overriddenEntries.odometer = rows.fields ->> 'odometer')`);
+export const ENTRY_COLUMNS = sql`id, ${DATE} as date, ${FIGURE} as odometer, ${UNIT} as odometerUnit`;
+
+const STILL_COUNTS = sql`not exists (select 1 from overriddenEntries
+  where entryId = rows.id and overriddenEntries.odometer = ${FIGURE})`;
 
 /** `withoutId` gives the odometer as it would be without that record, against which an edit of it is judged. */
 export async function readOdometer(store: LocalStore, vehicle: VehicleKey, withoutId = ''): Promise<CurrentOdometer> {
   const highest = UNITS.map(
     (unit) => sql`select * from (select ${ENTRY_COLUMNS} from rows indexed by entriesByFigure
-      where parentId = ${vehicle.id} and ${IS_ENTRY} and fields ->> 'odometerUnit' = ${unit}
+      where parentId = ${vehicle.id} and ${IS_ENTRY} and ${UNIT} = ${unit}
         and id != ${withoutId} and ${STILL_COUNTS}
-      order by fields ->> 'odometer' desc, fields ->> 'date' desc limit 1)`,
+      order by ${FIGURE} desc, ${DATE} desc limit 1)`,
   );
   const { rows } = await sql<OdometerEntry>`${sql.join(highest, sql` union all `)}`.execute(await store.db());
   return currentOdometer(rows, vehicle.odometerUnit);
@@ -47,8 +52,8 @@ export async function entriesAbove(db: LocalDb, vehicle: VehicleKey, figure: num
   // The index finds them to within rounding, and the rule's own conversion decides.
   const near = UNITS.map(
     (unit) => sql`select entity, ${ENTRY_COLUMNS} from rows indexed by entriesByFigure
-      where parentId = ${vehicle.id} and ${IS_ENTRY} and fields ->> 'odometerUnit' = ${unit}
-        and fields ->> 'odometer' >= ${convertDistance(figure, vehicle.odometerUnit, unit)}`,
+      where parentId = ${vehicle.id} and ${IS_ENTRY} and ${UNIT} = ${unit}
+        and ${FIGURE} >= ${convertDistance(figure, vehicle.odometerUnit, unit)}`,
   );
   const { rows } = await sql<StoredEntry>`${sql.join(near, sql` union all `)}`.execute(db);
   const shown = (entry: OdometerEntry): number => odometerIn(vehicle.odometerUnit, entry);
@@ -60,7 +65,7 @@ export async function recentEntries(db: LocalDb, vehicleId: string): Promise<Odo
   const { rows } = await sql<OdometerEntry>`
     select ${ENTRY_COLUMNS} from rows indexed by entriesByDate
     where parentId = ${vehicleId} and ${IS_ENTRY} and ${STILL_COUNTS}
-    order by fields ->> 'date' desc limit ${PACE_ENTRIES}`.execute(db);
+    order by ${DATE} desc limit ${PACE_ENTRIES}`.execute(db);
   return rows;
 }
 

@@ -1,7 +1,7 @@
-import { serviceKey, type ServiceInterval } from '@companion/domain';
+import type { ServiceInterval } from '@companion/domain';
 import type { VehicleKey } from '../garage/odometer.ts';
 import type { LocalStore } from '../store/local-store.ts';
-import { derivedRowId } from '../vehicles/index.ts';
+import { subjectRowId } from '../vehicles/index.ts';
 
 export interface ScheduleAdjustment {
   /** Null goes back to the template's interval, or takes an item of the owner's own off the schedule. */
@@ -16,7 +16,7 @@ export async function adjustScheduleItem(
   serviceType: string,
   { interval, enabled }: ScheduleAdjustment,
 ): Promise<void> {
-  const id = await derivedRowId(store.device, `${vehicle.id} ${serviceKey(serviceType)}`);
+  const id = await subjectRowId(store.device, 'scheduleChoice', vehicle.id, { serviceType });
   const intervalFields = interval !== undefined && {
     intervalDistance: interval?.distance ?? null,
     intervalUnit: vehicle.odometerUnit,

@@ -82,7 +82,7 @@ it('reads the schedule and a page of History by index, without walking or sortin
   await readYearTotals(store, vehicle.id);
   const statements = prepare.mock.calls
     .map(([text]) => text)
-    .filter((text) => !/outbox|syncState|notSynced/.test(text));
+    .filter((text) => !/outbox|syncState|notSynced|Queue/.test(text));
   const steps = statements.flatMap((text) => database.prepare(`explain query plan ${text}`).all());
   const tableSteps = steps.map(({ detail }) => detail).filter((step) => /^(SEARCH|SCAN \w+$|USE TEMP)/.test(step));
   expect([...new Set(tableSteps.map((step) => step.replace('COVERING ', '')))].sort()).toMatchInlineSnapshot(`

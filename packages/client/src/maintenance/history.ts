@@ -1,5 +1,6 @@
-import { SERVICE_TYPE_LABELS, toOwnerRow, type OwnerRow } from '@companion/domain';
+import { SERVICE_TYPE_LABELS, toOwnerRows, type OwnerRow } from '@companion/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { fieldOf } from '../store/local-rows.ts';
 import type { LocalStore } from '../store/local-store.ts';
 import { ANY_SERVICE } from '../store/maintenance-tables.ts';
 
@@ -44,8 +45,8 @@ const LABELS = JSON.stringify(SERVICE_TYPE_LABELS);
 function matchingRecords(vehicleId: string, filter: HistoryFilter): RawBuilder<unknown> {
   const words = searchWords(filter).map(globFor);
   const holdsWords = words.map(
-    (glob) => sql`and (fields ->> 'notes' glob ${glob} or fields ->> 'performedBy' glob ${glob}
-      or exists (select 1 from json_each(fields, '$.serviceTypes') as service
+    (glob) => sql`and (${fieldOf('record', 'notes')} glob ${glob} or ${fieldOf('record', 'performedBy')} glob ${glob}
+      or exists (select 1 from json_each(${fieldOf('record', 'serviceTypes')}) as service
         where coalesce(${LABELS} ->> ('$.' || json_quote(service.value)), service.value) glob ${glob}))`,
   );
   return sql`serviceLog cross join rows on rows.id = recordId
@@ -66,10 +67,10 @@ export async function readHistoryPage(
     order by date desc, km desc, recordId desc limit ${HISTORY_PAGE}`.execute(await store.db());
   const last = rows[HISTORY_PAGE - 1];
   return {
-    records: rows.map(({ id, fields, receipts }) => ({
-      ...toOwnerRow('record', { id, parentId: vehicleId, fields: JSON.parse(fields) }),
-      receipts,
-    })),
+    records: rows.flatMap(({ id, fields, receipts }) => {
+      const stored = { id, entity: 'record', parentId: vehicleId, fields: JSON.parse(fields) };
+      return toOwnerRows('record', [stored]).map((record) => ({ ...record, receipts }));
+    }),
     next: last ? [last.date, last.km, last.id] : null,
   };
 }
@@ -100,7 +101,8 @@ export async function readRecordedServices(store: LocalStore, vehicleId: string)
 /** Where the owner has lately had work done on any vehicle, latest first. */
 export async function readRecentShops(store: LocalStore): Promise<string[]> {
   const { rows } = await sql<{ shop: string }>`
-    select record.fields ->> 'performedBy' as shop, max(record.fields ->> 'date') as visited
+    select ${fieldOf('record', 'performedBy', 'record')} as shop,
+      max(${fieldOf('record', 'date', 'record')}) as visited
     from rows as vehicle cross join rows as record on record.id in (select recordId from serviceLog
       where vehicleId = vehicle.id and serviceType = ${ANY_SERVICE} order by date desc limit ${SHOPS_FROM_RECORDS})
     where vehicle.entity = 'vehicle' and vehicle.fields is not null and shop != ''

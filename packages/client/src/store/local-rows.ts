@@ -1,8 +1,8 @@
-import { inBatches, parentsFirst, type FieldValues, type RowChange } from '@companion/domain';
+import { inBatches, type EntityName, type Fields, type FieldValues, type RowChange } from '@companion/domain';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { LocalDb, LocalTables } from './tables.ts';
 
-type StoredRow = Omit<LocalTables['rows'], 'stamps'>;
+type StoredRow = Omit<LocalTables['rows'], 'stamps' | 'neededProtocol'>;
 
 export const ROW_COLUMNS = ['id', 'entity', 'parentId', 'version', 'fields'] as const;
 
@@ -15,6 +15,15 @@ export type LiveRow = LocalRow & { fields: FieldValues };
 /** A list of any length as one parameter, for `in`. */
 export function anyOf(values: Iterable<string>): RawBuilder<string> {
   return sql`(select value from json_each(${JSON.stringify([...values])}))`;
+}
+
+/** A field of an entity's JSON in SQL, spelled as the indexes have it. The name is checked against the schema. */
+export function fieldOf<Name extends EntityName, Field extends keyof Fields<Name> & string>(
+  _entity: Name,
+  field: Field,
+  table = 'rows',
+): RawBuilder<Fields<Name>[Field]> {
+  return sql`${sql.ref(`${table}.fields`)} ->> ${sql.lit(field)}`;
 }
 
 export function toLocalRow(stored: StoredRow): LocalRow {
@@ -34,15 +43,19 @@ export async function findRow(db: LocalDb, id: string | null): Promise<LocalRow 
 /** The live rows among `rootIds` and everything live below them, parents first. */
 export async function liveFamilies(db: LocalDb, rootIds: string[]): Promise<LiveRow[]> {
   const { rows } = await sql<StoredRow>`
-    with recursive family(id) as (
-      select id from rows where id in ${anyOf(rootIds)} and fields is not null
-      union select rows.id from family join rows on rows.parentId = family.id where rows.fields is not null
-    ) select id, entity, parentId, version, fields from family join rows using (id)`.execute(db);
-  return (rows.map(toLocalRow) as LiveRow[]).sort(parentsFirst);
+    with recursive family(id, depth) as (
+      select id, 0 from rows where id in ${anyOf(rootIds)} and fields is not null
+      union select rows.id, depth + 1 from family join rows on rows.parentId = family.id where rows.fields is not null
+    ) select id, entity, parentId, version, fields from family cross join rows using (id)
+    group by id order by max(depth)`.execute(db);
+  return rows.map(toLocalRow) as LiveRow[];
 }
 
-/** A row without stamps keeps those that it has. */
-export async function putRows(db: LocalDb, rows: (LocalRow & { stamps?: string })[]): Promise<void> {
+/** What only a pull knows about a row stays as it is, unless it is given. */
+export async function putRows(
+  db: LocalDb,
+  rows: (LocalRow & { stamps?: string; neededProtocol?: number })[],
+): Promise<void> {
   for (const batch of inBatches(rows)) {
     await db
       .insertInto('rows')
@@ -53,6 +66,7 @@ export async function putRows(db: LocalDb, rows: (LocalRow & { stamps?: string }
           version: row.ref('excluded.version'),
           fields: row.ref('excluded.fields'),
           stamps: row.fn.coalesce('excluded.stamps', 'rows.stamps'),
+          neededProtocol: row.fn.coalesce('excluded.neededProtocol', 'rows.neededProtocol'),
         })),
       )
       .execute();

@@ -48,6 +48,21 @@ it('queues only what changed, with the fields that go with it', async () => {
   expect(later.map(({ fields }) => JSON.parse(fields))).toEqual([{ odometer: 30_200, odometerUnit: 'mi' }]);
 });
 
+it('takes a whole list without ids, as release 0.2.0 kept it between keystrokes, and queues only what differs', async () => {
+  const witnesses = [{ name: 'Cyclist', phone: '' }];
+  const report = { occurredAt: photo.takenAt, witnesses };
+  const id = await store.edit((editor) => editor.create('accidentReport', vehicleId, report));
+  const typed = { witnesses: [...witnesses, { name: 'Bus driver', phone: '' }], police: { officer: '', badge: '41' } };
+  await store.edit((editor) => editor.update('accidentReport', id, typed));
+  const saved = await store.get('accidentReport', id);
+  expect(saved).toMatchObject(typed);
+  const [, ...later] = await outbox();
+  expect(later.map(({ fields }) => JSON.parse(fields))).toEqual([
+    { [`witnesses/${saved.witnesses[1].id}`]: saved.witnesses[1] },
+    { 'police/badge': '41' },
+  ]);
+});
+
 it("refuses to change the server's own fields", async () => {
   const edit = store.edit((editor) => editor.update('vehicle', vehicleId, { year: 2020 }));
   await expect(edit).rejects.toMatchObject({ reason: 'invalid' });

@@ -1,4 +1,4 @@
-import { toOwnerRow, type EntityName, type NewFields, type OwnerRow } from '@companion/domain';
+import { toOwnerRows, type EntityName, type NewFields, type OwnerRow } from '@companion/domain';
 import type { z } from 'zod';
 import type { DevicePorts, FileShelf } from '../ports.ts';
 import { explainFullDisk } from './edit-refused.ts';
@@ -72,7 +72,7 @@ export class LocalStore {
 
   async get<Name extends EntityName>(entity: Name, id: string): Promise<OwnerRow<Name> | null> {
     const row = await findRow(await this.db(), id);
-    return row?.fields && row.entity === entity ? toOwnerRow(entity, row) : null;
+    return toOwnerRows(entity, row ? [row] : [])[0] ?? null;
   }
 
   /** Every live row of an entity, or those under one parent, in no set order. */
@@ -80,7 +80,7 @@ export class LocalStore {
     const db = await this.db();
     const live = db.selectFrom('rows').select(ROW_COLUMNS).where('entity', '=', entity).where('fields', 'is not', null);
     const stored = await (parentId === undefined ? live : live.where('parentId', 'is', parentId)).execute();
-    return stored.map((row) => toOwnerRow(entity, toLocalRow(row)));
+    return toOwnerRows(entity, stored.map(toLocalRow));
   }
 
   /** All of the work is saved, or none. Inside it, read only through `editor.db`: the store waits for it. */

@@ -18,7 +18,7 @@ const LOG_OVERRIDES = `insert into overriddenEntries
   select new.id, value ->> 'id', value ->> 'odometer' from json_each(new.fields, '$.overrides');`;
 
 /** Triggers follow `rows` whoever writes it: an edit, sync, a rollback or a delete. */
-function following(entity: string, add: string, remove: string): string[] {
+export function following(entity: string, add: string, remove: string): string[] {
   return [
     `create trigger ${entity}Added after insert on rows when new.entity = '${entity}' begin ${add} end`,
     `create trigger ${entity}Changed after update on rows

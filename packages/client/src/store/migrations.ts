@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { FORMAT_1 } from './format-1.ts';
+import { FORMAT_2 } from './format-2.ts';
 import { MAINTENANCE_TABLES } from './maintenance-tables.ts';
 import type { LocalDb } from './tables.ts';
 
 /** The statements of each format version. A released one never changes; a new one goes at the end. */
-const MIGRATIONS: string[][] = [[...FORMAT_1, ...MAINTENANCE_TABLES]];
+const MIGRATIONS: string[][] = [[...FORMAT_1, ...MAINTENANCE_TABLES], FORMAT_2];
 
 /** An up-to-date file costs one query, which matters because the first screen waits for it. */
 export async function migrateLocal(db: LocalDb): Promise<void> {

@@ -1,14 +1,20 @@
 import {
   changedFields,
+  editBetween,
+  hasFile,
   judgeChange,
   judgeFields,
+  memberPathOf,
   pickFields,
+  readFields,
   rowIdSchema,
   rulesOf,
   withCompanionFields,
+  withEdit,
   writableFields,
   type ChangeSurroundings,
   type EntityName,
+  type EntityRules,
   type FieldValues,
   type NewFields,
   type RowChange,
@@ -35,6 +41,16 @@ export interface NewRow<Name extends EntityName> {
 function accepted(verdict: Verdict): FieldValues | null {
   if (verdict.refusal) throw new EditRefused(verdict.refusal);
   return verdict.fields;
+}
+
+/** Each list member's part goes alone, so that one which another phone has removed takes no other edit with it. */
+function apartByMember(rules: EntityRules, edit: FieldValues): FieldValues[] {
+  const parts = new Map<string | undefined, FieldValues>();
+  for (const [path, value] of Object.entries(edit)) {
+    const member = memberPathOf(rules, path);
+    parts.set(member, { ...parts.get(member), [path]: value });
+  }
+  return [...parts.values()];
 }
 
 /** The owner's edits within one transaction. Each writes its row and its outbox entry together. */
@@ -91,8 +107,8 @@ export class RowEditor {
       changes.push({ ...change, fields: pickFields(fields, withCompanionFields(rules, Object.keys(change.fields))) });
     }
     await putRows(this.db, rows);
-    const ids = rows.map(({ id }) => id);
-    if (rules.hasFile) await queueFiles(this.db, ids, 'upload');
+    const photoIds = rows.filter(hasFile).map(({ id }) => id);
+    await queueFiles(this.db, photoIds, 'upload');
     if (await this.#reachesServer({ entity, parentId }, around.parent)) await queueChanges(this.db, changes);
     this.touched.add(entity);
   }
@@ -101,17 +117,20 @@ export class RowEditor {
   async update<Name extends EntityName>(entity: Name, id: string, given: Partial<NewFields<Name>>): Promise<void> {
     const rules = rulesOf(entity);
     const row = await findRow(this.db, id);
-    const current = row?.fields && rules.schema.parse(row.fields);
-    const changed = changedFields(current ?? {}, given);
-    const names = withCompanionFields(rules, Object.keys(changed));
-    if (current && names.length === 0) return;
     const target = { id, entity, parentId: row?.parentId ?? null };
-    const change = this.#change('update', target, pickFields({ ...current, ...changed }, names));
-    const fields = accepted(judgeChange(change, { row, parent: undefined, siblingCount: 0 }));
-    // Fields from a later release stay as they are.
-    await putRows(this.db, [{ ...target, version: row?.version ?? null, fields: { ...row?.fields, ...fields } }]);
-    if (await this.#reachesServer(target))
-      await queueChanges(this.db, [{ ...change, fields: pickFields(fields, names) }]);
+    const current = readFields(rules, row?.fields);
+    const wanted = withEdit(rules, current ?? {}, given);
+    const edits = current
+      ? apartByMember(rules, editBetween(rules, current, { ...wanted, ...rules.schema.safeParse(wanted).data }))
+      : [wanted];
+    if (edits.length === 0) return;
+    const changes = edits.map((edit) => this.#change('update', target, edit));
+    let fields = row?.fields ?? null;
+    for (const change of changes) {
+      fields = accepted(judgeChange(change, { row: row && { ...row, fields }, parent: undefined, siblingCount: 0 }));
+    }
+    await putRows(this.db, [{ ...target, version: row?.version ?? null, fields }]);
+    if (await this.#reachesServer(target)) await queueChanges(this.db, changes);
     this.touched.add(entity);
   }
 

@@ -14,9 +14,12 @@ export interface LocalTables {
     fields: string | null;
     /** The server's, kept only to hand back after a restore. */
     stamps: string | null;
+    /** For a row that this release could not read in full, the protocol of one that can. */
+    neededProtocol: number | null;
   };
   outbox: Omit<RowChange, 'fields'> & { position: Generated<number>; fields: string };
-  fileQueue: { rowId: string; direction: 'upload' | 'download' };
+  /** A photo that has moved stays as `confirm` until a sync says that the server has it. */
+  fileQueue: { rowId: string; direction: 'upload' | 'download' | 'confirm' };
   /** The rows still to offer after a restore. While it has any, nothing else is sent or pulled. */
   offerQueue: { position: Generated<number>; rowId: string };
   notSynced: Refusal & {
@@ -27,8 +30,17 @@ export interface LocalTables {
     fields: string;
     rows: string;
     refusedAt: string;
+    vehicleName: string | null;
   };
-  syncState: { epoch: string | null; cursor: number; latest: number; syncedAt: string | null };
+  syncState: {
+    epoch: string | null;
+    mark: string | null;
+    cursor: number;
+    latest: number;
+    syncedAt: string | null;
+    /** What the app spoke when the server last said that it is too old. */
+    refusedProtocol: number | null;
+  };
   /** Cached replies, paths and event ids: never synced, and deleted with the row that owns them. */
   deviceValues: { ownerId: string; key: string; value: string; savedAt: string };
 }

@@ -1,23 +1,30 @@
-import { sql } from 'kysely';
 import type { Api } from '../api/api.ts';
 import { isFailure, unreadableFailure } from '../api/call-failure.ts';
 import type { LocalStore } from '../store/local-store.ts';
-import { findRow } from '../store/local-rows.ts';
+import { anyOf, fieldOf, findRow } from '../store/local-rows.ts';
+import type { LocalDb, LocalTables } from '../store/tables.ts';
 
-interface QueuedFile {
-  id: string;
-  direction: 'upload' | 'download';
-  sha256: string;
+type QueuedFile = LocalTables['fileQueue'] & { sha256: string };
+
+async function moveFile(api: Api, store: LocalStore, { rowId, sha256 }: QueuedFile): Promise<void> {
+  const params = { id: rowId };
+  const body = await store.files.read(rowId);
+  if (body) return api.uploadFile({ params, body });
+  const bytes = await api.downloadFile({ params });
+  if ((await store.device.sha256Hex(bytes)) !== sha256) throw unreadableFailure(200);
+  await store.files.write(rowId, bytes);
 }
 
-/** Bytes that are here go up whichever way they were queued, since a restored server may have lost them. */
-async function moveFile(api: Api, store: LocalStore, { id, direction, sha256 }: QueuedFile): Promise<void> {
-  const body = await store.files.read(id);
-  if (body) return api.uploadFile({ params: { id }, body });
-  if (direction === 'upload') return;
-  const bytes = await api.downloadFile({ params: { id } });
-  if ((await store.device.sha256Hex(bytes)) !== sha256) throw unreadableFailure(200);
-  await store.files.write(id, bytes);
+function awaitConfirmation(db: LocalDb, files: QueuedFile[]): Promise<unknown> {
+  const ids = anyOf(files.map(({ rowId }) => rowId));
+  return db.updateTable('fileQueue').set({ direction: 'confirm' }).where('rowId', 'in', ids).execute();
+}
+
+/** A server that was rolled back may have lost a photo that it had, so a move ends only with a later sync's word. */
+export async function takeFileNews(db: LocalDb, asked: string[], lacked: string[]): Promise<void> {
+  if (asked.length === 0) return;
+  await db.updateTable('fileQueue').set({ direction: 'upload' }).where('rowId', 'in', anyOf(lacked)).execute();
+  await db.deleteFrom('fileQueue').where('rowId', 'in', anyOf(asked)).where('direction', '=', 'confirm').execute();
 }
 
 /**
@@ -29,19 +36,21 @@ export async function moveFiles(api: Api, store: LocalStore): Promise<void> {
   const queue = await db
     .selectFrom('fileQueue')
     .innerJoin('rows', 'rows.id', 'fileQueue.rowId')
-    .crossJoin('syncState')
-    .select(['rows.id', 'direction', 'epoch', sql<string>`fields ->> 'sha256'`.as('sha256')])
+    .select(['rowId', 'direction', fieldOf('receiptPhoto', 'sha256').as('sha256')])
     .where('version', 'is not', null)
+    .where('direction', '!=', 'confirm')
     .orderBy('direction', 'desc')
     .execute();
+  if (queue.length === 0) return;
+  const here = new Set(await store.files.list());
+  const isFetched = ({ rowId, direction }: QueuedFile): boolean => direction === 'download' && here.has(rowId);
+  await awaitConfirmation(db, queue.filter(isFetched));
   let trouble: unknown;
-  for (const file of queue) {
+  for (const file of queue.filter((queued) => !isFetched(queued))) {
     try {
       await moveFile(api, store, file);
-      // What was moved before a restore may be gone from the server, so it stays queued.
-      const isSameEpoch = sql<boolean>`(select epoch from syncState) = ${file.epoch}`;
-      await db.deleteFrom('fileQueue').where('rowId', '=', file.id).where(isSameEpoch).execute();
-      const isDeleted = !(await findRow(db, file.id))?.fields;
+      await awaitConfirmation(db, [file]);
+      const isDeleted = !(await findRow(db, file.rowId))?.fields;
       store.announce(['files', 'sync', ...(isDeleted ? ['erased'] : [])]);
     } catch (error) {
       if (!isFailure(error, 'notFound', 'refused', 'server') || error.status === 429) throw error;

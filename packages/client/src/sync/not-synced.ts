@@ -1,15 +1,28 @@
 import {
+  describeVehicle,
+  hasFile,
+  isKnownInFull,
+  joinEdits,
+  memberPathOf,
+  readFields,
   rulesOf,
+  stepsOf,
+  toOwnerRows,
+  valueAt,
   writableFields,
   type EntityName,
+  type EntityRules,
   type FieldValues,
   type Refusal,
   type RowChange,
 } from '@companion/domain';
 import type { DevicePorts } from '../ports.ts';
+import { EditRefused } from '../store/edit-refused.ts';
 import { findRow, type LiveRow } from '../store/local-rows.ts';
 import type { LocalStore } from '../store/local-store.ts';
+import type { RowEditor } from '../store/row-editor.ts';
 import type { LocalDb } from '../store/tables.ts';
+import { subjectRowId } from '../vehicles/derived-row-id.ts';
 
 /** Work that the server would not take. It stays until the owner retries or discards it. */
 export interface NotSyncedItem extends Refusal {
@@ -23,17 +36,33 @@ export interface NotSyncedItem extends Refusal {
   /** The row as the owner last saw it, then its children. */
   rows: LiveRow[];
   refusedAt: string;
+  /** The vehicle that it was entered for, which may be gone by now. */
+  vehicleName: string | null;
 }
 
+async function vehicleNameAbove(db: LocalDb, id: string | null): Promise<string | null> {
+  const row = await findRow(db, id);
+  if (!row) return null;
+  const [vehicle] = toOwnerRows('vehicle', [row]);
+  return vehicle ? `${vehicle.nickname} (${describeVehicle(vehicle)})` : vehicleNameAbove(db, row.parentId);
+}
+
+/** Call it while the rows above are still there. */
 export async function holdBack(
   db: LocalDb,
   device: DevicePorts,
-  item: Omit<NotSyncedItem, 'id' | 'refusedAt'>,
+  item: Omit<NotSyncedItem, 'id' | 'refusedAt' | 'vehicleName'>,
 ): Promise<void> {
-  const stored = { ...item, fields: JSON.stringify(item.fields), rows: JSON.stringify(item.rows) };
+  // Typing queues a change at every pause. Refused for one cause, they are one thing to the owner.
+  const sameCause = db.deleteFrom('notSynced').where('rowId', '=', item.rowId).where('detail', '=', item.detail);
+  const earlier =
+    item.action === 'update' ? await sameCause.where('action', '=', 'update').returningAll().execute() : [];
+  const fields = earlier.reduce((later, held) => joinEdits(JSON.parse(held.fields), later), item.fields);
+  const stored = { ...item, fields: JSON.stringify(fields), rows: earlier[0]?.rows ?? JSON.stringify(item.rows) };
+  const vehicleName = await vehicleNameAbove(db, item.rowId);
   await db
     .insertInto('notSynced')
-    .values({ ...stored, id: device.newId(), refusedAt: device.now().toISOString() })
+    .values({ ...stored, vehicleName, id: device.newId(), refusedAt: device.now().toISOString() })
     .execute();
 }
 
@@ -74,18 +103,47 @@ export function discardNotSynced(store: LocalStore, item: NotSyncedItem): Promis
   });
 }
 
+/** A list member that another phone has removed comes back with the edit to it, as this phone last had it. */
+async function editAgain(editor: RowEditor, rules: EntityRules, { rowId, rows, fields }: NotSyncedItem): Promise<void> {
+  const [before, now] = [
+    readFields(rules, rows[0]?.fields),
+    readFields(rules, (await findRow(editor.db, rowId))?.fields),
+  ];
+  const members = Object.keys(fields).flatMap((path) => memberPathOf(rules, path) ?? []);
+  const removed = members.filter((path) => valueAt(now, stepsOf(path)) === undefined);
+  const back = removed.map((path) => [path, valueAt(before, stepsOf(path)) ?? { id: stepsOf(path).at(-1) }]);
+  await editor.update(rows[0]?.entity as EntityName, rowId, { ...Object.fromEntries(back), ...fields });
+}
+
+/** Under a new parent, a row whose id comes from its subject must not pass for the one that is there. */
+async function idOfCopy(store: LocalStore, row: LiveRow, parentId: string | null): Promise<string> {
+  const rules = rulesOf(row.entity);
+  if (!rules?.subjectOf || row.parentId === parentId) return store.device.newId();
+  const id = await subjectRowId(store.device, row.entity as EntityName, parentId, row.fields);
+  const known = await findRow(await store.db(), id);
+  if (!known?.fields) return known ? store.device.newId() : id;
+  throw new EditRefused({ reason: 'limit', detail: `That vehicle has its own ${rules.label.toLowerCase()} already.` });
+}
+
 /** Queues the work again, under another parent if its own is gone. */
 export async function retryNotSynced(store: LocalStore, item: NotSyncedItem, parentId = item.parentId): Promise<void> {
+  const remade = item.action === 'create' ? item.rows : [];
+  if (!remade.every(({ entity, fields }) => isKnownInFull(rulesOf(entity), fields))) {
+    const detail = 'Part of this was entered with a newer version of the app. Update the app, then retry.';
+    throw new EditRefused({ reason: 'invalid', detail });
+  }
   // A deleted id stays deleted, so those rows come back as copies. Others keep their ids, which may be fixed ones.
   const isCopy = parentId !== item.parentId || (await findRow(await store.db(), item.rowId))?.fields === null;
   const ids = new Map<string | null, string>();
+  const parentOf = (row: LiveRow): string | null =>
+    row.id === item.rowId ? parentId : (ids.get(row.parentId) ?? null);
   const files = new Map<string, Uint8Array>();
-  for (const { id, entity } of item.action === 'create' ? item.rows : []) {
-    const bytes = rulesOf(entity)?.hasFile && (await store.files.read(id));
+  for (const row of remade) {
+    const bytes = hasFile(row) && (await store.files.read(row.id));
     // A photo that never reached this phone would be a row that no phone can ever show.
     if (bytes === null) continue;
-    const newId = isCopy ? store.device.newId() : id;
-    ids.set(id, newId);
+    const newId = isCopy ? await idOfCopy(store, row, parentOf(row)) : row.id;
+    ids.set(row.id, newId);
     if (bytes && isCopy) files.set(newId, bytes);
   }
   await store.withNewFiles(files, async (editor) => {
@@ -93,10 +151,9 @@ export async function retryNotSynced(store: LocalStore, item: NotSyncedItem, par
     const taken = await editor.db.deleteFrom('notSynced').where('id', '=', item.id).returning('id').execute();
     if (taken.length === 0) return;
     if (item.action === 'delete') await editor.remove(item.rowId);
-    if (item.action === 'update') await editor.update(item.rows[0]?.entity as EntityName, item.rowId, item.fields);
-    for (const row of item.rows.filter(({ id }) => ids.has(id))) {
-      const newParentId = row.id === item.rowId ? parentId : (ids.get(row.parentId) ?? null);
-      await editor.create(row.entity as EntityName, newParentId, writableFields(row), ids.get(row.id));
+    if (item.action === 'update') await editAgain(editor, rulesOf(item.rows[0]?.entity as EntityName), item);
+    for (const row of remade.filter(({ id }) => ids.has(id))) {
+      await editor.create(row.entity as EntityName, parentOf(row), writableFields(row), ids.get(row.id));
     }
   });
 }

@@ -1,4 +1,11 @@
-import { depthOf, entities, inBatches, type OfferedRow, type OfferOutcome } from '@companion/domain';
+import {
+  entities,
+  inBatches,
+  SYNC_PROTOCOL,
+  type OfferedRow,
+  type OfferOutcome,
+  type ServerStanding,
+} from '@companion/domain';
 import { sql } from 'kysely';
 import type { Api } from '../api/api.ts';
 import { unreadableFailure } from '../api/call-failure.ts';
@@ -7,40 +14,37 @@ import { anyOf, forgetRows, liveFamilies, queueFiles } from '../store/local-rows
 import type { LocalStore } from '../store/local-store.ts';
 import type { LocalDb } from '../store/tables.ts';
 import { BatchSize, TOO_LARGE } from './batches.ts';
-import { groupForOwner, holdRows } from './not-synced.ts';
+import { groupForOwner, holdBack, holdRows } from './not-synced.ts';
 
 /**
- * Moves to the epoch that a restore began, deleting nothing, and queues every row that the server ever had.
+ * Starts again from where a restored server stands, deleting nothing, and queues every row that it ever had.
  * Parents go first. Among equals deletes do, since they free a VIN or a place under a limit.
  */
-export function startOffering(db: LocalDb, epoch: string): Promise<void> {
-  const depths = JSON.stringify(Object.fromEntries(Object.keys(entities).map((name) => [name, depthOf(name)])));
+export function startOffering(db: LocalDb, { epoch, mark }: ServerStanding): Promise<void> {
   return db.transaction().execute(async (trx) => {
-    await trx.updateTable('syncState').set({ epoch, cursor: 0, latest: 0 }).execute();
+    await trx.updateTable('syncState').set({ epoch, mark, cursor: 0, latest: 0 }).execute();
     await trx.deleteFrom('offerQueue').execute();
-    await sql`insert into offerQueue (rowId) select id from rows where version is not null
-      order by ${depths} ->> entity nulls last, fields is not null, version`.execute(trx);
+    await sql`with recursive above(id, parentId) as (
+        select id, parentId from rows where version is not null
+        union select above.id, rows.parentId from above join rows on rows.id = above.parentId
+      ) insert into offerQueue (rowId) select id from above cross join rows using (id) group by id
+      order by count(above.parentId), fields is not null, version`.execute(trx);
   });
 }
 
-/** A batch ends where the depth changes, because a vehicle's outcome can give its children another parent. */
-async function nextOffers(db: LocalDb, size: BatchSize): Promise<{ epoch: string; offers: OfferedRow[] }> {
+/** Vehicles go apart from what lies below them, because a vehicle's outcome can give its children another parent. */
+async function nextOffers(db: LocalDb, size: BatchSize): Promise<OfferedRow[]> {
   const queued = await db
     .selectFrom('offerQueue')
     .innerJoin('rows', 'rows.id', 'offerQueue.rowId')
-    .crossJoin('syncState')
-    .select(['epoch', 'id', 'entity', 'parentId', 'fields', 'stamps'])
+    .select(['id', 'entity', 'parentId', 'fields', 'stamps'])
     .orderBy('position')
     .limit(size.most)
     .execute();
-  const offers = size
-    .fit(queued.filter(({ entity }) => depthOf(entity) === depthOf(queued[0]?.entity ?? entity)))
-    .map(({ epoch: _epoch, ...row }) => ({
-      ...row,
-      fields: JSON.parse(row.fields ?? 'null'),
-      stamps: row.stamps ?? '{}',
-    }));
-  return { epoch: queued[0]?.epoch ?? '', offers };
+  const areAtTop = queued[0]?.parentId === null;
+  return size
+    .fit(queued.filter(({ parentId }) => (parentId === null) === areAtTop))
+    .map((row) => ({ ...row, fields: JSON.parse(row.fields ?? 'null'), stamps: row.stamps ?? '{}' }));
 }
 
 /** The same VIN was added again after the restore. This phone's rows and unsent work move to that vehicle. */
@@ -64,8 +68,12 @@ async function takeOutcomes(db: LocalDb, device: DevicePorts, outcomes: OfferOut
   const wanted = outcomes.flatMap(({ rowId, wantsFile }) => (wantsFile ? rowId : []));
   const stillHere = (await liveFamilies(db, wanted)).map(({ id }) => id);
   await queueFiles(db, stillHere, 'upload');
-  for (const { rowId, refusal, sameAs } of outcomes) {
+  for (const { rowId, refusal, sameAs, leftOut } of outcomes) {
     if (sameAs) await adoptId(db, rowId, sameAs);
+    const [row] = leftOut ? await liveFamilies(db, [sameAs ?? rowId]) : [];
+    if (leftOut && row) {
+      await holdBack(db, device, { ...leftOut, action: 'update', rowId: row.id, parentId: row.parentId, rows: [row] });
+    }
     if (!refusal) continue;
     const family = await liveFamilies(db, [rowId]);
     for (const group of groupForOwner(family)) await holdRows(db, device, group, refusal);
@@ -79,16 +87,21 @@ export async function offerRows(api: Api, store: LocalStore): Promise<void> {
   const db = await store.db();
   const size = new BatchSize();
   for (;;) {
-    const { epoch, offers } = await nextOffers(db, size);
+    const offers = await nextOffers(db, size);
     if (offers.length === 0) return;
-    const { sent, reply } = await size.send(offers, (rows) => api.offerRows({ body: { epoch, rows } }));
-    if (reply && reply.epoch !== epoch) {
-      await startOffering(db, reply.epoch);
+    const { epoch, mark } = await db.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
+    const standing = { protocol: SYNC_PROTOCOL, epoch, mark };
+    const { sent, reply } = await size.send(offers, (rows) => api.offerRows({ body: { ...standing, rows } }));
+    if (reply?.restored) {
+      await startOffering(db, reply);
       continue;
     }
     const outcomes = reply?.outcomes ?? sent.map(({ id }) => ({ rowId: id, refusal: TOO_LARGE }));
     if (outcomes.length !== sent.length) throw unreadableFailure(200);
-    await db.transaction().execute((trx) => takeOutcomes(trx, store.device, outcomes));
+    await db.transaction().execute(async (trx) => {
+      await takeOutcomes(trx, store.device, outcomes);
+      if (reply) await trx.updateTable('syncState').set({ mark: reply.mark }).execute();
+    });
     store.announce([...Object.keys(entities), 'erased', 'sync']);
   }
 }

@@ -1,4 +1,13 @@
-import { parentsFirst, rulesOf, type Refusal, type RowChange, type SyncedRow, type SyncReply } from '@companion/domain';
+import {
+  editStored,
+  hasFile,
+  rulesOf,
+  SYNC_PROTOCOL,
+  type Refusal,
+  type RowChange,
+  type SyncedRow,
+  type SyncReply,
+} from '@companion/domain';
 import type { DevicePorts } from '../ports.ts';
 import {
   anyOf,
@@ -28,7 +37,7 @@ async function takeDeletions(db: LocalDb, device: DevicePorts, rows: SyncedRow[]
     const [root] = group;
     if (!group.some(({ id }) => unsent.has(id))) continue;
     const gone = deleted.includes(root.parentId ?? '') ? rulesOf(root.entity)?.parent : root.entity;
-    const detail = `The ${rulesOf(gone ?? '')?.label.toLowerCase()} was deleted on another device.`;
+    const detail = `The ${rulesOf(gone ?? '')?.label.toLowerCase() ?? 'entry'} was deleted on another device.`;
     await holdRows(db, device, group, { reason: 'deleted', detail });
   }
   await eraseRows(db, idsOf(family));
@@ -58,19 +67,26 @@ async function takeRefusal(
 }
 
 /** Stores the server's rows with this phone's pending changes laid over them. */
-async function takeRows(db: LocalDb, rows: SyncedRow[]): Promise<void> {
+async function takeRows(db: LocalDb, { rows, protocol }: SyncReply): Promise<void> {
   if (rows.length === 0) return;
   const ids = anyOf(idsOf(rows));
   const queued = await db.selectFrom('outbox').selectAll().where('rowId', 'in', ids).orderBy('position').execute();
-  // Every row's parents are in the reply, so a pending delete above a row is seen before the row.
-  const shown = new Map<string | null, SyncedRow>([...rows].sort(parentsFirst).map((row) => [row.id, { ...row }]));
-  for (const change of queued.map(toChange)) {
-    const row = shown.get(change.rowId);
-    if (row?.fields) row.fields = change.action === 'delete' ? null : { ...row.fields, ...change.fields };
+  const laterProtocol = Math.max(protocol, SYNC_PROTOCOL + 1);
+  const shown = new Map<string | null, SyncedRow & { neededProtocol: number }>();
+  for (const row of rows) {
+    const isUnderstood = !row.fields || rulesOf(row.entity)?.schema.safeParse(row.fields).success;
+    shown.set(row.id, { ...row, neededProtocol: isUnderstood ? 0 : laterProtocol });
   }
-  for (const row of shown.values()) if (shown.get(row.parentId)?.fields === null) row.fields = null;
+  for (const change of queued.map(toChange)) {
+    const [row, rules] = [shown.get(change.rowId), rulesOf(change.entity)];
+    if (row?.fields && rules)
+      row.fields = change.action === 'delete' ? null : editStored(rules, row.fields, change.fields);
+  }
+  // Every row's parents are in the reply, so a pending delete above a row is seen here.
+  const isGone = (row?: SyncedRow): boolean => row !== undefined && (!row.fields || isGone(shown.get(row.parentId)));
+  for (const row of shown.values()) if (isGone(row)) row.fields = null;
 
-  const photos = idsOf([...shown.values()].filter((row) => row.fields && rulesOf(row.entity)?.hasFile));
+  const photos = idsOf([...shown.values()].filter(hasFile));
   if (photos.length > 0) {
     const here = new Set(idsOf(await liveFamilies(db, photos)));
     const arriving = photos.filter((id) => !here.has(id));
@@ -101,10 +117,11 @@ export async function takeReply(
     // The row's children were erased here with it, and only a full pull brings them back.
     if (change.action === 'delete') cursor = 0;
   }
-  await takeRows(db, reply.rows);
+  await takeRows(db, reply);
+  const { epoch, mark, latest } = reply;
   await db
     .updateTable('syncState')
-    .set({ epoch: reply.epoch, cursor, latest: reply.latest, ...(cursor >= reply.latest && { syncedAt: now }) })
+    .set({ epoch, mark, cursor, latest, refusedProtocol: null, ...(cursor >= latest && { syncedAt: now }) })
     .execute();
   const erased = removed.flat();
   return [...[...reply.rows, ...erased].map(({ entity }) => entity), ...(erased.length > 0 ? ['erased'] : [])];

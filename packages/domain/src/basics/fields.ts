@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { instantSchema } from './calendar-day.ts';
+import { labelled, unshown } from '../sync/field-labels.ts';
+import { formatInstant, instantSchema } from './calendar-day.ts';
 import { formatCount } from './distance.ts';
 
 export const rowIdSchema = z.uuid();
@@ -22,8 +23,10 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
 
 /** For a row whose position may be unknown. */
 export const optionalCoordinateFields = {
-  lat: coordinatesSchema.shape.lat.nullable().default(null),
-  lng: coordinatesSchema.shape.lng.nullable().default(null),
+  lat: labelled('Position', coordinatesSchema.shape.lat.nullable().default(null), (lat, row) =>
+    formatCoordinates({ lat, lng: Number(row.lng) }),
+  ),
+  lng: unshown(coordinatesSchema.shape.lng.nullable().default(null)),
 };
 
 export const phoneNumberSchema = textOfAtMost(30).regex(
@@ -37,9 +40,9 @@ export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
 
 /** What every photo's row says about its file. */
 export const photoFields = {
-  sha256: z.string().regex(/^[0-9a-f]{64}$/),
-  sizeBytes: z.int().min(1).max(MAX_PHOTO_BYTES, 'This photo is too large.'),
-  width: z.int().min(1).max(20_000),
-  height: z.int().min(1).max(20_000),
-  takenAt: instantSchema,
+  sha256: unshown(z.string().regex(/^[0-9a-f]{64}$/)),
+  sizeBytes: unshown(z.int().min(1).max(MAX_PHOTO_BYTES, 'This photo is too large.')),
+  width: unshown(z.int().min(1).max(20_000)),
+  height: unshown(z.int().min(1).max(20_000)),
+  takenAt: labelled('Taken', instantSchema, formatInstant),
 };

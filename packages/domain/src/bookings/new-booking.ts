@@ -2,7 +2,7 @@ import type { Problem } from '../contract/endpoint.ts';
 import type { Dealer } from '../dealers/dealer.ts';
 import { LEFT_NETWORK_MESSAGE } from '../dealers/endpoints.ts';
 import type { Recall } from '../recalls/endpoints.ts';
-import { changedFields } from '../sync/changed-fields.ts';
+import { changedFields } from '../sync/field-paths.ts';
 import type { OwnerRow } from '../sync/entities.ts';
 import { limitRefusal } from '../sync/judge-change.ts';
 import type { NewBooking } from './endpoints.ts';

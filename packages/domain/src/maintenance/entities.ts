@@ -1,24 +1,28 @@
 import { z } from 'zod';
-import { calendarDaySchema } from '../basics/calendar-day.ts';
-import { distanceUnitSchema } from '../basics/distance.ts';
+import { distanceUnitSchema, formatCount } from '../basics/distance.ts';
 import { photoFields, textOfAtMost } from '../basics/fields.ts';
+import { formatCents } from '../basics/typed-number.ts';
 import { defineEntity } from '../sync/define-entity.ts';
-import { MAX_ODOMETER, odometerSchema } from '../vehicles/odometer.ts';
-import { serviceListSchema, serviceTypeSchema } from './service-types.ts';
+import { labelled, unshown } from '../sync/field-labels.ts';
+import { odometerEntryFields } from '../vehicles/entities.ts';
+import { MAX_ODOMETER } from '../vehicles/odometer.ts';
+import { formatServices, serviceKey, serviceListSchema, serviceTypeLabel, serviceTypeSchema } from './service-types.ts';
 
 export const recordEntity = defineEntity({
   label: 'Maintenance record',
   parent: 'vehicle',
   schema: z.object({
-    date: calendarDaySchema,
-    odometer: odometerSchema,
-    odometerUnit: distanceUnitSchema,
-    serviceTypes: serviceListSchema,
-    notes: textOfAtMost(1_000).default(''),
+    ...odometerEntryFields,
+    serviceTypes: labelled('Services', serviceListSchema, formatServices),
+    notes: labelled('Notes', textOfAtMost(1_000).default('')),
     /** 0 is free, as a recall repair is; null is not recorded. */
-    costCents: z.int().min(0).max(99_999_999, 'Enter a cost under $1,000,000.').nullable().default(null),
-    performedBy: textOfAtMost(100).default(''),
-    source: z.enum(['user', 'dealer']).default('user'),
+    costCents: labelled(
+      'Cost',
+      z.int().min(0).max(99_999_999, 'Enter a cost under $1,000,000.').nullable().default(null),
+      formatCents,
+    ),
+    performedBy: labelled('Where it was done', textOfAtMost(100).default('')),
+    source: unshown(z.enum(['user', 'dealer']).default('user')),
   }),
   serverFields: ['source'],
   together: [['odometer', 'odometerUnit']],
@@ -30,7 +34,6 @@ export const receiptPhotoEntity = defineEntity({
   label: 'Receipt photo',
   parent: 'record',
   schema: z.object(photoFields),
-  hasFile: true,
   maxPerParent: 10,
 });
 
@@ -41,12 +44,19 @@ export const scheduleChoiceEntity = defineEntity({
   label: 'Schedule item',
   parent: 'vehicle',
   schema: z.object({
-    serviceType: serviceTypeSchema,
-    intervalDistance: z.int().min(1).max(MAX_ODOMETER).nullable().default(null),
-    intervalUnit: distanceUnitSchema.default('mi'),
-    intervalMonths: z.int().min(1).max(MAX_INTERVAL_MONTHS).nullable().default(null),
-    enabled: z.boolean().default(true),
+    serviceType: labelled('Service', serviceTypeSchema, serviceTypeLabel),
+    intervalDistance: labelled(
+      'Due every',
+      z.int().min(1).max(MAX_ODOMETER).nullable().default(null),
+      (distance, row) => `${formatCount(distance)} ${row.intervalUnit}`,
+    ),
+    intervalUnit: unshown(distanceUnitSchema.default('mi')),
+    intervalMonths: labelled('Due every', z.int().min(1).max(MAX_INTERVAL_MONTHS).nullable().default(null), (months) =>
+      months === 1 ? '1 month' : `${months} months`,
+    ),
+    enabled: labelled('Tracked', z.boolean().default(true)),
   }),
   together: [['intervalDistance', 'intervalUnit', 'intervalMonths']],
+  subjectOf: ({ serviceType }) => serviceKey(serviceType),
   maxPerParent: 200,
 });

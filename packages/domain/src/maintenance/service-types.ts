@@ -39,6 +39,10 @@ export function serviceTypeLabel(serviceType: string): string {
   return labels.get(serviceType) ?? serviceType;
 }
 
+export function formatServices(serviceTypes: readonly string[]): string {
+  return serviceTypes.map(serviceTypeLabel).join(', ');
+}
+
 /** Owners type their own names in any case, and those are still one service. */
 export function serviceKey(serviceType: string): string {
   return serviceType.trim().toLowerCase();

@@ -7,6 +7,8 @@ import { receiptPhotoEntity, recordEntity, scheduleChoiceEntity } from '../maint
 import { roadsideRequestEntity } from '../roadside/entities.ts';
 import { readingEntity, vehicleEntity } from '../vehicles/entities.ts';
 import type { EntityRules } from './define-entity.ts';
+import type { SyncedRow } from './endpoints.ts';
+import { readFields } from './read-fields.ts';
 
 /** Everything that an owner keeps, parents before children. The names are stored, so they never change. */
 export const entities = {
@@ -32,31 +34,25 @@ export type NewFields<Name extends EntityName> = z.input<(typeof entities)[Name]
 /** A live row, as features use it. */
 export type OwnerRow<Name extends EntityName> = Fields<Name> & { id: string; parentId: string | null };
 
-const rulesByName = new Map<string, EntityRules>(Object.entries(entities));
-
 /** Undefined for an entity that a later release added. */
 export function rulesOf(name: EntityName): EntityRules;
 export function rulesOf(name: string): EntityRules | undefined;
 export function rulesOf(name: string): EntityRules | undefined {
-  return rulesByName.get(name);
+  return Object.hasOwn(entities, name) ? entities[name as EntityName] : undefined;
 }
 
-/** A sort order that puts every parent before its children. */
-export function parentsFirst(a: { entity: string }, b: { entity: string }): number {
-  return depthOf(a.entity) - depthOf(b.entity);
+/** Told from the row and not from its entity, so that the photos of a later release's entities travel too. */
+export function hasFile({ fields }: Pick<SyncedRow, 'fields'>): boolean {
+  return typeof fields?.sha256 === 'string';
 }
 
-/** 0 for what belongs to the account alone. An entity from a later release comes last. */
-export function depthOf(entity: string): number {
-  const parent = rulesOf(entity)?.parent;
-  if (parent === undefined) return Number.MAX_SAFE_INTEGER;
-  return parent === null ? 0 : depthOf(parent) + 1;
-}
-
-export function toOwnerRow<Name extends EntityName>(
+/** The live rows of an entity, without any that only a later release can read. */
+export function toOwnerRows<Name extends EntityName>(
   entity: Name,
-  stored: { id: string; parentId: string | null; fields: unknown },
-): OwnerRow<Name> {
-  const fields = entities[entity].schema.parse(stored.fields) as Fields<Name>;
-  return { ...fields, id: stored.id, parentId: stored.parentId };
+  stored: Omit<SyncedRow, 'version'>[],
+): OwnerRow<Name>[] {
+  return stored.flatMap((row) => {
+    const fields = row.entity === entity && (readFields(rulesOf(entity), row.fields) as Fields<Name> | null);
+    return fields ? [{ ...fields, id: row.id, parentId: row.parentId }] : [];
+  });
 }

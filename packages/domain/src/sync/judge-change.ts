@@ -1,7 +1,21 @@
 import { formatCount } from '../basics/distance.ts';
 import type { EntityRules } from './define-entity.ts';
-import type { FieldValues, Refusal, RowChange, SyncedRow } from './endpoints.ts';
+import type { FieldValues, Refusal, RefusalReason, RowChange, SyncedRow } from './endpoints.ts';
 import { rulesOf } from './entities.ts';
+import { labelOf } from './field-labels.ts';
+import {
+  fieldNameOf,
+  memberPathOf,
+  pickFields,
+  schemaBelow,
+  stepsOf,
+  valueAt,
+  withCompanionFields,
+  withEdit,
+} from './field-paths.ts';
+import { filledIn, readFields } from './read-fields.ts';
+
+const MAX_PATHS_PER_CHANGE = 200;
 
 type KnownRow = Pick<SyncedRow, 'entity' | 'parentId' | 'fields'>;
 
@@ -15,7 +29,7 @@ export interface ChangeSurroundings {
 /** The row's fields after the change, null if it is now deleted, or why it is refused. */
 export type Verdict = { fields: FieldValues | null; refusal?: undefined } | { refusal: Refusal };
 
-function refuse(reason: Refusal['reason'], detail: string): Verdict {
+function refuse(reason: RefusalReason, detail: string): Verdict {
   return { refusal: { reason, detail } };
 }
 
@@ -23,42 +37,61 @@ function nounOf(rules: EntityRules | undefined): string {
   return rules?.label.toLowerCase() ?? 'item';
 }
 
-function ownerMayWrite(rules: EntityRules, field: string): boolean {
-  return Object.hasOwn(rules.schema.shape, field) && !rules.serverFields?.includes(field);
-}
-
-export function pickFields(fields: FieldValues | null, names: string[]): FieldValues {
-  return Object.fromEntries(names.map((name) => [name, fields?.[name]]));
+export function ownerMayWrite(rules: EntityRules, path: string): boolean {
+  const isKnown = stepsOf(path).reduce(schemaBelow, rules.schema) !== undefined;
+  return isKnown && !rules.serverFields?.includes(fieldNameOf(path));
 }
 
 /** The part of a row that its owner may send. */
 export function writableFields({ entity, fields }: Pick<SyncedRow, 'entity' | 'fields'>): FieldValues {
   const rules = rulesOf(entity);
-  const names = Object.keys(fields ?? {}).filter((name) => rules && ownerMayWrite(rules, name));
-  return pickFields(fields, names);
+  return Object.fromEntries(Object.entries(fields ?? {}).filter(([name]) => rules && ownerMayWrite(rules, name)));
 }
 
-/** The named fields, and those that must travel with them. */
-export function withCompanionFields(rules: EntityRules, names: string[]): string[] {
-  const groups = rules.together?.filter((group) => group.some((field) => names.includes(field))) ?? [];
-  return [...new Set([...names, ...groups.flat()])];
+/** What is wrong with an edit, whatever values it holds. */
+function faultInPaths(rules: EntityRules, paths: string[], isNewRow: boolean): string | undefined {
+  if (paths.length > MAX_PATHS_PER_CHANGE) return 'This change has too many parts.';
+  if (!paths.every((path) => ownerMayWrite(rules, path) && (!isNewRow || path === fieldNameOf(path)))) {
+    return `Part of this ${nounOf(rules)} can't be changed from the app.`;
+  }
+  const isWhole = isNewRow || withCompanionFields(rules, paths).every((path) => paths.includes(path));
+  return isWhole ? undefined : 'This change left out a value that goes with it.';
 }
 
-/** Merges by field, so two phones' edits to different fields both survive. */
-export function judgeFields(rules: EntityRules, changed: FieldValues, current: FieldValues | undefined): Verdict {
-  const names = Object.keys(changed);
-  if (!names.every((field) => ownerMayWrite(rules, field))) {
-    return refuse('invalid', `Part of this ${nounOf(rules)} can't be changed from the app.`);
-  }
-  if (current && withCompanionFields(rules, names).length > names.length) {
-    return refuse('invalid', 'This change left out a value that goes with it.');
-  }
-  const merged = { ...current, ...changed };
-  if (current && rules.hasFile && (merged.sha256 !== current.sha256 || merged.sizeBytes !== current.sizeBytes)) {
+function judgeEdit(rules: EntityRules, edit: FieldValues, stored: FieldValues): Verdict {
+  const before = readFields(rules, stored);
+  if (!before) return refuse('invalid', `Update the app to change this ${nounOf(rules)}.`);
+  const paths = Object.keys(edit);
+  const edited = withEdit(rules, before, edit);
+  if (edited.sha256 !== before.sha256 || edited.sizeBytes !== before.sizeBytes) {
     return refuse('invalid', "A photo can't be swapped. Add a new one instead.");
   }
-  const parsed = rules.schema.safeParse(merged);
-  return parsed.success ? { fields: parsed.data } : refuse('invalid', parsed.error.issues[0]?.message ?? 'Not valid.');
+  const orphan = paths.find((path) => {
+    const member = memberPathOf(rules, path);
+    return member !== undefined && member !== path && valueAt(edited, stepsOf(member)) === undefined;
+  });
+  if (orphan) {
+    const list = labelOf(rules.schema.shape[fieldNameOf(orphan)]);
+    return refuse('deleted', `This ${list?.toLowerCase()} was removed on another device.`);
+  }
+  const { data, error } = rules.schema.safeParse(edited);
+  // A later release may allow more in a field, which is no fault of an edit to another.
+  const touched = paths.map(fieldNameOf);
+  const issue = error?.issues.find(({ code, path }) => code !== 'too_big' || touched.includes(String(path[0])));
+  if (issue) return refuse('invalid', issue.message);
+  const after = data ?? readFields(rules, edited) ?? edited;
+  const written = pickFields(after, paths);
+  if (paths.some((path) => written[path] === null && edit[path] !== null)) return refuse('invalid', 'Not valid.');
+  return { fields: withEdit(rules, filledIn(stored, before) as FieldValues, written) };
+}
+
+/** Merges by value and list member, so two phones' edits to different things both survive. */
+export function judgeFields(rules: EntityRules, edit: FieldValues, stored: FieldValues | undefined): Verdict {
+  const fault = faultInPaths(rules, Object.keys(edit), !stored);
+  if (fault) return refuse('invalid', fault);
+  if (stored) return judgeEdit(rules, edit, stored);
+  const { data, error } = rules.schema.safeParse(edit);
+  return data ? { fields: data } : refuse('invalid', error.issues[0]?.message ?? 'Not valid.');
 }
 
 function judgeNewRow(rules: EntityRules, change: RowChange, { parent, siblingCount }: ChangeSurroundings): Verdict {

@@ -1,6 +1,6 @@
 import { formatCount } from '../basics/distance.ts';
 import type { Refusal, SyncedRow } from './endpoints.ts';
-import { rulesOf } from './entities.ts';
+import { hasFile } from './entities.ts';
 
 const MB = 1024 * 1024;
 
@@ -19,13 +19,13 @@ const NO_ROOM: Record<keyof AccountUsage, string> = {
   photoBytes: `This account has used its ${ACCOUNT_LIMITS.photoBytes / MB / 1024} GB for photos. Delete some to make room.`,
 };
 
-type Content = Pick<SyncedRow, 'entity' | 'fields'>;
+type Content = Pick<SyncedRow, 'fields'>;
 
 function usageOf(row: Content | undefined): AccountUsage {
   return {
     rowCount: row ? 1 : 0,
     textSize: row?.fields ? JSON.stringify(row.fields).length : 0,
-    photoBytes: row?.fields && rulesOf(row.entity)?.hasFile ? Number(row.fields.sizeBytes) : 0,
+    photoBytes: row && hasFile(row) ? Number(row.fields?.sizeBytes) : 0,
   };
 }
 

@@ -1,46 +1,54 @@
 import { z } from 'zod';
-import { calendarDaySchema, instantSchema } from '../basics/calendar-day.ts';
-import { distanceUnitSchema } from '../basics/distance.ts';
+import { calendarDaySchema, formatDay, formatInstant, instantSchema } from '../basics/calendar-day.ts';
+import { distanceUnitSchema, formatCount } from '../basics/distance.ts';
 import { rowIdSchema, textOfAtMost } from '../basics/fields.ts';
 import { dealerIdSchema } from '../dealers/dealer.ts';
 import { defineEntity } from '../sync/define-entity.ts';
+import { labelled, unshown } from '../sync/field-labels.ts';
 import { odometerSchema } from './odometer.ts';
 
 export const vehicleEntity = defineEntity({
   label: 'Vehicle',
   parent: null,
   schema: z.object({
-    vin: z.string(),
-    year: z.int(),
-    make: z.string(),
-    model: z.string(),
+    vin: labelled('VIN', z.string()),
+    year: labelled('Year', z.int()),
+    make: labelled('Make', z.string()),
+    model: labelled('Model', z.string()),
     /** The VIN data gave no model, so recalls cannot be matched with certainty. */
-    modelFromOwner: z.boolean().default(false),
-    trim: textOfAtMost(100).nullable().default(null),
-    nickname: textOfAtMost(60).trim().min(1, 'Enter a nickname.'),
-    odometerUnit: distanceUnitSchema,
-    plate: textOfAtMost(15).default(''),
-    color: textOfAtMost(30).default(''),
-    preferredDealerId: dealerIdSchema.nullable().default(null),
-    createdAt: instantSchema,
+    modelFromOwner: unshown(z.boolean().default(false)),
+    trim: labelled('Trim', textOfAtMost(100).nullable().default(null)),
+    nickname: labelled('Nickname', textOfAtMost(60).trim().min(1, 'Enter a nickname.')),
+    odometerUnit: labelled('Distance unit', distanceUnitSchema),
+    plate: labelled('License plate', textOfAtMost(15).default('')),
+    color: labelled('Color', textOfAtMost(30).default('')),
+    preferredDealerId: labelled('Preferred dealer', dealerIdSchema.nullable().default(null), () => 'Chosen'),
+    createdAt: labelled('Added', instantSchema, formatInstant),
   }),
   serverFields: ['vin', 'year', 'make', 'model', 'modelFromOwner', 'createdAt'],
   createdOnline: true,
   maxPerParent: 100,
 });
 
+/** What a reading and a record both say about the odometer. */
+export const odometerEntryFields = {
+  date: labelled('Date', calendarDaySchema, formatDay),
+  odometer: labelled('Odometer', odometerSchema, (figure, row) => `${formatCount(figure)} ${row.odometerUnit}`),
+  odometerUnit: unshown(distanceUnitSchema),
+};
+
 export const readingEntity = defineEntity({
   label: 'Odometer reading',
   parent: 'vehicle',
   schema: z.object({
-    date: calendarDaySchema,
-    odometer: odometerSchema,
-    odometerUnit: distanceUnitSchema,
-    overrides: z
-      .array(z.object({ id: rowIdSchema, odometer: odometerSchema }))
-      .max(20_000)
-      .default([]),
+    ...odometerEntryFields,
+    overrides: unshown(
+      z
+        .array(z.object({ id: rowIdSchema, odometer: odometerSchema }))
+        .max(20_000)
+        .default([]),
+    ),
   }),
-  together: [['odometer', 'odometerUnit']],
+  together: [['odometer', 'odometerUnit'], ['overrides']],
   maxPerParent: 10_000,
 });

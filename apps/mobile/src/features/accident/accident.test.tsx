@@ -188,3 +188,24 @@ test('a caption is synced as one change, and survives the end of the app in mid-
   await waitFor(() => expect(photos()).toMatchObject([{ fields: { caption: 'Nort' } }]));
   expect(edits.mock.calls.length).toBeLessThan(3);
 });
+
+test('typing in an open report undoes nothing that another phone put beside it', async () => {
+  const id = await openFlow();
+  await fillIn('Their name', 'Other driver');
+  await waitFor(() => expect(reportsOf(id)).toHaveLength(1));
+  const [{ id: reportId }] = reportsOf(id);
+  phone.network.setAirplaneMode(true);
+  await fillIn('Their license plate', 'ABC 123');
+  await press(/^Witnesses/);
+  await press('Add a witness');
+  await fillIn('Name', 'Cyclist');
+  const theirs = { 'otherParty/insurer': 'Mutual', witnesses: [{ id: 'b', name: 'Bus driver' }] };
+  await onOtherPhone(({ store }) => store.edit((editor) => editor.update('accidentReport', reportId, theirs)));
+
+  phone.network.setAirplaneMode(false);
+  await screen.findByDisplayValue('Mutual');
+  await screen.findByDisplayValue('Bus driver');
+  const otherParty = { name: 'Other driver', plate: 'ABC 123', insurer: 'Mutual' };
+  const witnesses = [{ name: 'Bus driver' }, { name: 'Cyclist' }];
+  await waitFor(() => expect(reportsOf(id)).toMatchObject([{ otherParty, witnesses }]));
+});

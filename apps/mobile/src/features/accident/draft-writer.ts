@@ -1,5 +1,6 @@
 import type { LocalStore } from '@companion/client';
-import { inTurn, keepTyping, settleTyping, type Report, type Typing } from './draft-store';
+import { joinEdits } from '@companion/domain';
+import { inTurn, keepTyping, settleTyping, withTyping, type Report, type Typing } from './draft-store';
 
 const PAUSE_MS = 1_500;
 
@@ -29,11 +30,11 @@ export class DraftWriter {
   /** For what the app fills in, which is no reason to start a report. */
   prefill(changed: Typing): void {
     if (this.#exists) this.change(changed);
-    else this.#unsaved = { ...this.#unsaved, ...changed };
+    else this.#unsaved = joinEdits(this.#unsaved, changed);
   }
 
   change(changed: Typing): void {
-    this.#unsaved = { ...this.#unsaved, ...changed };
+    this.#unsaved = joinEdits(this.#unsaved, changed);
     this.#run(() => this.#write()).catch(() => undefined);
     clearTimeout(this.#pause);
     this.#pause = setTimeout(() => this.close(), PAUSE_MS);
@@ -67,7 +68,7 @@ export class DraftWriter {
     const { id, parentId, ...fields } = this.#opened;
     const writing = this.#unsaved;
     if (!this.#exists) {
-      await this.#store.edit((editor) => editor.create('accidentReport', parentId, { ...fields, ...writing }, id));
+      await this.#store.edit((editor) => editor.create('accidentReport', parentId, withTyping(fields, writing), id));
       this.#exists = true;
       this.#listener.onCreated();
     } else if (Object.keys(writing).length > 0) {

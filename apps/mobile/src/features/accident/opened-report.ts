@@ -3,7 +3,7 @@ import { accidentReportEntity, sceneTime } from '@companion/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useLocalQuery } from '@/shared/use-local-query';
-import { inTurn, withTyping, type Report } from './draft-store';
+import { inTurn, readTyping, type Report, type Typing } from './draft-store';
 import { readReports } from './queries';
 
 export interface WantedReport {
@@ -15,6 +15,8 @@ export interface WantedReport {
 
 export interface OpenedReport {
   report: Report;
+  /** Typed just before the app last ended, and not yet in the report. */
+  typed: Typing;
   isNew: boolean;
   /** An unfinished one that the owner did not ask for by name. */
   isResumed: boolean;
@@ -31,11 +33,13 @@ async function openReport(store: LocalStore, { vehicleId, reportId, fresh }: Wan
   const isRecentDraft = ({ status, occurredAt }: Report): boolean =>
     status === 'draft' && Date.now() - Date.parse(occurredAt) < RESUMED_WITHIN_MS;
   const found = named ?? earlier.find(isRecentDraft);
-  if (found) return { report: await withTyping(store, found), isNew: false, isResumed: !named };
+  if (found)
+    return { report: found, typed: (await readTyping(store, found.id)) ?? {}, isNew: false, isResumed: !named };
 
   const fields = accidentReportEntity.schema.parse(sceneTime(new Date()));
   return {
     report: { ...fields, id: store.device.newId(), parentId: vehicle?.id ?? null },
+    typed: {},
     isNew: true,
     isResumed: false,
   };

@@ -1,9 +1,9 @@
-import { changedFields } from '@companion/domain';
+import { joinEdits } from '@companion/domain';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useAccount } from '@/shared/app-state';
 import { useOwnedVehicles, type OwnedVehicle } from '@/shared/queries';
-import { captionTyping, type Report, type ReportFields } from './draft-store';
+import { captionTyping, typingBetween, withTyping, type Report, type ReportFields, type Typing } from './draft-store';
 import { DraftWriter } from './draft-writer';
 import type { OpenedReport } from './opened-report';
 import { useStoredReport } from './queries';
@@ -23,7 +23,7 @@ export interface Draft {
 }
 
 /** The stored report with the changes that are still on their way laid over it, so another phone's edits show too. */
-export function useDraft({ report: opened, isNew }: OpenedReport): Draft {
+export function useDraft({ report: opened, typed, isNew }: OpenedReport): Draft {
   const { store } = useAccount();
   const [failure, setFailure] = useState<unknown>(null);
   const [writer] = useState(
@@ -37,12 +37,12 @@ export function useDraft({ report: opened, isNew }: OpenedReport): Draft {
 
   const stored = useStoredReport(opened.id).data;
   const [lastStored, setLastStored] = useState<Report>();
-  const [unsettled, setUnsettled] = useState<Partial<Report>>(opened);
+  const [unsettled, setUnsettled] = useState(typed);
   if (stored && stored !== lastStored) {
     setLastStored(stored);
-    setUnsettled(changedFields(stored, unsettled));
+    setUnsettled(typingBetween(stored, withTyping(stored, unsettled)));
   }
-  const show = (changed: Partial<ReportFields>): void => setUnsettled((before) => ({ ...before, ...changed }));
+  const show = (typing: Typing): void => setUnsettled((before) => joinEdits(before, typing));
 
   // Only a report begun just now was made where the phone is.
   const position = useScenePosition(isNew, (found) => {
@@ -50,17 +50,18 @@ export function useDraft({ report: opened, isNew }: OpenedReport): Draft {
     writer.prefill(found);
   });
 
-  const { parentId } = lastStored ?? opened;
+  const report = withTyping(lastStored ?? opened, unsettled);
   return {
-    report: { ...(lastStored ?? opened), ...unsettled },
-    vehicle: useOwnedVehicles().data?.find(({ id }) => id === parentId),
+    report,
+    vehicle: useOwnedVehicles().data?.find(({ id }) => id === report.parentId),
     isSaved: Boolean(stored),
     isGone: lastStored !== undefined && stored === null,
     position,
     failure,
     change(changed) {
-      show(changed);
-      writer.change(changed);
+      const typing = typingBetween(report, { ...report, ...changed });
+      show(typing);
+      writer.change(typing);
     },
     setCaption: (photoId, caption) => writer.change(captionTyping(photoId, caption)),
     save: () => writer.save(),

@@ -1,4 +1,4 @@
-import { derivedRowId, readPolicy, type LocalStore } from '@companion/client';
+import { readPolicy, subjectRowId, type LocalStore } from '@companion/client';
 import { daysBetween, formatDay, type Fields, type OwnerRow } from '@companion/domain';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '@/shared/app-state';
@@ -33,7 +33,7 @@ export async function savePolicy(
   changed: Partial<Fields<'insurancePolicy'>>,
 ): Promise<string> {
   const existing = await readPolicy(store, vehicleId);
-  const id = existing?.id ?? (await derivedRowId(store.device, `${vehicleId} insurance`));
+  const id = existing?.id ?? (await subjectRowId(store.device, 'insurancePolicy', vehicleId, changed));
   return store.edit((editor) => editor.create('insurancePolicy', vehicleId, changed, id));
 }
 

@@ -1,4 +1,4 @@
-import type { HelpType } from '@companion/domain';
+import { HELP_TYPE_LABELS, type HelpType } from '@companion/domain';
 import type { Glyph } from '@companion/ui';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Disc3 from 'lucide-react-native/icons/disc-3';
@@ -8,7 +8,7 @@ import Truck from 'lucide-react-native/icons/truck';
 
 export const HELP: Record<HelpType, { title: string; icon: Glyph; advice: string[] }> = {
   tow: {
-    title: 'Tow',
+    title: HELP_TYPE_LABELS.tow,
     icon: Truck,
     advice: [
       'Pull as far from traffic as you can, and turn on the hazard lights.',
@@ -17,7 +17,7 @@ export const HELP: Record<HelpType, { title: string; icon: Glyph; advice: string
     ],
   },
   lockout: {
-    title: 'Lockout',
+    title: HELP_TYPE_LABELS.lockout,
     icon: KeyRound,
     advice: [
       'If a child or a pet is inside, call the emergency number now.',
@@ -26,7 +26,7 @@ export const HELP: Record<HelpType, { title: string; icon: Glyph; advice: string
     ],
   },
   jump: {
-    title: 'Jump start',
+    title: HELP_TYPE_LABELS.jump,
     icon: BatteryCharging,
     advice: [
       'Switch off the cabin lights and accessories. Near traffic, keep the hazard lights on.',
@@ -35,7 +35,7 @@ export const HELP: Record<HelpType, { title: string; icon: Glyph; advice: string
     ],
   },
   tire: {
-    title: 'Tire change',
+    title: HELP_TYPE_LABELS.tire,
     icon: Disc3,
     advice: [
       'Roll slowly to firm, level ground away from traffic, even if it ruins the tire.',
@@ -44,7 +44,7 @@ export const HELP: Record<HelpType, { title: string; icon: Glyph; advice: string
     ],
   },
   fuel: {
-    title: 'Fuel',
+    title: HELP_TYPE_LABELS.fuel,
     icon: Fuel,
     advice: [
       'Coast off the road and turn on the hazard lights.',

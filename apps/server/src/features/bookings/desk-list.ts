@@ -1,4 +1,4 @@
-import { bookingEntity, DRIVER_ROW_ID, driverEntity, vehicleEntity } from '@companion/domain';
+import { bookingEntity, DRIVER_ROW_ID, driverEntity, readFields, vehicleEntity } from '@companion/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/tables.ts';
 import type { DeskBooking, DeskQuery } from './desk-endpoints.ts';
@@ -29,11 +29,13 @@ export async function describeEntries(entries: Entries): Promise<DeskBooking[]> 
     .select(['booking.fields as booking', 'vehicle.fields as vehicle', 'driver.fields as driver'])
     .execute();
   return stored.map(({ booking, vehicle, driver, name, email, ...entry }) => {
-    if (!booking || !vehicle) return { ...entry, details: null };
-    const { serviceTypes, recall, comment } = bookingEntity.schema.parse(JSON.parse(booking));
-    const { vin, year, make, model } = vehicleEntity.schema.parse(JSON.parse(vehicle));
-    const given = driverEntity.schema.parse(JSON.parse(driver ?? '{}'));
-    const owner = { name: given.name || name, email, phone: given.phone || null };
+    const booked = readFields(bookingEntity, JSON.parse(booking ?? 'null'));
+    const car = readFields(vehicleEntity, JSON.parse(vehicle ?? 'null'));
+    if (!booked || !car) return { ...entry, details: null };
+    const { serviceTypes, recall, comment } = booked;
+    const { vin, year, make, model } = car;
+    const given = readFields(driverEntity, JSON.parse(driver ?? 'null'));
+    const owner = { name: given?.name || name, email, phone: given?.phone || null };
     return { ...entry, details: { serviceTypes, recall, comment, vehicle: { vin, year, make, model }, owner } };
   });
 }

@@ -1,4 +1,4 @@
-import { bookingEntity, PENDING_STATUSES, statusRefusal, type BookingStatus } from '@companion/domain';
+import { PENDING_STATUSES, statusRefusal, type BookingStatus } from '@companion/domain';
 import type { Db } from '../../db/tables.ts';
 import { HttpProblem } from '../../http/problem.ts';
 import type { NetworkDealer } from '../dealers/index.ts';
@@ -36,7 +36,7 @@ export async function changeStatus(
   if (entry.status === status) return;
   await writer.db.updateTable('diary').set({ status }).where('id', '=', entry.id).execute();
   const row = await writer.find(entry.bookingId);
-  if (row?.fields) await writer.put({ ...row, fields: bookingEntity.schema.parse({ ...row.fields, status }) });
+  if (row?.fields) await writer.put({ ...row, fields: { ...row.fields, status } });
 }
 
 /** The vehicle's bookings that hold a place after `now`. */

@@ -5,6 +5,7 @@ import {
   BOOKINGS_LISTED,
   judgeBooking,
   LEFT_NETWORK_MESSAGE,
+  readFields,
   slotStarts,
   type Booking,
   type FreeSlots,
@@ -89,7 +90,10 @@ export async function listBookings(db: Db, accountId: string): Promise<Booking[]
     .orderBy('slotStart', 'desc')
     .limit(BOOKINGS_LISTED)
     .execute();
-  return stored.map(({ fields, ...ids }) => ({ ...bookingEntity.schema.parse(JSON.parse(fields)), ...ids }));
+  return stored.flatMap(({ fields, ...ids }) => {
+    const booking = readFields(bookingEntity, JSON.parse(fields));
+    return booking ? { ...booking, ...ids } : [];
+  });
 }
 
 export function cancelBooking(context: ServerContext, accountId: string, id: string): Promise<Booking> {

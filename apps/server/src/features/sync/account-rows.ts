@@ -1,7 +1,7 @@
 import {
   SYNC_PAGE_BYTES,
   SYNC_PAGE_ROWS,
-  toOwnerRow,
+  toOwnerRows,
   type EntityName,
   type OwnerRow,
   type SyncedRow,
@@ -26,13 +26,11 @@ export class AccountRows {
   }
 
   async getMany<Name extends EntityName>(entity: Name, ids: string[]): Promise<OwnerRow<Name>[]> {
-    const rows = await this.byIds(ids);
-    return rows.flatMap((row) => (row.fields && row.entity === entity ? [toOwnerRow(entity, row)] : []));
+    return toOwnerRows(entity, await this.byIds(ids));
   }
 
   async list<Name extends EntityName>(entity: Name, parentId: string | null): Promise<OwnerRow<Name>[]> {
-    const rows = await this.#read(this.#liveUnder(entity, parentId));
-    return rows.map((row) => toOwnerRow(entity, row));
+    return toOwnerRows(entity, await this.#read(this.#liveUnder(entity, parentId)));
   }
 
   async count(entity: string, parentId: string | null): Promise<number> {
@@ -45,10 +43,12 @@ export class AccountRows {
     return ids.length > 0 ? this.#read(this.#all().where('id', 'in', ids)) : [];
   }
 
-  /** The account's counter. Whatever is numbered up to it is committed. */
-  async latest(): Promise<number> {
-    const stored = this.db.selectFrom('syncCounters').select('counter').where('accountId', '=', this.accountId);
-    return (await stored.executeTakeFirst())?.counter ?? 0;
+  /** Those of the photos whose bytes the server does not have. */
+  async withoutBytes(photoIds: string[]): Promise<string[]> {
+    if (photoIds.length === 0) return [];
+    const files = this.db.selectFrom('ownerFiles').select('rowId').where('accountId', '=', this.accountId);
+    const stored = new Set((await files.where('rowId', 'in', photoIds).execute()).map(({ rowId }) => rowId));
+    return photoIds.filter((id) => !stored.has(id));
   }
 
   /** The first rows numbered in a range, and the number that they reach. */

@@ -1,11 +1,12 @@
 import {
-  entities,
+  hasFile,
   inBatches,
   quotaRefusal,
   rulesOf,
   usageAfter,
   type AccountUsage,
   type ChangeSurroundings,
+  type FieldValues,
   type Refusal,
   type SyncedRow,
 } from '@companion/domain';
@@ -14,6 +15,8 @@ import type { Db } from '../../db/tables.ts';
 import type { ServerContext } from '../../feature.ts';
 import { HttpProblem } from '../../http/problem.ts';
 import { AccountRows } from './account-rows.ts';
+import { readStamps, stampEdit, writeStamps } from './stamps.ts';
+import { leaveMark } from './timeline.ts';
 
 type RowKey = Pick<SyncedRow, 'id' | 'entity' | 'parentId'>;
 type RowContent = Omit<SyncedRow, 'version'>;
@@ -26,7 +29,7 @@ export function beforeErasing(context: ServerContext, listener: ErasureListener)
   erasureListeners.set(context, [...(erasureListeners.get(context) ?? []), listener]);
 }
 
-const PARENT_ENTITIES = new Set(Object.values(entities).map(({ parent }) => parent));
+const NO_STAMPS = writeStamps(readStamps(undefined), {});
 
 const siblingKey = ({ entity, parentId }: Omit<RowKey, 'id'>): string => `${entity} ${parentId}`;
 
@@ -37,16 +40,19 @@ const siblingKey = ({ entity, parentId }: Omit<RowKey, 'id'>): string => `${enti
 export class AccountWriter extends AccountRows {
   lastVersion: number;
   usage: AccountUsage;
-  readonly #listeners: ErasureListener[];
+  readonly #context: ServerContext;
+  readonly #lockedAt: number;
+  #sealing: Promise<string> | undefined;
   readonly #met = new Map<string | null, SyncedRow | undefined>([[null, undefined]]);
   readonly #staged = new Map<string, SyncedRow>();
   readonly #siblingCounts = new Map<string, number>();
 
-  constructor(trx: Db, accountId: string, lastVersion: number, usage: AccountUsage, listeners: ErasureListener[]) {
+  constructor(trx: Db, accountId: string, lastVersion: number, usage: AccountUsage, context: ServerContext) {
     super(trx, accountId);
     this.lastVersion = lastVersion;
     this.usage = usage;
-    this.#listeners = listeners;
+    this.#lockedAt = lastVersion + 1;
+    this.#context = context;
   }
 
   /** Reads, in one query, the rows that a batch will ask for. */
@@ -73,6 +79,11 @@ export class AccountWriter extends AccountRows {
     return { row, parent, siblingCount: this.#siblingCounts.get(siblingKey(key)) ?? 0 };
   }
 
+  /** A row's stamps, once the writer's next change has set `paths` and so given it `fields`. */
+  stamped(stamps: string | undefined, paths: string[], fields: FieldValues, epoch: string): string {
+    return stampEdit(stamps, paths, fields, { epoch, version: this.lastVersion + 1, now: this.#context.now() });
+  }
+
   async put(row: RowContent): Promise<void> {
     this.#stage(await this.find(row.id), row);
     await this.saveStaged();
@@ -93,7 +104,7 @@ export class AccountWriter extends AccountRows {
     if (!row) await this.stageIfRoom({ ...key, fields: null });
     if (!row?.fields) return;
     await this.saveStaged();
-    for (const listener of this.#listeners) await listener(this, row);
+    for (const listener of erasureListeners.get(this.#context) ?? []) await listener(this, row);
     await this.#eraseWithChildren([this.#met.get(row.id) ?? row]);
     await this.saveStaged();
   }
@@ -124,21 +135,41 @@ export class AccountWriter extends AccountRows {
     }
   }
 
+  /** Saves all, and gives this write's mark. Nothing may be staged after it. */
+  seal(): Promise<string> {
+    return (this.#sealing ??= this.#seal());
+  }
+
+  async #seal(): Promise<string> {
+    const { db, accountId, usage } = this;
+    await this.saveStaged();
+    const counter = Math.max(this.lastVersion, this.#lockedAt);
+    if (this.lastVersion === counter) {
+      await db
+        .updateTable('syncCounters')
+        .set({ ...usage, counter })
+        .where('accountId', '=', accountId)
+        .execute();
+    }
+    this.lastVersion = counter;
+    return leaveMark(db, accountId, counter);
+  }
+
+  /** It goes by what is stored and not by the entities, since a later release may have added children. */
   async #eraseWithChildren(rows: SyncedRow[]): Promise<void> {
     for (const batch of inBatches(rows)) {
       for (const row of batch) this.#stage(row, { ...row, fields: null });
-      const photoIds = batch.filter(({ entity }) => rulesOf(entity)?.hasFile).map(({ id }) => id);
+      const photoIds = batch.filter(hasFile).map(({ id }) => id);
       const files = this.db.deleteFrom('ownerFiles').where('accountId', '=', this.accountId);
       if (photoIds.length > 0) await files.where('rowId', 'in', photoIds).execute();
-      const parentIds = batch.filter(({ entity }) => PARENT_ENTITIES.has(entity)).map(({ id }) => id);
-      if (parentIds.length > 0) await this.#eraseWithChildren(await this.liveChildren(parentIds));
+      await this.#eraseWithChildren(await this.liveChildren(batch.map(({ id }) => id)));
     }
   }
 
   /** A row keeps the entity and the parent that it was made with. */
   #stage(before: SyncedRow | undefined, content: RowContent): void {
     const { id, entity, parentId } = before ?? content;
-    const { fields, stamps = before?.stamps } = content;
+    const { fields, stamps = before?.stamps ?? NO_STAMPS } = content;
     const row = { id, entity, parentId, fields, stamps: fields ? stamps : undefined, version: ++this.lastVersion };
     this.usage = usageAfter(this.usage, before, row);
     const siblings = this.#siblingCounts.get(siblingKey(row));
@@ -171,13 +202,9 @@ export function writeAccount<Result>(
       )
       .returning(['counter', 'rowCount', 'textSize', 'photoBytes'])
       .executeTakeFirstOrThrow();
-    const writer = new AccountWriter(trx, accountId, counter - 1, usage, erasureListeners.get(context) ?? []);
+    const writer = new AccountWriter(trx, accountId, counter - 1, usage, context);
     const result = await work(writer);
-    await writer.saveStaged();
-    if (writer.lastVersion >= counter) {
-      const totals = { ...writer.usage, counter: writer.lastVersion };
-      await trx.updateTable('syncCounters').set(totals).where('accountId', '=', accountId).execute();
-    }
+    await writer.seal();
     return result;
   });
 }

@@ -1,6 +1,7 @@
-import { judgeChange, type Refusal, type RowChange, type SyncReply } from '@companion/domain';
+import { judgeChange, SYNC_PROTOCOL, type Refusal, type RowChange, type SyncReply } from '@companion/domain';
 import type { AccountWriter } from './account-writer.ts';
-import { stampFields } from './epochs.ts';
+import { readStamps } from './stamps.ts';
+import { needsLaterServer } from './timeline.ts';
 
 /** A repeat is recognised until the account has made this many later changes. */
 export const RECEIPTS_KEPT = 50_000;
@@ -11,9 +12,12 @@ async function applyChange(writer: AccountWriter, change: RowChange, epoch: stri
   const key = { id: change.rowId, entity: change.entity, parentId: change.parentId };
   const around = await writer.surroundings(key);
   const verdict = judgeChange(change, around);
+  const { stamps: earlier } = around.row ?? {};
+  // What this release takes for a fault may be sound to the later one that wrote the row.
+  if (verdict.refusal?.reason === 'invalid' && readStamps(earlier).protocol > SYNC_PROTOCOL) throw needsLaterServer();
   if (verdict.refusal) return verdict.refusal;
   if (!verdict.fields) return writer.erase(key).then(() => null);
-  const stamps = stampFields(around.row?.stamps, Object.keys(change.fields), epoch, writer);
+  const stamps = writer.stamped(earlier, Object.keys(change.fields), verdict.fields, epoch);
   return writer.stageIfRoom({ ...key, fields: verdict.fields, stamps });
 }
 

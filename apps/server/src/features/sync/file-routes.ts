@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { endpoints, MAX_PHOTO_BYTES, rulesOf } from '@companion/domain';
+import { endpoints, hasFile, MAX_PHOTO_BYTES } from '@companion/domain';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../feature.ts';
 import { HttpProblem } from '../../http/problem.ts';
@@ -15,7 +15,7 @@ export function fileRoutes(app: FastifyInstance, context: ServerContext): void {
       // Under the account's lock, so that a delete cannot slip between the check and the insert.
       return writeAccount(context, accountId, async (writer) => {
         const [row] = await writer.byIds([params.id]);
-        if (!row?.fields || !rulesOf(row.entity)?.hasFile) throw new HttpProblem(404, 'This photo was not found.');
+        if (!row?.fields || !hasFile(row)) throw new HttpProblem(404, 'This photo was not found.');
         if (row.fields.sha256 !== sha256 || row.fields.sizeBytes !== body.length) {
           throw new HttpProblem(422, 'The photo did not arrive whole.');
         }

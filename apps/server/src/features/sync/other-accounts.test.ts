@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { CANNED_VINS, testVehicle } from '@companion/client/testing';
-import { bytesSchema, endpoints, entities } from '@companion/domain';
+import { bytesSchema, endpoints, entities, hasFile } from '@companion/domain';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { startTestServer } from '../../testing/index.ts';
 import { writeAccount } from './index.ts';
@@ -52,12 +52,12 @@ beforeAll(async () => {
   const accountId = (await owner.call('GET', '/account')).json().id;
   const vehicle = (await owner.call('POST', '/vehicles', testVehicle({ nickname: PRIVATE }))).json();
   rows.vehicle = { id: vehicle.id, entity: 'vehicle', parentId: null, fields: {} };
-  for (const [entity, { schema, parent, hasFile }] of Object.entries(entities)) {
+  for (const [entity, { schema, parent }] of Object.entries(entities)) {
     if (rows[entity]) continue;
     const fields = schema.parse(valueFor(schema, PRIVATE));
     rows[entity] = { id: randomUUID(), entity, parentId: rows[parent]?.id ?? null, fields };
     await writeAccount(server.context, accountId, (writer) => writer.put(rows[entity]));
-    if (hasFile) expect((await owner.call('PUT', `/files/${rows[entity].id}`, BYTES)).statusCode).toBe(204);
+    if (hasFile({ fields })) expect((await owner.call('PUT', `/files/${rows[entity].id}`, BYTES)).statusCode).toBe(204);
   }
 });
 afterAll(() => server.close());

@@ -16,15 +16,15 @@ async function withParents(account: AccountRows, page: SyncedRow[], alsoIds: (st
 }
 
 /**
- * Takes no lock. The counter is read first: whatever is numbered up to it is committed, and a row that changes
+ * Takes no lock. The counter was read first: whatever is numbered up to it is committed, and a row that changes
  * meanwhile moves past it, to a later page.
  */
 export async function pullRows(
   account: AccountRows,
   { cursor, changes }: SyncRequest,
-): Promise<Pick<SyncReply, 'cursor' | 'latest' | 'rows'>> {
-  const latest = await account.latest();
-  const { rows, reached } = latest > cursor ? await account.page(cursor, latest) : { rows: [], reached: latest };
+  counter: number,
+): Promise<Pick<SyncReply, 'cursor' | 'rows'>> {
+  const { rows, reached } = counter > cursor ? await account.page(cursor, counter) : { rows: [], reached: counter };
   const named = changes.flatMap(({ rowId, parentId }) => [rowId, parentId]);
-  return { cursor: reached, latest, rows: await withParents(account, rows, named) };
+  return { cursor: reached, rows: await withParents(account, rows, named) };
 }

@@ -4,6 +4,7 @@ import { DRIVER_ROW_ID } from '@companion/domain';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { writeAccount } from './index.ts';
 import { OIL_CHANGE, PHOTO, startSyncServer } from './testing/sync-server.ts';
+import { MARKS_KEPT } from './timeline.ts';
 
 let server, accountId, api, first, second, jeepId, backup;
 
@@ -154,4 +155,61 @@ it('takes no unsupported vehicle, false model, booking or changed VIN from an of
   expect(outcomes.flatMap(({ refusal }) => refusal?.reason ?? [])).toEqual(['invalid', 'invalid', 'readOnly']);
   const vehicles = (await onServer('vehicle')).sort((a, b) => b.year - a.year);
   expect(vehicles).toMatchObject([jeep, { year: 2011, make: 'Ram', model: '1500' }]);
+});
+
+it('notices a rollback by another tool even when the counter has passed the cursor again', async () => {
+  const rollBack = await server.savePoint();
+  const lostId = await addRecord(first, jeepId);
+  await rollBack();
+  const ids = [lostId, await addRecord(second, jeepId), await addRecord(second, jeepId)];
+  await sync(first, second);
+  for (const { store } of [first, second]) {
+    expect((await store.list('record')).map(({ id }) => id).sort()).toEqual(ids.sort());
+  }
+});
+
+it('notices a second rollback that comes while the phone is offering its rows', async () => {
+  const rollBack = await server.savePoint();
+  const recordId = await addRecord(first, jeepId);
+  await editJeep(first, { color: 'Red' });
+  await rollBack();
+  let offers = 0;
+  const offerRows = (input) => api.offerRows(input).then((reply) => (offers++ ? reply : rollBack().then(() => reply)));
+  await first.exchangeRows({ ...api, offerRows });
+  expect([await onServer('vehicle'), await onServer('record')]).toMatchObject([[{ color: 'Red' }], [{ id: recordId }]]);
+});
+
+it('sends a photo again when a rollback took only its bytes', async () => {
+  const photoId = await first.store.addPhoto('receiptPhoto', await addRecord(first, jeepId), Uint8Array.of(7), PHOTO);
+  await first.exchangeRows(api);
+  const rollBack = await server.savePoint();
+  await first.moveFiles(api);
+  await rollBack();
+  await sync(first, second);
+  expect(await second.store.files.read(photoId)).toEqual(Uint8Array.of(7));
+});
+
+it('merges nested edits from before and after a restore, and holds the witness for whom there is no room', async () => {
+  const witnesses = Array.from({ length: 9 }, (_, at) => ({ id: `w${at}` }));
+  const id = await edit(first, (it) => it.create('accidentReport', jeepId, { occurredAt: PHOTO.takenAt, witnesses }));
+  const withReport = await server.backUp();
+  const editReport = (phone, fields) => edit(phone, (editor) => editor.update('accidentReport', id, fields));
+  await editReport(first, { 'police/badge': '41', 'witnesses/lost': { id: 'lost', name: 'Cyclist' } });
+  await server.restore(withReport);
+  await sync(second);
+  await editReport(second, { 'police/officer': 'On duty', 'witnesses/since': { id: 'since' } });
+  await sync(first);
+  const [report] = await onServer('accidentReport');
+  expect([report.police, report.witnesses.at(-1).id]).toMatchObject([{ badge: '41', officer: 'On duty' }, 'since']);
+  expect(await listNotSynced(first.store)).toMatchObject([{ fields: { 'witnesses/lost': { name: 'Cyclist' } } }]);
+});
+
+it('takes the rows of a phone that has been away for longer than marks are kept', async () => {
+  const counters = server.context.db.updateTable('syncCounters').where('accountId', '=', accountId);
+  await counters.set({ counter: MARKS_KEPT + 10 }).execute();
+  await addRecord(second, jeepId);
+  const marks = server.context.db.selectFrom('syncMarks').select('version').where('accountId', '=', accountId);
+  expect(await marks.execute()).toEqual([{ version: MARKS_KEPT + 11 }]);
+  await addRecord(first, jeepId);
+  expect([await first.store.list('record'), await listNotSynced(first.store)]).toMatchObject([{ length: 2 }, []]);
 });

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import type { AccountUsage } from '@companion/domain';
 import { sql, type ColumnDefinitionBuilder } from 'kysely';
 import type { SchemaChanges } from '../../db/migrate.ts';
@@ -18,6 +19,8 @@ declare module '../../db/tables.ts' {
     /** `place` numbers an account's receipts in order, so that the oldest can be dropped. */
     changeReceipts: { accountId: string; changeId: string; place: number; refusal: string | null };
     ownerFiles: { accountId: string; rowId: string; bytes: Uint8Array };
+    /** A random name for each write, by the counter that it reached. */
+    syncMarks: { accountId: string; version: number; mark: string };
   }
 }
 
@@ -69,5 +72,16 @@ export const syncMigrations: SchemaChanges = {
       .addColumn('bytes', types.bytes, required)
       .addPrimaryKeyConstraint('ownerFilesKey', ['accountId', 'rowId'])
       .execute();
+  },
+  '0010-sync-marks': async (db) => {
+    await db.schema
+      .createTable('syncMarks')
+      .addColumn('accountId', 'text', goesWithAccount)
+      .addColumn('version', 'bigint', required)
+      .addColumn('mark', 'text', required)
+      .addPrimaryKeyConstraint('syncMarksKey', ['accountId', 'version'])
+      .execute();
+    const name = sql.lit(`.${randomBytes(6).toString('hex')}`);
+    await sql`insert into "syncMarks" select "accountId", counter, counter || ${name} from "syncCounters"`.execute(db);
   },
 };

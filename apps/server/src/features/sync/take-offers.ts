@@ -1,14 +1,16 @@
 import {
+  editBetween,
+  hasFile,
   judgeChange,
   judgeFields,
   limitRefusal,
   newVehicleFields,
-  pickFields,
   rulesOf,
+  SYNC_PROTOCOL,
   vehicleEntity,
   vinSchema,
-  withCompanionFields,
   writableFields,
+  type EntityName,
   type OfferedRow,
   type OfferOutcome,
   type RowChange,
@@ -18,7 +20,9 @@ import {
 import type { ServerContext } from '../../feature.ts';
 import { decodeVin } from '../vin/index.ts';
 import type { AccountWriter } from './account-writer.ts';
-import { readStamps } from './epochs.ts';
+import { mergeOffer, offeredStamps } from './merge-offer.ts';
+import { readStamps, writeStamps } from './stamps.ts';
+import { needsLaterServer } from './timeline.ts';
 
 type Outcome = Omit<OfferOutcome, 'rowId'>;
 
@@ -30,29 +34,22 @@ const DEALERS_OWN = {
   },
 } as const;
 
-/** The stamps of those fields that the offer has and the owner may write. */
-function offeredStamps(offer: OfferedRow): [string, number][] {
-  const writable = writableFields(offer);
-  return Object.entries(readStamps(offer.stamps)).filter(([name]) => Object.hasOwn(writable, name));
-}
-
-/** Takes each field that was edited later than the server's, so the order in which phones return does not matter. */
-async function mergeInto(writer: AccountWriter, row: SyncedRow, offer: OfferedRow): Promise<void> {
+async function mergeInto(writer: AccountWriter, row: SyncedRow, offer: OfferedRow): Promise<Outcome> {
   const rules = rulesOf(row.entity);
-  const stamps = readStamps(row.stamps);
-  const newer = offeredStamps(offer).filter(([name, stamp]) => stamp > (stamps[name] ?? 0));
-  if (!rules || !row.fields || rules.isReadOnly?.(row.fields) || newer.length === 0) return;
-  const later = Object.fromEntries(newer);
-  const taken = pickFields(offer.fields, withCompanionFields(rules, Object.keys(later)));
-  const verdict = judgeFields(rules, taken, row.fields);
-  if (verdict.refusal) return;
-  await writer.stageIfRoom({ ...row, fields: verdict.fields, stamps: JSON.stringify({ ...stamps, ...later }) });
+  if (!rules || !row.fields || !offer.fields || rules.isReadOnly?.(row.fields)) return {};
+  const merged = mergeOffer(rules, { ...row, fields: row.fields }, { ...offer, fields: offer.fields });
+  if (!merged) return {};
+  const { leftOut, ...content } = merged;
+  const noRoom = await writer.stageIfRoom({ ...row, ...content });
+  if (!noRoom) return { leftOut };
+  return { leftOut: { ...noRoom, fields: { ...editBetween(rules, row.fields, merged.fields), ...leftOut?.fields } } };
 }
 
 async function addBack(writer: AccountWriter, offer: OfferedRow, verdict: Verdict): Promise<Outcome> {
   if (verdict.refusal) return verdict;
-  const stamps = JSON.stringify(Object.fromEntries(offeredStamps(offer)));
-  return { refusal: (await writer.stageIfRoom({ ...offer, fields: verdict.fields, stamps })) ?? undefined };
+  const { fields } = verdict;
+  const stamps = writeStamps(offeredStamps(rulesOf(offer.entity as EntityName), offer.stamps), fields ?? {});
+  return { refusal: (await writer.stageIfRoom({ ...offer, fields, stamps })) ?? undefined };
 }
 
 /** The VIN is decoded again, so an offer gets in only what adding the vehicle would. */
@@ -63,7 +60,7 @@ async function takeVehicle(context: ServerContext, writer: AccountWriter, offer:
   await writer.saveStaged();
   const garage = await writer.list('vehicle', null);
   const twin = await writer.find(garage.find((vehicle) => vehicle.vin === vin)?.id ?? null);
-  if (twin) return mergeInto(writer, twin, offer).then(() => ({ sameAs: twin.id }));
+  if (twin) return { ...(await mergeInto(writer, twin, offer)), sameAs: twin.id };
   if (garage.length >= vehicleEntity.maxPerParent) return { refusal: limitRefusal(vehicleEntity) };
 
   const { profile, now } = context;
@@ -84,10 +81,11 @@ async function takeOffer(context: ServerContext, writer: AccountWriter, offer: O
   });
   // A delete wins, whether it came before the restore or after.
   if (!offer.fields || (!row && parent?.fields === null)) {
-    if (!judgeChange(change('delete'), around).refusal) await writer.erase(offer);
+    const isOfLaterRelease = !rulesOf(row?.entity ?? offer.entity);
+    if (isOfLaterRelease || !judgeChange(change('delete'), around).refusal) await writer.erase(offer);
     return {};
   }
-  if (row) return row.entity === offer.entity ? mergeInto(writer, row, offer).then(() => ({})) : NOT_VALID;
+  if (row) return row.entity === offer.entity ? mergeInto(writer, row, offer) : NOT_VALID;
   if (offer.entity === 'vehicle') return takeVehicle(context, writer, offer);
   const rules = rulesOf(offer.entity);
   const claimed = rules?.schema.safeParse(offer.fields).data;
@@ -101,11 +99,10 @@ export async function takeOffers(
   writer: AccountWriter,
   offers: OfferedRow[],
 ): Promise<OfferOutcome[]> {
+  // An older phone hands back a later release's rows too, and this one would strip or refuse them.
+  if (offers.some(({ stamps }) => readStamps(stamps).protocol > SYNC_PROTOCOL)) throw needsLaterServer();
   await writer.preload(offers.flatMap(({ id, parentId }) => [id, parentId]));
-  const photoIds = offers.filter(({ entity }) => rulesOf(entity)?.hasFile).map(({ id }) => id);
-  const files = writer.db.selectFrom('ownerFiles').select('rowId').where('accountId', '=', writer.accountId);
-  const stored = photoIds.length > 0 ? await files.where('rowId', 'in', photoIds).execute() : [];
-  const lacksBytes = new Set(photoIds).difference(new Set(stored.map(({ rowId }) => rowId)));
+  const lacksBytes = new Set(await writer.withoutBytes(offers.filter(hasFile).map(({ id }) => id)));
 
   const outcomes: OfferOutcome[] = [];
   for (const offer of offers) {

@@ -10,7 +10,7 @@ import {
 } from '@companion/domain';
 import type { ServerContext } from '../../feature.ts';
 import { HttpProblem } from '../../http/problem.ts';
-import { currentEpoch, stampFields, writeAccount } from '../sync/index.ts';
+import { currentEpoch, writeAccount } from '../sync/index.ts';
 import { decodeVin } from '../vin/index.ts';
 
 interface Added {
@@ -38,7 +38,7 @@ export function addVehicle(context: ServerContext, accountId: string, wanted: Ne
     if ((await writer.byIds([id])).length > 0) {
       throw new HttpProblem(409, 'This vehicle was deleted or changed meanwhile. Start again to add it.');
     }
-    const stamps = stampFields(undefined, ['nickname', 'odometerUnit'], await currentEpoch(writer.db), writer);
+    const stamps = writer.stamped(undefined, ['nickname', 'odometerUnit'], made.vehicle, await currentEpoch(writer.db));
     const noRoom = await writer.stageIfRoom({ id, entity: 'vehicle', parentId: null, fields: made.vehicle, stamps });
     if (noRoom) throw new HttpProblem(409, noRoom.detail);
     await writer.put({ id: randomUUID(), entity: 'reading', parentId: id, fields: made.reading });

@@ -1,4 +1,4 @@
-import { judgeChange, type Refusal, type RowChange, type syncEndpoints } from '@companion/domain';
+import { judgeChange, SYNC_PROTOCOL, type Refusal, type RowChange, type syncEndpoints } from '@companion/domain';
 import type { StandInCalls } from './calls.ts';
 import { refuse, type StandInAccount } from './world.ts';
 
@@ -26,7 +26,9 @@ export const syncCalls: StandInCalls<typeof syncEndpoints> = {
     // A set's iterator reaches what is added along the way, so this takes in grandparents too.
     for (const id of wanted) wanted.add(account.rows.get(id ?? '')?.parentId ?? null);
     const rows = all.filter(({ id }) => wanted.has(id));
-    return { epoch: 'first', restored: false, cursor: account.counter, latest: account.counter, outcomes, rows };
+    const lackedFiles = body.movedFiles.filter((id) => !account.files.has(id));
+    const standing = { protocol: SYNC_PROTOCOL, epoch: 'first', mark: 'first', restored: false };
+    return { ...standing, cursor: account.counter, latest: account.counter, outcomes, rows, lackedFiles };
   },
   offerRows: () => refuse(409, 'The stand-in API has no backups, so it asks for no rows.'),
   uploadFile({ account, params, body }) {

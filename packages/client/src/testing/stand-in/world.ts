@@ -1,4 +1,4 @@
-import { toOwnerRow, type EntityName, type OwnerRow, type Refusal, type SyncedRow } from '@companion/domain';
+import { toOwnerRows, type EntityName, type OwnerRow, type Refusal, type SyncedRow } from '@companion/domain';
 import { problemFailure } from '../../api/call-failure.ts';
 import { readToken } from '../../session/session-state.ts';
 
@@ -29,7 +29,7 @@ export class StandInAccount {
   }
 
   list<Name extends EntityName>(entity: Name, parentId: string | null): OwnerRow<Name>[] {
-    return this.liveUnder(parentId).flatMap((row) => (row.entity === entity ? [toOwnerRow(entity, row)] : []));
+    return toOwnerRows(entity, this.liveUnder(parentId));
   }
 
   vehicle(id: string): OwnerRow<'vehicle'> {

@@ -2,6 +2,7 @@ import { ACCIDENT_LIMITS } from '@companion/domain';
 import { Button, Divider, TextField, Text, askToConfirm, type TextFieldOptions } from '@companion/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode } from 'react';
+import { useAccount } from '@/shared/app-state';
 
 type Lines = Record<string, string>;
 
@@ -33,25 +34,28 @@ interface ListProps<Person> extends Omit<Props<Person[]>, 'layout'> {
   layout: LineLayout<Person>;
   /** "witness". */
   noun: string;
-  blank: Person;
+  blank: Omit<Person, 'id'>;
 }
 
-export function PeopleFields<Person extends Lines>({
+export function PeopleFields<Person extends Lines & { id: string }>({
   layout,
   value: people,
   onChange,
   noun,
   blank,
 }: ListProps<Person>): ReactNode {
-  async function remove(person: Person): Promise<void> {
+  const { device } = useAccount().store;
+  // A part of an id is enough among ten people, and each of their values carries it through sync.
+  const add = (): void => onChange([...people, { ...blank, id: device.newId().slice(0, 8) } as Person]);
+  async function remove({ id, ...lines }: Person): Promise<void> {
     const question = { title: `Remove this ${noun}?`, confirmLabel: 'Remove', destructive: true };
-    if (Object.values(person).some(Boolean) && !(await askToConfirm(question))) return;
-    onChange(people.filter((other) => other !== person));
+    if (Object.values(lines).some(Boolean) && !(await askToConfirm(question))) return;
+    onChange(people.filter((other) => other.id !== id));
   }
   return (
     <>
       {people.map((person, index) => (
-        <Fragment key={index}>
+        <Fragment key={person.id}>
           <Text variant="label" level={3}>
             {noun} {index + 1}
           </Text>
@@ -70,12 +74,7 @@ export function PeopleFields<Person extends Lines>({
         </Fragment>
       ))}
       {people.length < ACCIDENT_LIMITS.people && (
-        <Button
-          variant="tinted"
-          icon={Plus}
-          label={`Add a ${noun}`}
-          onPress={() => onChange([...people, { ...blank }])}
-        />
+        <Button variant="tinted" icon={Plus} label={`Add a ${noun}`} onPress={add} />
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { UnattachedReports } from '@/features/accident';
-import { NotSyncedNotice, SyncSign } from '@/features/sync-status';
+import { NotSyncedNotice, SyncSign, UpdateNotice } from '@/features/sync-status';
 import { useAppState, useMakerProfile } from '@/shared/app-state';
 import { Loaded } from '@/shared/failures';
 import { HelpButtons } from '@/shared/HelpButtons';
@@ -31,6 +31,7 @@ export function GarageScreen(): ReactNode {
         hasVehicles && <RoundButton icon={Plus} label="Add vehicle" onPress={() => router.push(routes.addVehicle)} />
       }
     >
+      <UpdateNotice />
       <NotSyncedNotice />
       {hasVehicles && <FirstPullProgress />}
       <Loaded query={vehicles} what="your garage">

@@ -1,28 +1,45 @@
 import type { NotSyncedItem } from '@companion/client';
-import { formatInstant, rulesOf } from '@companion/domain';
+import {
+  editInWords,
+  formatInstant,
+  hasFile,
+  readFields,
+  rowInWords,
+  rulesOf,
+  type FieldInWords,
+} from '@companion/domain';
 import { Button, ButtonRow, Card, Text, ValueRow } from '@companion/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FailureNotice } from '@/shared/failures';
 import { PhotoImage } from '@/shared/photos/PhotoImage';
 import { useDiscard, useRetry } from '../queries';
-import { readableFields } from '../readable-fields';
+
+function heldInWords({ action, rows: [row], fields }: NotSyncedItem): FieldInWords[] {
+  const rules = rulesOf(row?.entity ?? '');
+  if (!rules) return [];
+  return action === 'update' ? editInWords(rules, fields) : rowInWords(rules, readFields(rules, row?.fields) ?? {});
+}
 
 export function HeldChange({ item }: { item: NotSyncedItem }): ReactNode {
   const retry = useRetry(item);
   const discard = useDiscard(item);
   const [row] = item.rows;
   const rules = rulesOf(row?.entity ?? '');
-  const fields = readableFields(item.action === 'update' ? item.fields : (row?.fields ?? {}));
-  const photos = item.rows.filter(({ entity }) => rulesOf(entity)?.hasFile);
+  const label = rules?.label ?? 'Entry';
+  const fields = heldInWords(item);
+  const photos = item.rows.filter(hasFile);
   const canRetry = !(item.action === 'create' && rules?.createdOnline);
   return (
     <Card className="gap-3">
       <View>
         <Text variant="label">{formatInstant(item.refusedAt)}</Text>
-        <Text variant="heading">
-          {item.action === 'delete' ? `${rules?.label ?? 'Entry'} not deleted` : rules?.label}
-        </Text>
+        <Text variant="heading">{item.action === 'delete' ? `${label} not deleted` : label}</Text>
+        {item.vehicleName && (
+          <Text variant="small" tone="secondary">
+            For {item.vehicleName}
+          </Text>
+        )}
         <Text variant="small" weight="medium" tone="caution">
           {item.detail}
         </Text>

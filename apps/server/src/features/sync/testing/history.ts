@@ -1,37 +1,48 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import {
-  CallFailure,
-  createApi,
-  EditRefused,
   listNotSynced,
   problemFailure,
   readSyncProgress,
-  retryNotSynced,
   timeoutFailure,
   type Api,
   type NotSyncedItem,
   type Transport,
 } from '@companion/client';
-import { CANNED_VINS, memoryDevice, steppedPhone, testVehicle, type SteppedPhone } from '@companion/client/testing';
-import {
-  DRIVER_ROW_ID,
-  rulesOf,
-  type EntityName,
-  type OfferOutcome,
-  type RowChange,
-  type SyncReply,
-} from '@companion/domain';
-import { sql } from 'kysely';
+import { CANNED_VINS, memoryDevice, testVehicle, type SteppedPhone } from '@companion/client/testing';
+import { hasFile, rulesOf, type OfferOutcome, type RowChange, type SyncReply } from '@companion/domain';
+import type { FastifyInstance } from 'fastify';
+import { liveRows, makeEdit, OWNER_EDITS, pick } from './owner-edits.ts';
 import { Referee } from './referee.ts';
-import { newChange, OIL_CHANGE, PHOTO, type SyncServer } from './sync-server.ts';
+import { apiOf, TODAY, type Release } from './releases.ts';
+import type { SyncServer } from './sync-server.ts';
 
-const OWNER_ACTS = ['create', 'update', 'remove', 'driver', 'invalid', 'retry'] as const;
-export const FAULTS = ['lostRequest', 'lostReply', 'repeated', 'late', 'tooLarge', 'editMeanwhile', 'killed'] as const;
+const OWNER_ACTS = [...OWNER_EDITS, 'retry'] as const;
+type OwnerAct = (typeof OWNER_ACTS)[number];
+export const FAULTS = [
+  'lostRequest',
+  'lostReply',
+  'repeated',
+  'late',
+  'tooLarge',
+  'editMeanwhile',
+  'killed',
+  'olderInstance',
+] as const;
 export type Fault = (typeof FAULTS)[number] | 'none';
 
 export interface Step {
-  act: (typeof OWNER_ACTS)[number] | 'sync' | 'addVehicle' | 'deliverLate' | 'switchAccount' | 'backUp' | 'restore';
+  act:
+    | OwnerAct
+    | 'sync'
+    | 'addVehicle'
+    | 'deliverLate'
+    | 'switchAccount'
+    | 'backUp'
+    | 'restore'
+    | 'rollBack'
+    | 'updatePhone'
+    | 'updateServer';
   phone: number;
   /** Choose among whatever exists by then. */
   picks: [number, number];
@@ -39,21 +50,17 @@ export interface Step {
   faults: Fault[];
 }
 
-const TEXT_FIELDS: Record<string, string[]> = {
-  vehicle: ['nickname', 'color'],
-  record: ['notes', 'performedBy'],
-  insurancePolicy: ['insurer', 'policyNumber'],
-  driver: ['name'],
-};
+/** The server, and the later release that it and each phone may move to. */
+export interface Setting {
+  server: SyncServer;
+  later: Release;
+  laterInstance: FastifyInstance;
+  /** Moves the server's clock on, as the time that a recovery takes. */
+  letHoursPass(): void;
+}
+
 const CLOCK_ERRORS_MS = [0, 4e11, -4e11];
 const VINS = [CANNED_VINS.jeep2016, CANNED_VINS.ram2011];
-
-const pick = <Item>(items: Item[], number: number): Item | undefined => items[number % items.length];
-
-/** A refusal or a lost message is part of a history. Any other error ends it. */
-function passRefusal(error: unknown): void {
-  if (!(error instanceof EditRefused || (error instanceof CallFailure && error.kind !== 'server'))) throw error;
-}
 
 interface Account {
   id: string;
@@ -64,46 +71,51 @@ interface Account {
 
 /** Three phones, each able to sign in to either of two accounts, and the network between them and one server. */
 export class History {
+  readonly #setting: Setting;
   readonly #server: SyncServer;
+  readonly #releases = CLOCK_ERRORS_MS.map(() => TODAY);
+  #isServerUpdated = false;
   readonly #devices = CLOCK_ERRORS_MS.map((error) => memoryDevice(() => new Date(Date.now() + error)));
   readonly #accounts: Account[];
   readonly #signedInTo = [0, 0, 1];
   readonly #lateMessages: (() => Promise<unknown>)[] = [];
-  readonly #backups: { file: string; receipts: Set<string>[] }[] = [];
+  readonly #backups: { file: string; rollBack(): Promise<void>; receipts: Set<string>[] }[] = [];
   /** Both accounts use the same vehicle ids, so that a query which forgets the account is noticed. */
   readonly #vehicleIds: string[] = [];
   readonly #vehiclesAdded = [0, 0];
   #marks = 0;
 
-  constructor(server: SyncServer, accountIds: string[]) {
-    this.#server = server;
-    const open = (id: string): SteppedPhone[] => this.#devices.map((device) => steppedPhone(id, device));
+  constructor(setting: Setting, accountIds: string[]) {
+    this.#setting = setting;
+    this.#server = setting.server;
+    const open = (id: string): SteppedPhone[] => this.#devices.map((_, at) => this.#open(id, at));
     this.#accounts = accountIds.map((id) => ({ id, referee: new Referee(), phones: open(id), held: [] }));
   }
 
   async take(step: Step): Promise<void> {
-    await this.#take(step).catch(passRefusal);
+    await this.#take(step).catch((error) => this.#passRefusal(error));
   }
 
   /** Lets every phone sync undisturbed, and checks that all agree. */
   async settle(): Promise<void> {
-    for (const deliver of this.#lateMessages) await deliver().catch(passRefusal);
+    this.#isServerUpdated = true;
+    for (const deliver of this.#lateMessages) await deliver().catch((error) => this.#passRefusal(error));
     for (const account of this.#accounts) {
-      const api = createApi(this.#watched(account), { token: () => null });
-      for (const phone of [...account.phones, ...account.phones]) {
-        await phone.exchangeRows(api);
-        await phone.moveFiles(api).catch((error: CallFailure) => assert.equal(error.kind, 'notFound'));
+      const apis = this.#releases.map((release) => apiOf(release, this.#watched(account)));
+      for (const [at, phone] of [...account.phones.entries(), ...account.phones.entries()]) {
+        await phone.exchangeRows(apis[at]!);
+        await phone.moveFiles(apis[at]!).catch((error: { kind: string }) => assert.equal(error.kind, 'notFound'));
       }
       const rows = await this.#server.rowsOf(account.id);
       const live = rows.filter(({ fields }) => fields);
-      for (const phone of account.phones) {
+      for (const [at, phone] of account.phones.entries()) {
         const { store } = phone;
-        await phone.moveFiles(api);
+        await phone.moveFiles(apis[at]!);
         await store.sweepFiles();
-        const here = (await this.#liveRows(phone)).map((row) => ({ ...row, fields: JSON.parse(row.fields ?? '') }));
+        const here = await liveRows(store);
         assert.deepEqual(new Map(here.map((row) => [row.id, row])), new Map(live.map((row) => [row.id, row])));
         assert.equal((await readSyncProgress(store)).unsent, 0, 'the outbox did not drain');
-        for (const { id, fields } of live.filter(({ entity }) => rulesOf(entity)?.hasFile)) {
+        for (const { id, fields } of live.filter(hasFile)) {
           assert.equal(await store.device.sha256Hex((await store.files.read(id)) ?? new Uint8Array()), fields?.sha256);
         }
         account.held.push(...(await listNotSynced(store)));
@@ -142,75 +154,68 @@ export class History {
         return (this.#signedInTo[step.phone] = 1 - accountAt);
       case 'backUp': {
         const receipts = this.#accounts.map(({ referee }) => new Set(referee.receipts));
-        return this.#backups.push({ file: await this.#server.backUp(), receipts });
+        return this.#backups.push({
+          file: await this.#server.backUp(),
+          rollBack: await this.#server.savePoint(),
+          receipts,
+        });
       }
+      case 'updateServer':
+        return (this.#isServerUpdated = true);
+      case 'updatePhone':
+        this.#releases[step.phone] = this.#setting.later;
+        return Promise.all(this.#accounts.map((each) => this.#restart(each, step.phone)));
+      case 'rollBack':
       case 'restore': {
         this.#backups.splice((first % this.#backups.length) + 1);
         const backup = this.#backups.at(-1);
-        if (backup) await this.#server.restore(backup.file);
-        return backup?.receipts.forEach((receipts, at) => this.#accounts[at]!.referee.restored(receipts));
+        if (!backup) return;
+        this.#setting.letHoursPass();
+        await (step.act === 'restore' ? this.#server.restore(backup.file) : backup.rollBack());
+        return backup.receipts.forEach((receipts, at) => this.#accounts[at]!.referee.restored(receipts));
       }
       default:
-        return this.#edit(account, step);
+        return this.#edit(account, step.act, step);
     }
   }
 
-  async #edit(account: Account, { act, phone: at, picks: [first, second] }: Step): Promise<unknown> {
+  async #edit(account: Account, act: OwnerAct, { phone, picks }: Step): Promise<unknown> {
     const { referee } = account;
-    const { store } = account.phones[at]!;
+    const { store } = account.phones[phone]!;
+    const release = this.#releases[phone]!;
     const mark = `#${this.#accounts.indexOf(account)}-${++this.#marks}`;
-    const rows = await this.#liveRows(account.phones[at]!);
-    const row = pick(rows, first);
-    const write = async (entity: string, rowId: string, parentId: string | null, given = {}): Promise<void> => {
-      const field = pick(TEXT_FIELDS[entity] ?? [], second);
-      if (!field) return;
-      await store.edit((editor) => editor.create(entity as EntityName, parentId, { ...given, [field]: mark }, rowId));
-      referee.link(rowId, parentId);
-      referee.edited({ phone: at, rowId, field, mark });
-    };
-    if (act === 'driver') return write('driver', DRIVER_ROW_ID, null);
-    if (act === 'retry') {
-      const item = pick(await listNotSynced(store), first);
-      if (!item) return;
-      account.held.push(item);
-      const otherVehicle = pick(await store.list('vehicle'), second)?.id;
-      const isOrphan = item.reason === 'deleted' && rulesOf(item.rows[0]?.entity ?? '')?.parent === 'vehicle';
-      await retryNotSynced(store, item, isOrphan ? otherVehicle : undefined);
-      for (const { id, parentId } of await this.#liveRows(account.phones[at]!)) referee.link(id, parentId);
-      return;
-    }
-    if (!row) return;
-    const { id, entity, parentId } = row;
-    if (act === 'update') return write(entity, id, parentId);
-    if (act === 'remove') return store.edit((editor) => editor.remove(id)).then(() => referee.removed(at, id));
-    if (act === 'invalid') {
-      // As a release with other rules would have queued it.
-      const change = newChange('update', entity, { rowId: id, parentId });
-      const queued = { ...change, fields: JSON.stringify({ unheardOf: true }) };
-      return (await store.db()).insertInto('outbox').values(queued).execute();
-    }
-    if (entity === 'record')
-      return referee.link(await store.addPhoto('receiptPhoto', id, Buffer.from(mark), PHOTO), id);
-    const vehicleId = entity === 'vehicle' ? id : rows.find((other) => other.entity === 'vehicle')?.id;
-    if (vehicleId && second % 3 === 0) return write('insurancePolicy', randomUUID(), vehicleId);
-    if (vehicleId) return write('record', randomUUID(), vehicleId, OIL_CHANGE);
+    if (act !== 'retry') return makeEdit(act, { store, phone, isLater: release !== TODAY, referee, mark, picks });
+    const item = pick(await listNotSynced(store), picks[0]);
+    if (!item) return;
+    account.held.push(item);
+    const otherVehicle = pick(await store.list('vehicle'), picks[1])?.id;
+    const isOrphan = item.reason === 'deleted' && rulesOf(item.rows[0]?.entity ?? '')?.parent === 'vehicle';
+    await release.client.retryNotSynced(store, item, isOrphan && item.action === 'create' ? otherVehicle : undefined);
+    for (const { id, parentId } of await liveRows(store)) referee.link(id, parentId);
   }
 
-  async #liveRows({
-    store,
-  }: SteppedPhone): Promise<{ id: string; entity: string; parentId: string | null; fields: string | null }[]> {
-    const live = (await store.db()).selectFrom('rows').where('fields', 'is not', null);
-    return live
-      .select(['id', 'entity', 'parentId', 'fields'])
-      .orderBy(sql`rowid`)
-      .execute();
+  #open(accountId: string, phone: number): SteppedPhone {
+    return this.#releases[phone]!.testing.steppedPhone(accountId, this.#devices[phone]!);
+  }
+
+  async #restart(account: Account, phone: number): Promise<void> {
+    await account.phones[phone]!.store.close();
+    account.phones[phone] = this.#open(account.id, phone);
+  }
+
+  /** A refusal, a lost message or a server that is too old is part of a history. Any other error ends it. */
+  #passRefusal(error: unknown): void {
+    const isPartOfIt = ({ client: { EditRefused, CallFailure } }: Release): boolean =>
+      error instanceof EditRefused ||
+      (error instanceof CallFailure && (error.kind !== 'server' || error.status === 503));
+    if (![TODAY, this.#setting.later].some(isPartOfIt)) throw error;
   }
 
   /** Shows the referee every call that reaches the server, and the server's rows after it. */
-  #watched({ id, referee }: Account): Transport {
-    const transport = this.#server.transportFor(id);
+  #watched({ id, referee }: Account, isToOlderInstance = false): Transport {
     return async (name, input) => {
-      const reply = await transport(name, input, null);
+      const instance = this.#isServerUpdated && !isToOlderInstance ? this.#setting.laterInstance : undefined;
+      const reply = await this.#server.transportFor(id, instance)(name, input, null);
       if (name === 'sync') referee.sawSync((input.body as { changes: RowChange[] }).changes, reply as SyncReply);
       if (name === 'offerRows') referee.sawOffers((reply as { outcomes: OfferOutcome[] }).outcomes);
       referee.checkServer(await this.#server.rowsOf(id));
@@ -219,23 +224,19 @@ export class History {
   }
 
   #faultyApi(account: Account, step: Step): Api {
-    const transport = this.#watched(account);
     const faults = [...step.faults];
     const faulty: Transport = async (name, input) => {
       const fault = faults.shift() ?? 'none';
-      const deliver = (): Promise<unknown> => transport(name, input, null);
+      const deliver = (): Promise<unknown> => this.#watched(account, fault === 'olderInstance')(name, input, null);
       if (fault === 'late' || fault === 'repeated') this.#lateMessages.push(deliver);
       if (fault === 'late' || fault === 'lostRequest') throw timeoutFailure();
       if (fault === 'tooLarge') throw problemFailure({ status: 413, detail: 'Too large.' });
       const reply = await deliver();
       if (fault === 'editMeanwhile') await this.take({ ...step, act: pick([...OWNER_ACTS], step.picks[1])! });
-      if (fault === 'killed') {
-        await account.phones[step.phone]!.store.close();
-        account.phones[step.phone] = steppedPhone(account.id, this.#devices[step.phone]!);
-      }
+      if (fault === 'killed') await this.#restart(account, step.phone);
       if (fault === 'lostReply' || fault === 'killed') throw timeoutFailure();
       return reply;
     };
-    return createApi(faulty, { token: () => null });
+    return apiOf(this.#releases[step.phone]!, faulty);
   }
 }

@@ -1,6 +1,16 @@
 import assert from 'node:assert/strict';
 import type { NotSyncedItem } from '@companion/client';
-import type { OfferOutcome, RowChange, SyncedRow, SyncReply } from '@companion/domain';
+import {
+  isGroup,
+  partsOf,
+  pathsDownTo,
+  stepsOf,
+  valueAt,
+  type OfferOutcome,
+  type RowChange,
+  type SyncedRow,
+  type SyncReply,
+} from '@companion/domain';
 
 type Row = Omit<SyncedRow, 'version'>;
 
@@ -10,8 +20,24 @@ const isMark = (value: unknown): value is string => typeof value === 'string' &&
 interface Edit {
   phone: number;
   rowId: string;
-  field: string;
-  mark: string;
+  path: string;
+  /** Left out where a list member was removed. */
+  mark?: string;
+}
+
+/** What a path was last given: a mark, a witness, or the removal of one. */
+interface Applied {
+  rowId: string;
+  path: string;
+  value: string | boolean;
+}
+
+const witnessOf = (path: string): string | undefined => /^witnesses\/\w+/.exec(path)?.[0];
+
+function appliedAt(path: string, value: unknown): [string, Applied['value']][] {
+  if (isMark(value)) return [[path, value]];
+  const below = [...(partsOf(value) ?? [])].flatMap(([key, part]) => appliedAt(`${path}/${key}`, part));
+  return witnessOf(path) === path ? [[path, isGroup(value)], ...below] : below;
 }
 
 /** Knows what one account's owners did and what the server answered, and from that alone what must be true. */
@@ -20,7 +46,7 @@ export class Referee {
   receipts = new Set<string>();
   readonly #edits: Edit[] = [];
   readonly #appliedMarks = new Set<string>();
-  readonly #lastApplied = new Map<string, Omit<Edit, 'phone'>>();
+  readonly #lastApplied = new Map<string, Applied>();
   readonly #appliedThisEpoch = new Set<string>();
   readonly #erasedThisEpoch = new Set<string>();
   readonly #acknowledged = new Set<string>();
@@ -69,11 +95,15 @@ export class Referee {
       if (refusal) return;
       if (action === 'delete') this.#erasedThisEpoch.add(rowId);
       else this.acknowledged(rowId);
-      for (const [field, mark] of Object.entries(fields)) {
-        if (!isMark(mark)) continue;
-        this.#appliedMarks.add(mark);
-        this.#lastApplied.set(`${rowId} ${field}`, { rowId, field, mark });
-        this.#appliedThisEpoch.add(`${rowId} ${field}`);
+      for (const [changed, given] of Object.entries(fields)) {
+        for (const [key, { rowId: id, path }] of this.#lastApplied) {
+          if (id === rowId && pathsDownTo(path).includes(changed)) this.#lastApplied.delete(key);
+        }
+        for (const [path, value] of appliedAt(changed, given)) {
+          if (isMark(value)) this.#appliedMarks.add(value);
+          this.#lastApplied.set(`${rowId} ${path}`, { rowId, path, value });
+          this.#appliedThisEpoch.add(`${rowId} ${path}`);
+        }
       }
     });
   }
@@ -89,9 +119,15 @@ export class Referee {
     const vins = rows.flatMap(({ fields }) => fields?.vin ?? []);
     assert.equal(new Set(vins).size, vins.length, 'a VIN is in the account twice');
     for (const key of fieldKeys) {
-      const { rowId, field, mark } = this.#lastApplied.get(key) as Edit;
-      const fields = byId.get(rowId)?.fields;
-      if (fields && !this.#merged.has(rowId)) assert.equal(fields[field], mark, 'the last edit to arrive did not win');
+      const applied = this.#lastApplied.get(key);
+      const fields = applied && !this.#merged.has(applied.rowId) && byId.get(applied.rowId)?.fields;
+      if (!applied || !fields) continue;
+      const { rowId, path, value } = applied;
+      const witness = witnessOf(path);
+      // A removal beats an edit, also one that came after a restore had undone it for a while.
+      if (witness && witness !== path && this.#lastApplied.get(`${rowId} ${witness}`)?.value === false) continue;
+      const found = valueAt(fields, stepsOf(path));
+      assert.equal(witness === path ? isGroup(found) : found, value, `the last edit to arrive at ${path} did not win`);
     }
   }
 
@@ -99,9 +135,14 @@ export class Referee {
   checkEnd(rows: Row[], held: NotSyncedItem[]): void {
     const heldIds = new Set(held.flatMap((item) => (item.action === 'create' ? item.rows.map(({ id }) => id) : [])));
     // A row that the owner put back from the list carries the values that it was held with.
+    const heldPaths = new Set(
+      held.flatMap(({ rowId, fields }) => Object.keys(fields).map((path) => `${rowId} ${path}`)),
+    );
+    const isHeld = ({ rowId, path }: Applied): boolean =>
+      heldIds.has(rowId) || heldPaths.has(`${rowId} ${witnessOf(path)}`);
     this.checkServer(
       rows,
-      [...this.#lastApplied].flatMap(([key, { rowId }]) => (heldIds.has(rowId) ? [] : key)),
+      [...this.#lastApplied].flatMap(([key, applied]) => (isHeld(applied) ? [] : key)),
     );
     const live = new Set(rows.filter(({ fields }) => fields).map(({ id }) => id));
     for (const id of this.#removed) assert(!live.has(id), 'a delete was lost');
@@ -111,10 +152,12 @@ export class Referee {
       assert(isKept || [...twins].some((twin) => live.has(twin)), 'an acknowledged row was lost');
     }
     const shown = JSON.stringify(held);
-    this.#edits.forEach(({ phone, rowId, field, mark }, at) => {
-      if (this.#appliedMarks.has(mark) || shown.includes(`"${mark}"`)) return;
+    this.#edits.forEach(({ phone, rowId, path, mark }, at) => {
+      if (!mark || this.#appliedMarks.has(mark) || shown.includes(`"${mark}"`)) return;
       const later = this.#edits.slice(at + 1).filter((edit) => edit.phone === phone);
-      const isOverwritten = later.some((edit) => this.#relatives(rowId).has(edit.rowId) && edit.field === field);
+      const isOverwritten = later.some(
+        (edit) => this.#relatives(rowId).has(edit.rowId) && pathsDownTo(path).includes(edit.path),
+      );
       const isWithdrawn = [...this.#relatives(rowId)].some((id) => this.#removed.has(`${phone} ${id}`));
       assert(isOverwritten || isWithdrawn, `edit ${mark} was neither applied nor visibly refused`);
     });
