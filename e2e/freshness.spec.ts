@@ -26,6 +26,11 @@ test('a page left open pulls each minute, when a screen opens on old data, and w
   await addRecordElsewhere(page, id, 30_300);
   await button(page, 'Synced, Sync now').click();
   await expect(shown(page, '30,300 mi')).toBeVisible();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await addRecordElsewhere(page, id, 30_400);
+  await button(page, 'Synced, Sync now').click();
+  await expect(shown(page, /30,400 mi/)).toBeVisible();
+  await screenshot(page, 'history-synced');
 });
 
 test('with no signal the sign says when it last synced, and Delete says what it may not count', async ({ page }) => {

@@ -108,11 +108,13 @@ export function wireApp(onAccountGone?: (accountId: string) => void): WiredApp {
       if (online && !state.getState().online) catchUpQuietly();
       state.setState({ online });
     });
-    const stopPacing = watchFront(() => {
+    const followFront = (): void => {
       state.getState().account?.freshness.setInFront(isInFront());
       // On a phone, a query with an interval knows no other way that the app has left the front.
       focusManager.setFocused(isInFront());
-    });
+    };
+    followFront();
+    const stopPacing = watchFront(followFront);
     const stopListening = onForeground(catchUpQuietly);
     return () => {
       void restoring.then((cancel) => cancel());

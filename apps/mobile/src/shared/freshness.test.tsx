@@ -146,9 +146,41 @@ test.each(['offline', 'hang'])('with a signal that is %s, the question says what
   await openSynced(`/vehicle/${id}`);
   phone.backend.behave(fault);
   await press('Delete vehicle');
-  await screen.findByText(/what other phones added may not be counted/);
+  await screen.findByText(/your other phones' entries may not be counted/);
   await press('Delete vehicle');
   await screen.findByText('Daily was deleted');
+});
+
+test('no question follows an owner who left while it waited for the pull', async () => {
+  const id = await ownerWithVehicle();
+  await openSynced();
+  await press(/^Daily/);
+  await addRecordElsewhere(id);
+  const { transport } = phone.backend;
+  let answer;
+  const slow = new Promise((resolve) => (answer = resolve));
+  jest.spyOn(phone.backend, 'transport').mockImplementation((...call) => slow.then(() => transport(...call)));
+  const setTimer = setTimeout;
+  globalThis.setTimeout = (run, delay, ...rest) => setTimer(delay === 3_000 ? () => {} : run, delay, ...rest);
+  await press('Delete vehicle');
+  await press('Back');
+  await screen.findByRole('button', { name: 'Add vehicle' });
+  answer();
+  await screen.findByText('30,100 mi');
+  await aMinuteLater();
+  expect(screen.queryByText('Delete Daily?')).toBeNull();
+});
+
+test('Bookings drops its failure notice once a later pull succeeds', async () => {
+  putBooking(await ownerWithVehicle(), 'confirmed', DAY);
+  await openSynced('/bookings');
+  phone.backend.behave('timeOut');
+  await restartApp('/bookings');
+  await screen.findByText("Couldn't check for updates");
+  phone.backend.behave('answer');
+  await act(async () => phone.refresher.pullDown());
+  await screen.findByText('Synced');
+  await waitFor(() => expect(screen.queryByText("Couldn't check for updates")).toBeNull());
 });
 
 test("deleting a record or a report counts the other phone's photos", async () => {

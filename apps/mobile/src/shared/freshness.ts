@@ -9,7 +9,7 @@ const WAIT_BEFORE_QUESTION_MS = 3_000;
 
 /** For a question about deleting, after a pull that failed. */
 export const UNCOUNTED_NOTE =
-  "This phone couldn't sync just now, so what other phones added may not be counted. That goes too.";
+  "This phone couldn't sync just now, so your other phones' entries may not be counted. They are deleted too.";
 
 /** Renders nothing. It pulls when any screen opens on old data. */
 export function FreshScreens(): null {

@@ -61,13 +61,6 @@ export function AddVehicleScreen(): ReactNode {
   const failure = arrived && saving.error instanceof CallFailure ? null : saving.error;
   const footer = (
     <>
-      {arrived && (
-        <Notice
-          tone="action"
-          title="Already in your garage"
-          text={`${howItWasAdded(isFromThisForm(arrived))}. What you typed is still here.`}
-        />
-      )}
       <FailureNotice title={arrived ? "Couldn't save" : "Couldn't add the vehicle"} error={failure} />
       <Button
         size="large"
@@ -87,7 +80,17 @@ export function AddVehicleScreen(): ReactNode {
       footer={footer}
     >
       {found && vin ? (
-        <DetailFields vin={vin} decoded={found} control={control} onSubmit={save} />
+        <>
+          <DetailFields vin={vin} decoded={found} control={control} onSubmit={save} />
+          {/* Below the fields, so that nothing moves under the owner's finger. */}
+          {arrived && (
+            <Notice
+              tone="action"
+              title="Already in your garage"
+              text={`${howItWasAdded(isFromThisForm(arrived))}. What you typed is still here.`}
+            />
+          )}
+        </>
       ) : (
         <>
           <VinScanner onVin={setText} />
