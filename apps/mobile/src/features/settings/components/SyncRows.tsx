@@ -5,18 +5,25 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
+import { useIsFresh } from '@/shared/freshness';
 import { useSyncProgress } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import { counted } from '@/shared/wording';
 
 export function SyncRows(): ReactNode {
   const progress = useSyncProgress().data;
+  const isFresh = useIsFresh();
   if (!progress) return null;
   const { unsent, notSynced, syncedAt } = progress;
   return (
     <RowGroup>
       {unsent === 0 && syncedAt ? (
-        <ListRow icon={CloudCheck} tone="good" title="Synced" detail={formatInstant(syncedAt)} />
+        <ListRow
+          icon={CloudCheck}
+          tone={isFresh ? 'good' : 'neutral'}
+          title={isFresh ? 'Synced' : 'Last synced'}
+          detail={formatInstant(syncedAt)}
+        />
       ) : (
         <ListRow
           icon={Smartphone}
