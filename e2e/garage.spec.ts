@@ -135,6 +135,7 @@ test('an expired sign-in keeps each vehicle and its help in view', async ({ page
   await page.unroute('**/api/sync');
   await button(page, /^Sign in/).click();
   await button(page, 'Continue as guest').click();
+  await button(page, 'Decide later in Settings').click();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await button(page, 'Remove it').scrollIntoViewIfNeeded();
   await screenshot(page, 'settings-other-account');

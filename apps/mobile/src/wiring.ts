@@ -54,6 +54,7 @@ export function wireApp(onAccountGone?: (accountId: string) => void): WiredApp {
     launched: false,
     signedIn: false,
     account: null,
+    unknownAccountIds: [],
     online: true,
     profile: builtIn,
   }));

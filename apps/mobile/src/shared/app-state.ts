@@ -27,6 +27,11 @@ export function useAccount(): OpenAccount {
   return account;
 }
 
+/** The server no longer knows the account whose data is open, so no sign-in can reach it. */
+export function useIsAccountUnknown(): boolean {
+  return useAppState(({ account, unknownAccountIds }) => account !== null && unknownAccountIds.includes(account.id));
+}
+
 export function useMakerProfile(): MakerProfile {
   return useAppState((state) => state.profile);
 }

@@ -33,8 +33,24 @@ export class DormantAccounts {
     await Promise.allSettled(steps);
   }
 
-  forget(accountId: string): Promise<void> {
-    return this.#shelf().remove(accountId);
+  async forget(accountId: string): Promise<void> {
+    await this.markUnknown(accountId, false);
+    await this.#shelf().remove(accountId);
+  }
+
+  /** Null when the phone has none for it. */
+  async lastToken(accountId: string): Promise<string | null> {
+    const note = await this.#noteOf(accountId).catch(() => '');
+    return note && note !== BEING_WIPED ? note : null;
+  }
+
+  /** The accounts that the server, when last asked, did not know. */
+  unknownIds(): Promise<string[]> {
+    return this.#unknownShelf().list();
+  }
+
+  markUnknown(accountId: string, isUnknown: boolean): Promise<void> {
+    return isUnknown ? this.#unknownShelf().write(accountId, new Uint8Array()) : this.#unknownShelf().remove(accountId);
   }
 
   #note(accountId: string, note: string): Promise<void> {
@@ -47,5 +63,9 @@ export class DormantAccounts {
 
   #shelf(): FileShelf {
     return this.#device.files('dormant');
+  }
+
+  #unknownShelf(): FileShelf {
+    return this.#device.files('unknown-accounts');
   }
 }

@@ -1,5 +1,7 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { addTestVehicle, createStandIn, memoryDevice } from '../testing/index.ts';
+import { readSyncProgress } from '../sync/sync-progress.ts';
+import { confirmSynced } from './confirm-synced.ts';
 import { SessionKeeper } from './session-keeper.ts';
 
 const DAY = 24 * 60 * 60 * 1000;
@@ -88,7 +90,7 @@ it('wipes the phone on a 410, even with an expired token', async () => {
   await launch();
   await keeper.catchUp();
   await expect.poll(() => device.accountIdSlot.read()).toBeNull();
-  expect(view).toEqual({ signedIn: false, account: null });
+  expect(view).toMatchObject({ signedIn: false, account: null });
   expect(device.databases.size).toBe(0);
 });
 
@@ -105,6 +107,65 @@ it('signs out at once while the connection hangs', async () => {
   backend.behave('hang');
   await keeper.signOut();
   expect([device.databases.size, await device.tokenSlot.read(), view.account]).toEqual([0, null, null]);
+});
+
+it('ends the session on reconnection after a sign-out with no signal, across a restart, and then keeps no token', async () => {
+  backend.behave('offline');
+  await keeper.signOut();
+  await launch();
+  await keeper.catchUp();
+  expect([device.databases.size, backend.world.sessions.size]).toEqual([0, 1]);
+  backend.behave('answer');
+  await keeper.catchUp();
+  expect(backend.world.sessions.size).toBe(0);
+  expect([...device.shelves.values()].flatMap((files) => [...files.keys()])).toEqual([]);
+});
+
+it('ends the session of an account that stayed behind and was removed with no signal', async () => {
+  const [{ id }, token] = [view.account, await device.tokenSlot.read()];
+  backend.behave('offline', 'endSession');
+  await keeper.signIn({ guest: true });
+  await keeper.removeOtherAccount(id);
+  expect(backend.world.sessions.has(token)).toBe(true);
+  backend.behave('answer');
+  await keeper.catchUp();
+  expect([backend.world.sessions.has(token), view.signedIn]).toEqual([false, true]);
+});
+
+it('asks for a sign-in, and not for a signal, once the token is gone', async () => {
+  backend.world.sessions.clear();
+  await rename('Renamed');
+  await expect.poll(() => view.signedIn).toBe(false);
+  backend.behave('offline');
+  await expect(addTestVehicle(view.account)).rejects.toMatchObject({ kind: 'signedOut' });
+});
+
+it.each([
+  ['there is no signal', () => backend.behave('offline')],
+  ['the signal hangs', () => backend.behave('hang')],
+  ['the server refuses', () => backend.behave('refuse', 'sync')],
+  ['the session has ended', () => backend.world.sessions.clear()],
+])('does not confirm a sync when %s', async (_case, cause) => {
+  expect(await confirmSynced(view.account)).toBe(true);
+  cause();
+  expect([await confirmSynced(view.account, 50), await confirmSynced(view.account, 50)]).toEqual([false, false]);
+});
+
+it.each([
+  ['answer', 0, undefined],
+  ['refuse', 1, 300],
+])('waits for a photo before confirming, and when uploads %s counts %i unsent', async (behavior, unsent, patience) => {
+  const { store } = view.account;
+  backend.behave(behavior, 'uploadFile');
+  const policyId = await store.edit((editor) => editor.create('insurancePolicy', vehicleId, {}));
+  await store.addPhoto('insuranceCard', policyId, Uint8Array.of(1), {
+    width: 4,
+    height: 3,
+    takenAt: '2026-03-01T10:00:00Z',
+  });
+  await view.account.syncRows();
+  expect(await confirmSynced(view.account, patience)).toBe(true);
+  expect(await readSyncProgress(store)).toMatchObject({ unsent });
 });
 
 async function leaveForGuest() {
@@ -125,7 +186,9 @@ it('lists an account that stayed behind, with its unsent work, and removes it', 
 });
 
 it('wipes an account that stayed behind once the server says that it is gone', async () => {
+  const token = await device.tokenSlot.read();
   const id = await leaveForGuest();
+  backend.world.sessions.set(token, backend.world.owner);
   backend.world.owner.deleted = true;
   await keeper.catchUp();
   expect([device.databases.has(id), view.signedIn]).toEqual([false, true]);

@@ -1,12 +1,15 @@
-import type { EndpointInput, Endpoints } from '@companion/domain';
+import { endpoints, UNKNOWN_ACCOUNT_PROBLEM, type EndpointInput, type Endpoints } from '@companion/domain';
 import { createApi, type Api, type Transport } from '../api/api.ts';
-import { isFailure } from '../api/call-failure.ts';
+import { CallFailure, isFailure } from '../api/call-failure.ts';
 import type { DevicePorts, TextSlot } from '../ports.ts';
 import { LocalStore } from '../store/local-store.ts';
 import { readSyncProgress, type SyncProgress } from '../sync/sync-progress.ts';
 import { BEING_WIPED, DormantAccounts } from './dormant-accounts.ts';
+import { copyGarage, describeGarage, forgetMove, hasMoved, type MovableGarage } from './move-account.ts';
 import { openAccount, type OpenAccount } from './open-account.ts';
+import { readAccountDetails } from './saved-details.ts';
 import { nextSession, NO_SESSION, readToken, type SessionEvent, type SessionState } from './session-state.ts';
+import { UnendedSessions } from './unended-sessions.ts';
 
 const RENEW_AFTER_MS = 24 * 60 * 60 * 1000;
 
@@ -14,6 +17,16 @@ export interface SessionView {
   signedIn: boolean;
   /** Present without a sign-in too, while the account's data is on this device. */
   account: OpenAccount | null;
+  /** The accounts on this device that the server no longer knows, as after a restore from an older backup. */
+  unknownAccountIds: string[];
+}
+
+export interface OtherAccount extends SyncProgress {
+  id: string;
+  /** No one can sign in to it, so this device has the only copy. */
+  isStranded: boolean;
+  /** What could move into the open account. Null for an account that is not stranded, which stays hidden. */
+  garage: MovableGarage | null;
 }
 
 export interface SessionParts {
@@ -32,6 +45,8 @@ export class SessionKeeper {
   readonly openApi: Api;
   readonly #parts: SessionParts;
   readonly #dormant: DormantAccounts;
+  readonly #unended: UnendedSessions;
+  #unknownIds: string[] = [];
   #state: SessionState = NO_SESSION;
   #account: OpenAccount | null = null;
   #effects: Promise<unknown> = Promise.resolve();
@@ -39,6 +54,7 @@ export class SessionKeeper {
   constructor(parts: SessionParts) {
     this.#parts = parts;
     this.#dormant = new DormantAccounts(parts.device);
+    this.#unended = new UnendedSessions(parts.device, parts.transport);
     this.openApi = createApi(parts.transport, { token: () => null });
   }
 
@@ -55,21 +71,20 @@ export class SessionKeeper {
     const { token } = await this.openApi.startSession({ body });
     await this.#dispatch({ type: 'signedIn', token });
     this.#account?.requestSync();
+    this.#checkDormantAccounts().catch(() => undefined);
   }
 
   /** For launch, reconnection and a return to the foreground. It never fails: the next one tries again. */
   async catchUp(): Promise<void> {
     const now = this.#parts.device.now();
     await this.#dispatch({ type: 'timePassed', now });
-    await Promise.allSettled([this.#syncAndRenew(now), this.#checkDormantAccounts()]);
+    await Promise.allSettled([this.#syncAndRenew(now), this.#checkDormantAccounts(), this.#unended.tryAgain()]);
   }
 
-  /** Ends the session and removes the account's data from this device, with or without a signal. */
+  /** Removes the account's data from this device at once, and ends its session as soon as there is a signal. */
   async signOut(): Promise<void> {
     const account = this.#account;
-    if (!account) return;
-    if (this.#state.token) account.api.endSession().catch(() => undefined);
-    await this.#dispatch({ type: 'accountRemoved', accountId: account.id });
+    if (account) await this.#inTurn(() => this.#endAndWipe(account.id));
   }
 
   /** The device is wiped only after the server confirms. */
@@ -83,21 +98,41 @@ export class SessionKeeper {
   }
 
   /** The accounts whose data stayed on this device when another signed in, with what each has not sent. */
-  otherAccounts(): Promise<(SyncProgress & { id: string })[]> {
+  otherAccounts(): Promise<OtherAccount[]> {
     return this.#inTurn(async () => {
+      await this.#finishMoves();
       const found = [];
-      for (const [id, note] of await this.#dormant.list()) {
-        if (id === this.#state.accountId || note === BEING_WIPED) continue;
-        const store = new LocalStore(id, this.#parts.device);
-        found.push({ id, ...(await readSyncProgress(store).finally(() => store.close())) });
-      }
+      for (const id of await this.#otherIds())
+        found.push(await this.#withStoreOf(id, (store) => this.#describe(id, store)));
       return found;
     });
   }
 
   /** Removes one of `otherAccounts` from this device. */
   removeOtherAccount(accountId: string): Promise<void> {
-    return this.#dispatch({ type: 'accountRemoved', accountId });
+    return this.#inTurn(() => this.#endAndWipe(accountId));
+  }
+
+  /**
+   * Moves the garage of one of `otherAccounts` into the open account, which then sends it to the server. It needs a
+   * signal, and is safe to repeat: the other account is wiped only once the open one holds everything.
+   */
+  async moveOtherAccount(accountId: string): Promise<void> {
+    const target = this.#account;
+    if (!target) return;
+    await target.pullNow();
+    await this.#askAbout(accountId);
+    await this.#inTurn(async () => {
+      await this.#finishMoves();
+      if (!(await this.#otherIds()).includes(accountId)) return;
+      await this.#withStoreOf(accountId, async (source) => {
+        if (!(await this.#isStranded(accountId, source))) {
+          throw new CallFailure('refused', 'The server has that account. Sign in to it to get its garage.');
+        }
+        await copyGarage(accountId, source, target.store);
+      });
+      await this.#finishMoves();
+    });
   }
 
   /** Stops background work and closes the database. */
@@ -116,7 +151,7 @@ export class SessionKeeper {
     await this.#dispatch({ type: 'renewed', from, token });
   }
 
-  /** Finishes interrupted wipes, and asks whether an account that is not signed in has been deleted since. */
+  /** Finishes interrupted wipes and moves, and asks what became of each account that is not signed in. */
   async #checkDormantAccounts(): Promise<void> {
     const dormant = await this.#inTurn(async () => {
       const entries = await this.#dormant.list();
@@ -125,13 +160,82 @@ export class SessionKeeper {
         const isInUse = accountId === openId && token !== null;
         if (note === BEING_WIPED && !isInUse) await this.#apply({ type: 'accountRemoved', accountId });
       }
-      return entries.filter(([, note]) => note && note !== BEING_WIPED);
+      await this.#finishMoves();
+      await this.#readUnknownIds();
+      return entries;
     });
-    for (const [accountId, oldToken] of dormant) {
-      // Signing out is the question, so that a kept token is sure to open nothing.
-      const answer = await this.#parts.transport('endSession', {}, oldToken).catch((error: unknown) => error);
-      if (isFailure(answer, 'accountGone')) await this.#removeGone(accountId);
+    await Promise.allSettled(dormant.map(([accountId]) => this.#askAbout(accountId)));
+  }
+
+  /** Signing out is the question, so that a kept token is sure to open nothing. It fails unless the server answers. */
+  async #askAbout(accountId: string): Promise<void> {
+    const oldToken = await this.#dormant.lastToken(accountId);
+    if (!oldToken) return;
+    const refusal = await this.#parts.transport('endSession', {}, oldToken).then(
+      () => undefined,
+      (error: unknown) => (isFailure(error, 'signedOut', 'accountGone') ? error : Promise.reject(error)),
+    );
+    if (refusal?.kind === 'accountGone') return this.#removeGone(accountId);
+    await this.#inTurn(async () => {
+      if ((await this.#dormant.lastToken(accountId)) !== oldToken) return;
+      await this.#dormant.markUnknown(accountId, refusal?.problemType === UNKNOWN_ACCOUNT_PROBLEM);
+      await this.#readUnknownIds();
+    });
+  }
+
+  async #readUnknownIds(): Promise<void> {
+    const ids = await this.#dormant.unknownIds();
+    if (ids.join() === this.#unknownIds.join()) return;
+    this.#unknownIds = ids;
+    this.#publish();
+  }
+
+  async #otherIds(): Promise<string[]> {
+    const entries = await this.#dormant.list();
+    return entries.filter(([id, note]) => id !== this.#state.accountId && note !== BEING_WIPED).map(([id]) => id);
+  }
+
+  #withStoreOf<Result>(accountId: string, work: (store: LocalStore) => Promise<Result>): Promise<Result> {
+    const store = new LocalStore(accountId, this.#parts.device);
+    return work(store).finally(() => store.close());
+  }
+
+  async #describe(id: string, store: LocalStore): Promise<OtherAccount> {
+    const isStranded = await this.#isStranded(id, store);
+    return {
+      id,
+      isStranded,
+      garage: isStranded ? await describeGarage(store) : null,
+      ...(await readSyncProgress(store)),
+    };
+  }
+
+  /** A guest, or an account that the server does not know. Any other may be someone else's to come back to. */
+  async #isStranded(accountId: string, store: LocalStore): Promise<boolean> {
+    const details = await readAccountDetails(store);
+    if (details?.email === null || (await this.#dormant.unknownIds()).includes(accountId)) return true;
+    if (!details || !this.#account || (await this.#dormant.lastToken(accountId))) return false;
+    // With no token to ask with, the one sign is that its email now opens another account.
+    return details.email === (await readAccountDetails(this.#account.store))?.email;
+  }
+
+  /** Wipes each account whose garage the open one has taken. */
+  async #finishMoves(): Promise<void> {
+    const target = this.#account?.store;
+    if (!target) return;
+    for (const accountId of await this.#otherIds()) {
+      if (!(await hasMoved(accountId, target))) continue;
+      await this.#endAndWipe(accountId);
+      await forgetMove(accountId, target);
     }
+  }
+
+  /** The token is set aside first, since the wipe takes it along. */
+  async #endAndWipe(accountId: string): Promise<void> {
+    const inUse = accountId === this.#state.accountId ? this.#state.token : null;
+    const token = inUse ?? (await this.#dormant.lastToken(accountId));
+    if (token) await this.#unended.end(token);
+    await this.#apply({ type: 'accountRemoved', accountId });
   }
 
   #removeGone(accountId: string): Promise<void> {
@@ -183,17 +287,27 @@ export class SessionKeeper {
   #publish(): void {
     const { accountId, signedIn } = this.#state;
     if (accountId !== this.#account?.id) this.#account = accountId === null ? null : this.#open(accountId);
-    this.#parts.onChange({ signedIn, account: this.#account });
+    this.#parts.onChange({ signedIn, account: this.#account, unknownAccountIds: this.#unknownIds });
   }
 
   #open(accountId: string): OpenAccount {
     const token = (): string | null => (this.#state.accountId === accountId ? this.#state.token : null);
     const onFailure = (error: unknown, used: string): void => {
       const ignore = (): void => undefined;
-      if (isFailure(error, 'signedOut')) this.#dispatch({ type: 'tokenRejected', token: used }).catch(ignore);
+      if (isFailure(error, 'signedOut')) {
+        const rejection = this.#dispatch({ type: 'tokenRejected', token: used });
+        if (error.problemType === UNKNOWN_ACCOUNT_PROBLEM)
+          rejection.then(() => this.#askAbout(accountId)).catch(ignore);
+        else rejection.catch(ignore);
+      }
       if (isFailure(error, 'accountGone')) this.#removeGone(accountId).catch(ignore);
     };
-    const api = createApi(this.#parts.transport, { token, onFailure });
+    // With no token a signal would not help, so "You're offline" would be the wrong thing to say.
+    const transport: Transport = (name, input, used) =>
+      used || 'open' in endpoints[name]
+        ? this.#parts.transport(name, input, used)
+        : Promise.reject(new CallFailure('signedOut', 'You are signed out. Sign in again.'));
+    const api = createApi(transport, { token, onFailure });
     return openAccount(accountId, api, this.#parts.device, () => token() !== null);
   }
 }

@@ -1,2 +1,3 @@
+export { MoveOffer } from './components/MoveOffer';
 export { DriverScreen } from './screens/DriverScreen';
 export { SettingsScreen } from './screens/SettingsScreen';

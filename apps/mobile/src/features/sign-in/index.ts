@@ -1,1 +1,2 @@
+export { useSignIn } from './queries';
 export { SignInScreen } from './screens/SignInScreen';

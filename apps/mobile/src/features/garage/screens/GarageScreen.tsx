@@ -10,6 +10,7 @@ import { HelpButtons } from '@/shared/HelpButtons';
 import { pullToRefresh } from '@/shared/pull-to-refresh';
 import { useOwnedVehicles } from '@/shared/queries';
 import { routes } from '@/shared/routes';
+import { SignedOutNotice } from '@/shared/SignedOutNotice';
 import { EmptyGarage, FirstPullProgress } from '../components/EmptyGarage';
 import { GarageCard } from '../components/GarageCard';
 
@@ -32,6 +33,7 @@ export function GarageScreen(): ReactNode {
       }
     >
       <UpdateNotice />
+      <SignedOutNotice />
       <NotSyncedNotice />
       {hasVehicles && <FirstPullProgress />}
       <Loaded query={vehicles} what="your garage">

@@ -14,6 +14,7 @@ import { FailureNotice } from '@/shared/failures';
 import { pullToRefresh } from '@/shared/pull-to-refresh';
 import type { OwnedVehicle } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
+import { SignedOutNotice } from '@/shared/SignedOutNotice';
 import { VehicleRoute } from '@/shared/VehicleRoute';
 import { DealerSuggestion } from '../components/DealerSuggestion';
 import { HubTiles } from '../components/HubTiles';
@@ -32,6 +33,7 @@ function Hub({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       trailing={<RoundButton icon={Pencil} label="Edit vehicle" onPress={edit} />}
     >
       <SafetyWarning vehicle={vehicle} />
+      <SignedOutNotice />
       <Card variant="lead" className="pb-2">
         <View className="pb-1">
           <Text variant="heading">{describeVehicle(vehicle)}</Text>

@@ -56,9 +56,7 @@ function usePlannedReminders(): void {
 }
 
 function useReminderTaps(): void {
-  // A tap that finds the owner signed out waits for them to sign in.
-  const signedIn = useAppState((state) => state.signedIn);
-  const isReady = useOwnedVehicles().isSuccess && signedIn;
+  const isReady = useOwnedVehicles().isSuccess;
   useEffect(() => {
     if (!isReady) return undefined;
     return onNotificationTap((data) => {

@@ -1,38 +1,36 @@
-import { askToConfirm, Notice, showToast } from '@companion/ui';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import type { OtherAccount } from '@companion/client';
+import { Button, Notice } from '@companion/ui';
 import type { ReactNode } from 'react';
-import { useSessionKeeper } from '@/shared/app-state';
-import { forgetCalendarEvents } from '@/shared/calendar-key';
 import { FailureNotice } from '@/shared/failures';
-import { counted } from '@/shared/wording';
+import { describeSource, useGarageMove, useOtherAccountRemoval, useOtherAccounts } from '../other-accounts';
 
-/** Data left by an account whose session ended before this one signed in. It shows only that there is some. */
-export function OtherAccounts(): ReactNode {
-  const session = useSessionKeeper();
-  const others = useQuery({ queryKey: ['other accounts'], queryFn: () => session.otherAccounts() });
-  const removal = useMutation({
-    async mutationFn({ id, onlyHere }: { id: string; onlyHere: number }) {
-      const text =
-        onlyHere > 0 ? `${counted(onlyHere, 'change')} that never synced will be lost.` : 'All of it is synced.';
-      if (!(await askToConfirm({ title: 'Remove its data?', text, confirmLabel: 'Remove', destructive: true }))) return;
-      await session.removeOtherAccount(id);
-      await forgetCalendarEvents(id);
-      showToast("The other account's data was removed");
-      await others.refetch();
-    },
-  });
+function OtherAccountNotice({ other }: { other: OtherAccount }): ReactNode {
+  const move = useGarageMove();
+  const removal = useOtherAccountRemoval();
+  const { id, garage, isStranded } = other;
+  const hiddenText = isStranded
+    ? 'No one can sign in to it, and it holds nothing to move.'
+    : 'It stays hidden, and syncs when that account signs in here again.';
   return (
     <>
-      {others.data?.map(({ id, unsent, notSynced }) => (
-        <Notice
-          key={id}
-          silent
-          title="Another account's data is on this phone"
-          text="It stays hidden, and syncs when that account signs in here again."
-          action={{ label: 'Remove it', onPress: () => removal.mutate({ id, onlyHere: unsent + notSynced }) }}
-        />
-      ))}
+      <Notice
+        silent
+        tone={garage ? 'caution' : 'neutral'}
+        title={garage ? 'A saved garage is only on this phone' : "Another account's data is on this phone"}
+        text={garage ? describeSource(garage) : hiddenText}
+        action={{ label: 'Remove it', onPress: () => removal.mutate(other) }}
+      >
+        {garage && (
+          <Button label="Move it to this account" busy={move.isPending} onPress={() => move.mutate({ id, garage })} />
+        )}
+      </Notice>
+      <FailureNotice title="Couldn't move it" error={move.error} />
       <FailureNotice title="Couldn't remove it" error={removal.error} />
     </>
   );
+}
+
+/** Data left by accounts that were open before this one. Of one that can still be signed in to, it shows nothing. */
+export function OtherAccounts(): ReactNode {
+  return useOtherAccounts().data?.map((other) => <OtherAccountNotice key={other.id} other={other} />);
 }

@@ -20,12 +20,14 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { openWebAddress } from '@/device/links';
+import { useSignIn } from '@/features/sign-in';
 import { useAccountDetails } from '@/shared/account-details';
-import { useMakerProfile } from '@/shared/app-state';
+import { useAppState, useMakerProfile } from '@/shared/app-state';
 import { FailureNotice } from '@/shared/failures';
 import { useDriver } from '@/shared/queries';
 import { routes } from '@/shared/routes';
-import { useLeaveAccount } from '@/shared/use-leave-account';
+import { SignedOutNotice } from '@/shared/SignedOutNotice';
+import { REMOVAL_QUESTION, useLeaveAccount } from '@/shared/use-leave-account';
 import { OtherAccounts } from '../components/OtherAccounts';
 import { SyncRows } from '../components/SyncRows';
 import { useAccountDeletion } from '../queries';
@@ -40,14 +42,16 @@ export function SettingsScreen(): ReactNode {
   const driver = useDriver().data;
   const cramped = useCramped();
   const isGuest = details?.email === null;
-  const signOut = useLeaveAccount({ title: 'Sign out?', confirmLabel: 'Sign out' });
+  const signedIn = useAppState((state) => state.signedIn);
+  const signUp = useSignIn();
+  const signOut = useLeaveAccount(signedIn ? { title: 'Sign out?', confirmLabel: 'Sign out' } : REMOVAL_QUESTION);
   const deletion = useAccountDeletion();
   return (
     <Screen underTabBar title="Settings">
       <Card variant="lead" className="flex-row items-center gap-4">
         {!cramped && <IconCircle icon={UserRound} size={56} />}
         <View className="flex-1">
-          <Text variant="heading">{details?.displayName ?? 'Signed in'}</Text>
+          <Text variant="heading">{details?.displayName ?? 'Your account'}</Text>
           <Text selectable variant="small" tone="secondary">
             {isGuest
               ? 'Your garage lasts until you sign out'
@@ -55,6 +59,17 @@ export function SettingsScreen(): ReactNode {
           </Text>
         </View>
       </Card>
+      <SignedOutNotice />
+      {isGuest && signedIn && (
+        <Notice
+          silent
+          title="Keep your garage"
+          text="Create an account or sign in to one, and this garage can move there."
+          action={{ label: 'Create an account', busy: signUp.isPending, onPress: () => signUp.mutate() }}
+        />
+      )}
+      <FailureNotice title="Couldn't create an account" error={signUp.error} />
+      <OtherAccounts />
       <RowGroup>
         <ListRow
           icon={IdCard}
@@ -71,7 +86,6 @@ export function SettingsScreen(): ReactNode {
         />
       </RowGroup>
       <SyncRows />
-      <OtherAccounts />
       {sample && (
         <Notice
           silent
@@ -80,7 +94,13 @@ export function SettingsScreen(): ReactNode {
         />
       )}
       <FailureNotice title="Couldn't sign out" error={signOut.error} />
-      <Button variant="secondary" icon={LogOut} label="Sign out" onPress={() => signOut.mutate()} />
+      <Button
+        variant="secondary"
+        icon={LogOut}
+        label={signedIn ? 'Sign out' : "Remove this account's data"}
+        busy={signOut.isPending}
+        onPress={() => signOut.mutate()}
+      />
       <FailureNotice title="Your account wasn't deleted" error={deletion.error} />
       <Button
         variant="quiet"

@@ -5,6 +5,7 @@ import { DealersBackground } from '@/features/dealers';
 import { MaintenanceBackground } from '@/features/maintenance';
 import { RecallsBackground } from '@/features/recalls';
 import { RoadsideBackground } from '@/features/roadside';
+import { MoveOffer } from '@/features/settings';
 import { AccountDetailsBackground } from '@/shared/account-details';
 import { useAppState } from '@/shared/app-state';
 import { FreshScreens } from '@/shared/freshness';
@@ -23,6 +24,7 @@ export function AccountBackground(): ReactNode {
       <BookingsBackground />
       <RoadsideBackground />
       {signedIn && <AccountDetailsBackground />}
+      {signedIn && <MoveOffer />}
       {signedIn && <RecallsBackground />}
     </>
   );

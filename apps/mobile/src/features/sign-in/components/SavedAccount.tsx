@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { FailureNotice } from '@/shared/failures';
 import { HelpButtons } from '@/shared/HelpButtons';
 import { useOwnedVehicles } from '@/shared/queries';
-import { useLeaveAccount } from '@/shared/use-leave-account';
+import { REMOVAL_QUESTION, useLeaveAccount } from '@/shared/use-leave-account';
 
 /** A driver whose token ran out may be stranded, so help stays one tap away. */
 export function SavedAccount(): ReactNode {
   const vehicles = useOwnedVehicles().data ?? [];
-  const leave = useLeaveAccount({ title: "Remove this account's data?", confirmLabel: 'Remove from this phone' });
+  const leave = useLeaveAccount(REMOVAL_QUESTION);
   return (
     <View className="gap-3">
       {vehicles.map((vehicle) => (
@@ -26,7 +26,13 @@ export function SavedAccount(): ReactNode {
       ))}
       {vehicles.length === 0 && <HelpButtons />}
       <FailureNotice title="Couldn't remove the data" error={leave.error} />
-      <Button variant="quiet" tone="danger" label="Remove this account's data" onPress={() => leave.mutate()} />
+      <Button
+        variant="quiet"
+        tone="danger"
+        label="Remove this account's data"
+        busy={leave.isPending}
+        onPress={() => leave.mutate()}
+      />
     </View>
   );
 }
