@@ -1,5 +1,6 @@
 import {
   entities,
+  hasFile,
   inBatches,
   SYNC_PROTOCOL,
   type OfferedRow,
@@ -66,7 +67,7 @@ async function takeOutcomes(db: LocalDb, device: DevicePorts, outcomes: OfferOut
   const offered = outcomes.map(({ rowId }) => rowId);
   await db.deleteFrom('offerQueue').where('rowId', 'in', anyOf(offered)).execute();
   const wanted = outcomes.flatMap(({ rowId, wantsFile }) => (wantsFile ? rowId : []));
-  const stillHere = (await liveFamilies(db, wanted)).map(({ id }) => id);
+  const stillHere = (await liveFamilies(db, wanted)).filter(hasFile).map(({ id }) => id);
   await queueFiles(db, stillHere, 'upload');
   for (const { rowId, refusal, sameAs, leftOut } of outcomes) {
     if (sameAs) await adoptId(db, rowId, sameAs);
