@@ -2,7 +2,7 @@ import type { Tone } from '@companion/ui';
 import type { Href } from 'expo-router';
 
 /** What can lead a Garage card, most pressing first. */
-export const CONCERNS = ['unsafe', 'recall', 'overdue', 'accidentDraft', 'dueSoon'] as const;
+export const CONCERNS = ['unsafe', 'recall', 'overdue', 'accidentDraft', 'dueSoon', 'notKnown'] as const;
 
 /** A feature's word on one vehicle, for its tile on the Hub. */
 export interface StatusLine {

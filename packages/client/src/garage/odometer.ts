@@ -6,11 +6,12 @@ import {
   odometerIn,
   overridesFor,
   PACE_ENTRIES,
+  type CalendarDay,
   type CurrentOdometer,
   type OdometerEntry,
   type OwnerRow,
 } from '@companion/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { isReadableEntry } from '../store/format-2.ts';
 import { fieldOf } from '../store/local-rows.ts';
 import type { LocalStore } from '../store/local-store.ts';
@@ -22,11 +23,16 @@ export type VehicleKey = Pick<OwnerRow<'vehicle'>, 'id' | 'odometerUnit'>;
 
 const UNITS = distanceUnitSchema.options;
 
-const IS_ENTRY = sql.raw(`${IS_ODOMETER_ENTRY} and ${isReadableEntry('fields')}`);
-
 const DATE = fieldOf('reading', 'date');
 const FIGURE = fieldOf('reading', 'odometer');
 const UNIT = fieldOf('reading', 'odometerUnit');
+
+/** An estimated figure is no entry. */
+const IS_ENTRY = sql`${sql.raw(`${IS_ODOMETER_ENTRY} and ${isReadableEntry('fields')}`)}
+  and ${fieldOf('record', 'estimatedOdometer')} is not ${FIGURE}`;
+
+const HAS_EXACT_DAY = sql`${fieldOf('record', 'estimatedDate')} is not ${DATE}
+  and ${fieldOf('record', 'monthOnlyDate')} is not ${DATE}`;
 
 export const ENTRY_COLUMNS = sql`id, ${DATE} as date, ${FIGURE} as odometer, ${UNIT} as odometerUnit`;
 
@@ -60,13 +66,32 @@ export async function entriesAbove(db: LocalDb, vehicle: VehicleKey, figure: num
   return rows.filter((entry) => shown(entry) > figure).sort((a, b) => shown(b) - shown(a));
 }
 
-/** The newest entries that no reading overrides. */
-export async function recentEntries(db: LocalDb, vehicleId: string): Promise<OdometerEntry[]> {
+function exactEntries(vehicleId: string): RawBuilder<OdometerEntry> {
+  return sql`select ${ENTRY_COLUMNS} from rows indexed by entriesByDate
+    where parentId = ${vehicleId} and ${IS_ENTRY} and ${HAS_EXACT_DAY} and ${STILL_COUNTS}`;
+}
+
+/** The newest entries with an exact day that no reading overrides. */
+export async function recentEntries(db: LocalDb, vehicleId: string, most = PACE_ENTRIES): Promise<OdometerEntry[]> {
+  return (await sql<OdometerEntry>`${exactEntries(vehicleId)} order by ${DATE} desc limit ${most}`.execute(db)).rows;
+}
+
+/** Those of the same that lie nearest to a day, on both sides. */
+export async function entriesAround(db: LocalDb, vehicleId: string, day: CalendarDay): Promise<OdometerEntry[]> {
   const { rows } = await sql<OdometerEntry>`
-    select ${ENTRY_COLUMNS} from rows indexed by entriesByDate
-    where parentId = ${vehicleId} and ${IS_ENTRY} and ${STILL_COUNTS}
-    order by ${DATE} desc limit ${PACE_ENTRIES}`.execute(db);
+    select * from (${exactEntries(vehicleId)} and ${DATE} <= ${day} order by ${DATE} desc limit ${PACE_ENTRIES})
+    union all select * from (${exactEntries(vehicleId)} and ${DATE} > ${day} order by ${DATE} limit ${PACE_ENTRIES})`.execute(
+    db,
+  );
   return rows;
+}
+
+/** The owner's lowest reading that still counts, which is where tracking began. Null without any. */
+export async function firstReading(db: LocalDb, vehicle: VehicleKey): Promise<number | null> {
+  const { rows } = await sql<OdometerEntry>`select min(${FIGURE}) as odometer, ${UNIT} as odometerUnit from rows
+    indexed by liveRowsByParent where parentId = ${vehicle.id} and entity = 'reading' and ${IS_ENTRY} and ${STILL_COUNTS}
+    group by ${UNIT}`.execute(db);
+  return rows.length > 0 ? Math.min(...rows.map((entry) => odometerIn(vehicle.odometerUnit, entry))) : null;
 }
 
 /** Makes `odometer` the vehicle's odometer as of `now`, overriding whatever is higher. */

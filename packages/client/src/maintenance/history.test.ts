@@ -90,14 +90,17 @@ it('reads the schedule and a page of History by index, without walking or sortin
       "SEARCH deviceValues USING INDEX sqlite_autoindex_deviceValues_1 (ownerId=? AND key=?)",
       "SEARCH overriddenEntries USING INDEX overridesByEntry (entryId=? AND odometer=?)",
       "SEARCH photo USING INDEX liveRowsByEntity (entity=? AND parentId=?)",
+      "SEARCH reading USING INDEX sqlite_autoindex_rows_1 (id=?)",
       "SEARCH rows USING INDEX entriesByDate (parentId=?)",
       "SEARCH rows USING INDEX entriesByFigure (parentId=? AND <expr>=? AND <expr>>?)",
       "SEARCH rows USING INDEX entriesByFigure (parentId=? AND <expr>=?)",
       "SEARCH rows USING INDEX liveRowsByEntity (entity=? AND parentId=?)",
+      "SEARCH rows USING INDEX liveRowsByParent (parentId=? AND entity=?)",
       "SEARCH rows USING INDEX sqlite_autoindex_rows_1 (id=?)",
       "SEARCH serviceLog USING PRIMARY KEY (vehicleId=? AND serviceType=? AND (date,km,recordId)<(?,?,?))",
       "SEARCH serviceLog USING PRIMARY KEY (vehicleId=? AND serviceType=?)",
       "SEARCH yearTotals USING PRIMARY KEY (vehicleId=? AND serviceType=?)",
+      "USE TEMP B-TREE FOR GROUP BY",
     ]
   `);
 });

@@ -1,13 +1,19 @@
 import {
   drivingPace,
+  estimateOdometer,
   GENERAL_SCHEDULE,
+  isEstimated,
+  KM_PER_MILE,
   localDay,
+  odometerIn,
   scheduleItem,
   scheduleRules,
   scheduleTemplateSchema,
   type CalendarDay,
   type CurrentOdometer,
   type DrivingPace,
+  type EstimateMarks,
+  type LastDone,
   type OdometerEntry,
   type OwnerRow,
   type ScheduleItem,
@@ -15,14 +21,22 @@ import {
   type ScheduleTemplate,
 } from '@companion/domain';
 import { sql } from 'kysely';
-import { entriesAbove, ENTRY_COLUMNS, readOdometer, recentEntries, type VehicleKey } from '../garage/odometer.ts';
+import {
+  entriesAbove,
+  entriesAround,
+  ENTRY_COLUMNS,
+  firstReading,
+  readOdometer,
+  recentEntries,
+} from '../garage/odometer.ts';
 import type { OpenAccount } from '../session/open-account.ts';
+import { fieldOf } from '../store/local-rows.ts';
 import type { LocalStore } from '../store/local-store.ts';
 import type { LocalDb } from '../store/tables.ts';
 
 const TEMPLATE_KEY = 'scheduleTemplate';
 
-export type ScheduledVehicle = VehicleKey & Pick<OwnerRow<'vehicle'>, 'createdAt'>;
+export type ScheduledVehicle = OwnerRow<'vehicle'>;
 
 export interface VehicleSchedule {
   source: ScheduleTemplate['source'];
@@ -43,15 +57,63 @@ export async function refreshScheduleTemplate({ api, store }: OpenAccount, vehic
   store.announce([TEMPLATE_KEY]);
 }
 
+interface LatestRecord extends OdometerEntry, EstimateMarks {
+  position: number;
+  /** The lowest reading that overrides its figure, in km. */
+  overriddenAtKm: number | null;
+}
+
+/**
+ * The figure at which a record counts as done. One that is overridden, or an estimate that the readings contradict,
+ * is worked out from the readings around its day, so that its due point does not rise with the odometer.
+ */
+async function doneAt(db: LocalDb, vehicle: ScheduledVehicle, record: LatestRecord, odometer: number): Promise<number> {
+  const { odometerUnit: unit, year: modelYear } = vehicle;
+  const figure = odometerIn(unit, record);
+  if (record.overriddenAtKm === null && !isEstimated(record)) return figure;
+  const entries = await entriesAround(db, vehicle.id, record.date);
+  const later = entries.filter(({ date }) => date > record.date).map((entry) => odometerIn(unit, entry));
+  if (record.overriddenAtKm === null && figure <= Math.min(odometer, ...later)) return figure;
+  const overriddenAt = odometerIn(unit, { odometer: record.overriddenAtKm ?? Infinity, odometerUnit: 'km' });
+  return Math.min(
+    figure,
+    odometer,
+    Math.round(overriddenAt),
+    estimateOdometer(record.date, { entries, unit, modelYear }),
+  );
+}
+
 /** For each rule, by its position, the matching record with the newest date and then the highest odometer. */
-async function lastDone(db: LocalDb, vehicleId: string, rules: ScheduleRule[]): Promise<Map<number, OdometerEntry>> {
-  const { rows } = await sql<OdometerEntry & { position: number }>`
-    select position, ${ENTRY_COLUMNS}
+async function lastDone(
+  db: LocalDb,
+  vehicle: ScheduledVehicle,
+  rules: ScheduleRule[],
+  odometer: number,
+): Promise<Map<number, LastDone>> {
+  const marks = (['estimatedOdometer', 'estimatedDate', 'monthOnlyDate'] as const).map(
+    (name) => sql`${fieldOf('record', name)} as ${sql.ref(name)}`,
+  );
+  const readingKm = sql`${fieldOf('reading', 'odometer', 'reading')}
+    * iif(${fieldOf('reading', 'odometerUnit', 'reading')} = 'mi', ${KM_PER_MILE}, 1)`;
+  const { rows } = await sql<LatestRecord>`
+    select position, ${ENTRY_COLUMNS}, ${sql.join(marks)},
+      (select min(${readingKm}) from overriddenEntries cross join rows as reading on reading.id = readingId
+        where entryId = rows.id and overriddenEntries.odometer = ${fieldOf('record', 'odometer')}) as overriddenAtKm
     from (select key as position, value as wanted from json_each(${JSON.stringify(rules.map((rule) => rule.serviceType))}))
     cross join rows on rows.id = (select recordId from serviceLog
-      where vehicleId = ${vehicleId} and serviceType = wanted
+      where vehicleId = ${vehicle.id} and serviceType = wanted
       order by date desc, km desc, recordId desc limit 1)`.execute(db);
-  return new Map(rows.map(({ position, ...entry }) => [position, entry]));
+  // One visit is often the last for several services.
+  const figures = new Map<string, number>();
+  const found = new Map<number, LastDone>();
+  for (const record of rows) {
+    const { id: recordId, date, estimatedDate, monthOnlyDate } = record;
+    const figure = figures.get(recordId) ?? (await doneAt(db, vehicle, record, odometer));
+    figures.set(recordId, figure);
+    const estimatedOdometer = isEstimated(record) || record.overriddenAtKm !== null ? figure : null;
+    found.set(record.position, { recordId, date, odometer: figure, estimatedOdometer, estimatedDate, monthOnlyDate });
+  }
+  return found;
 }
 
 /** Null until the first full pull: half of a history would show overdues that are not real. */
@@ -71,11 +133,13 @@ export async function readSchedule(
   ]);
   const template = cached?.value ?? GENERAL_SCHEDULE;
   const rules = scheduleRules(template, choices, vehicle.odometerUnit);
-  const [records, above] = await Promise.all([
-    lastDone(db, vehicle.id, rules),
+  const [records, first, above] = await Promise.all([
+    lastDone(db, vehicle, rules, odometer.value),
+    firstReading(db, vehicle),
     entriesAbove(db, vehicle, odometer.value),
   ]);
-  const moment = { odometer, addedOn: localDay(vehicle.createdAt), today };
+  const added = { date: localDay(vehicle.createdAt), odometer: first ?? odometer.value };
+  const moment = { odometer, modelYear: vehicle.year, added, today };
   return {
     source: template.source,
     today,

@@ -36,6 +36,10 @@ export function formatDay(day: CalendarDay): string {
   return inUtc(day).format('MMM D, YYYY');
 }
 
+export function formatMonth(day: CalendarDay): string {
+  return inUtc(day).format('MMM YYYY');
+}
+
 /** An instant as this device's wall clock shows it. */
 export function formatInstant(instant: Date | string): string {
   return dayjs(instant).format('MMM D, YYYY [at] h:mm A');

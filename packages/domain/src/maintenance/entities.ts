@@ -1,18 +1,28 @@
 import { z } from 'zod';
-import { distanceUnitSchema, formatCount } from '../basics/distance.ts';
+import { calendarDaySchema } from '../basics/calendar-day.ts';
+import { distanceUnitSchema, formatCount, type DistanceUnit } from '../basics/distance.ts';
 import { photoFields, textOfAtMost } from '../basics/fields.ts';
 import { formatCents } from '../basics/typed-number.ts';
 import { defineEntity } from '../sync/define-entity.ts';
 import { labelled, unshown } from '../sync/field-labels.ts';
-import { odometerEntryFields } from '../vehicles/entities.ts';
-import { MAX_ODOMETER } from '../vehicles/odometer.ts';
+import { MAX_ODOMETER, odometerSchema } from '../vehicles/odometer.ts';
+import { formatRecordDate, formatRecordMileage } from './estimates.ts';
 import { formatServices, serviceKey, serviceListSchema, serviceTypeLabel, serviceTypeSchema } from './service-types.ts';
 
 export const recordEntity = defineEntity({
   label: 'Maintenance record',
   parent: 'vehicle',
   schema: z.object({
-    ...odometerEntryFields,
+    date: labelled('Date', calendarDaySchema, (date, row) => formatRecordDate({ ...row, date })),
+    odometer: labelled('Odometer', odometerSchema, (odometer, row) => {
+      const odometerUnit = row.odometerUnit as DistanceUnit;
+      return formatRecordMileage({ ...row, odometer, odometerUnit }, odometerUnit);
+    }),
+    odometerUnit: unshown(distanceUnitSchema),
+    /** See `EstimateMarks`. */
+    estimatedOdometer: unshown(odometerSchema.nullable().default(null)),
+    estimatedDate: unshown(calendarDaySchema.nullable().default(null)),
+    monthOnlyDate: unshown(calendarDaySchema.nullable().default(null)),
     serviceTypes: labelled('Services', serviceListSchema, formatServices),
     notes: labelled('Notes', textOfAtMost(1_000).default('')),
     /** 0 is free, as a recall repair is; null is not recorded. */

@@ -48,7 +48,7 @@ export function dayOfReaching(odometer: number, { perDay, from }: DrivingPace): 
 
 /** The day on which the item's distance should run out, if that comes before its date. It never changes the state. */
 export function forecastDay(item: ScheduleItem, pace: DrivingPace | null): CalendarDay | null {
-  if (!pace || item.dueOdometer === null || item.state === 'overdue') return null;
+  if (!pace || item.atLatest || item.dueOdometer === null || item.state === 'overdue') return null;
   const day = dayOfReaching(item.dueOdometer, pace);
   return day !== null && (item.dueDate === null || day < item.dueDate) ? day : null;
 }

@@ -30,11 +30,11 @@ describe('the record form', () => {
 
 describe('the interval form', () => {
   it('takes either half alone', () => {
-    expect(intervalFormSchema.parse({ name: 'Wax', distance: '7,500', months: '' })).toMatchObject({
+    expect(intervalFormSchema('mi').parse({ name: 'Wax', distance: '7,500', months: '' })).toMatchObject({
       distance: 7_500,
       months: null,
     });
-    expect(intervalFormSchema.parse({ name: 'Wax', distance: '', months: '6' })).toMatchObject({
+    expect(intervalFormSchema('mi').parse({ name: 'Wax', distance: '', months: '6' })).toMatchObject({
       distance: null,
       months: 6,
     });
@@ -42,10 +42,15 @@ describe('the interval form', () => {
 
   it.each([
     ['', '', 'distance: Enter a distance, a number of months, or both.'],
-    ['0', '6', 'distance: Enter a whole number from 1 to 999,999.'],
-    ['', '1.5', 'months: Enter a whole number from 1 to 360.'],
+    [
+      '500',
+      '6',
+      'distance: Use more than 500 mi. A service is due soon from 500 mi ahead, so it would never be on track.',
+    ],
+    ['', '1', 'months: Use 2 months or more. A service is due soon from 30 days ahead, so it would never be on track.'],
+    ['', '1.5', 'months: Enter a whole number up to 360.'],
   ])('refuses "%s" and "%s"', (distance, months, complaint) => {
-    expect(complaints(intervalFormSchema.safeParse({ name: 'Wax', distance, months }))).toEqual([complaint]);
+    expect(complaints(intervalFormSchema('mi').safeParse({ name: 'Wax', distance, months }))).toEqual([complaint]);
   });
 });
 

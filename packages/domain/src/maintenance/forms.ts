@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { CalendarDay } from '../basics/calendar-day.ts';
-import { formatCount } from '../basics/distance.ts';
+import { formatCount, type DistanceUnit } from '../basics/distance.ts';
 import { readCents, readWholeDistance } from '../basics/typed-number.ts';
 import { MAX_ODOMETER, typedOdometerSchema } from '../vehicles/odometer.ts';
 import { MAX_INTERVAL_MONTHS, recordEntity } from './entities.ts';
+import { whyTooShort } from './schedule.ts';
 import { serviceTypeSchema } from './service-types.ts';
 
 /** A field that may be left empty, which gives null. */
@@ -36,11 +37,11 @@ export function recordFormSchema(latestDay: CalendarDay): typeof typedRecordSche
 }
 
 function intervalPart(most: number, read: (text: string) => number | null): z.ZodType<number | null, string> {
-  const range = `Enter a whole number from 1 to ${formatCount(most)}.`;
-  return optionalNumber(read, range).pipe(z.number().min(1, range).max(most, range).nullable());
+  const range = `Enter a whole number up to ${formatCount(most)}.`;
+  return optionalNumber(read, range).pipe(z.number().max(most, range).nullable());
 }
 
-export const intervalFormSchema = z
+const typedIntervalSchema = z
   .object({
     name: serviceTypeSchema,
     distance: intervalPart(MAX_ODOMETER, readWholeDistance),
@@ -50,3 +51,11 @@ export const intervalFormSchema = z
     path: ['distance'],
     message: 'Enter a distance, a number of months, or both.',
   });
+
+export function intervalFormSchema(unit: DistanceUnit): typeof typedIntervalSchema {
+  return typedIntervalSchema.superRefine((interval, context) => {
+    for (const [half, message] of Object.entries(whyTooShort(interval, unit))) {
+      context.addIssue({ code: 'custom', path: [half], message });
+    }
+  });
+}

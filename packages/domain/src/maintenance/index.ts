@@ -1,5 +1,6 @@
 export * from './endpoints.ts';
 export * from './entities.ts';
+export * from './estimates.ts';
 export * from './forecast.ts';
 export * from './forms.ts';
 export * from './general-schedule.ts';

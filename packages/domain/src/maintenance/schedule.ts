@@ -1,7 +1,8 @@
 import { addMonths, daysBetween, type CalendarDay } from '../basics/calendar-day.ts';
-import { convertDistance, type DistanceUnit } from '../basics/distance.ts';
-import { odometerIn, type CurrentOdometer, type OdometerEntry } from '../vehicles/odometer.ts';
-import type { ScheduleRule } from './schedule-rules.ts';
+import { convertDistance, formatMileage, type DistanceUnit } from '../basics/distance.ts';
+import type { CurrentOdometer } from '../vehicles/odometer.ts';
+import { USUAL_MILES_PER_DAY, type EstimateMarks } from './estimates.ts';
+import type { ScheduleRule, ServiceInterval } from './schedule-rules.ts';
 
 export const DUE_SOON_DAYS = 30;
 const DUE_SOON_MILES = 500;
@@ -10,13 +11,32 @@ export function dueSoonDistance(unit: DistanceUnit): number {
   return convertDistance(DUE_SOON_MILES, 'mi', unit);
 }
 
+/** Why an interval is too short to track, if it is: such an item would be "Due soon" the moment it is done. */
+export function whyTooShort(
+  { distance, months }: ServiceInterval,
+  unit: DistanceUnit,
+): Partial<Record<keyof ServiceInterval, string>> {
+  const soon = formatMileage(dueSoonDistance(unit), unit);
+  const reason = 'so it would never be on track.';
+  return {
+    ...(distance !== null &&
+      distance <= dueSoonDistance(unit) && {
+        distance: `Use more than ${soon}. A service is due soon from ${soon} ahead, ${reason}`,
+      }),
+    ...(months !== null &&
+      months < 2 && {
+        months: `Use 2 months or more. A service is due soon from ${DUE_SOON_DAYS} days ahead, ${reason}`,
+      }),
+  };
+}
+
 export type ScheduleState = 'ok' | 'due_soon' | 'overdue';
 
-/** The figures of a half that the interval lacks are null. */
-export interface ScheduleItem extends ScheduleRule {
-  /** The vehicle's, in which all of the distances are. */
-  unit: DistanceUnit;
-  lastDone: { recordId: string; date: CalendarDay; odometer: number } | null;
+/** What the owner is told. `unknown` is worth having checked: the service may be long overdue, or recently done. */
+export type ScheduleStanding = ScheduleState | 'unknown';
+
+/** Where an interval ends, and how near that is. The figures of a half that the interval lacks are null. */
+export interface ScheduleLimits {
   dueOdometer: number | null;
   dueDate: CalendarDay | null;
   /** Zero or less once it is due. */
@@ -29,16 +49,37 @@ export interface ScheduleItem extends ScheduleRule {
   usedShare: number;
 }
 
+export interface LastDone extends EstimateMarks {
+  recordId: string;
+  date: CalendarDay;
+  /** In the vehicle's unit. */
+  odometer: number;
+}
+
+/** Its own limits are the schedule formula's. Screens go by `standing`. */
+export interface ScheduleItem extends ScheduleRule, ScheduleLimits {
+  /** The vehicle's, in which all of the distances are. */
+  unit: DistanceUnit;
+  lastDone: LastDone | null;
+  /**
+   * Set when there is no record and the vehicle had passed an interval before it was added. The service is then due
+   * by these limits whenever it was last done, so they may warn, but must never be shown as reassurance.
+   */
+  atLatest: ScheduleLimits | null;
+  standing: ScheduleStanding;
+}
+
 export interface ScheduleMoment {
   odometer: CurrentOdometer;
-  /** Where time counts from for an item with no record. */
-  addedOn: CalendarDay;
+  modelYear: number;
+  /** When the app began to track the vehicle, and the first reading that it was given. */
+  added: { date: CalendarDay; odometer: number };
   today: CalendarDay;
 }
 
-const STATE_RANK: Record<ScheduleState, number> = { ok: 0, due_soon: 1, overdue: 2 };
+export const STANDING_RANK: Record<ScheduleStanding, number> = { ok: 0, unknown: 1, due_soon: 2, overdue: 3 };
 
-type Progress = Pick<ScheduleItem, 'state' | 'usedShare'>;
+type Progress = Pick<ScheduleLimits, 'state' | 'usedShare'>;
 
 function progressOf(left: number | null, whole: number | null, soonWithin: number): Progress {
   if (left === null || whole === null) return { state: 'ok', usedShare: -1 };
@@ -47,55 +88,50 @@ function progressOf(left: number | null, whole: number | null, soonWithin: numbe
 }
 
 function mostUrgentFirst(a: Progress, b: Progress): number {
-  return STATE_RANK[b.state] - STATE_RANK[a.state] || b.usedShare - a.usedShare;
+  return STANDING_RANK[b.state] - STANDING_RANK[a.state] || b.usedShare - a.usedShare;
 }
 
-/** The schedule formula. `record` is the matching record with the newest date, then the highest odometer. */
-export function scheduleItem(rule: ScheduleRule, record: OdometerEntry | null, moment: ScheduleMoment): ScheduleItem {
-  const { odometer, today } = moment;
-  const { distance, months } = rule.interval;
-  const lastDone = record && {
-    recordId: record.id,
-    date: record.date,
-    // Only a record that the owner has overridden can lie above the odometer.
-    odometer: Math.min(odometerIn(odometer.unit, record), odometer.value),
-  };
-  const since = lastDone?.date ?? moment.addedOn;
-  const dueOdometer = distance === null ? null : (lastDone?.odometer ?? 0) + distance;
-  const dueDate = months === null ? null : addMonths(since, months);
+function limitsSince(
+  since: ScheduleMoment['added'],
+  { distance, months }: ServiceInterval,
+  { odometer, today }: ScheduleMoment,
+): ScheduleLimits {
+  const dueOdometer = distance === null ? null : since.odometer + distance;
+  const dueDate = months === null ? null : addMonths(since.date, months);
   const distanceLeft = dueOdometer === null ? null : dueOdometer - odometer.value;
   const daysLeft = dueDate === null ? null : daysBetween(today, dueDate);
 
   const byDistance = progressOf(distanceLeft, distance, dueSoonDistance(odometer.unit));
-  const byTime = progressOf(daysLeft, dueDate === null ? null : daysBetween(since, dueDate), DUE_SOON_DAYS);
+  const byTime = progressOf(daysLeft, dueDate === null ? null : daysBetween(since.date, dueDate), DUE_SOON_DAYS);
   const leadingLimit = mostUrgentFirst(byDistance, byTime) <= 0 ? 'distance' : 'time';
   const progress = leadingLimit === 'distance' ? byDistance : byTime;
-  return {
-    ...rule,
-    unit: odometer.unit,
-    lastDone,
-    dueOdometer,
-    dueDate,
-    distanceLeft,
-    daysLeft,
-    leadingLimit,
-    ...progress,
-  };
+  return { dueOdometer, dueDate, distanceLeft, daysLeft, leadingLimit, ...progress };
 }
 
-export type ScheduleGroup = 'attention' | 'later' | 'unrecorded' | 'off';
+const DELIVERY_MILES = 500;
 
-/**
- * With no record the formula counts from zero, which makes nearly all of a used car overdue, so such an item asks for
- * its record instead. One that is about to reach its very first interval does deserve attention.
- */
-export function scheduleGroup({ enabled, lastDone, state }: ScheduleItem): ScheduleGroup {
-  if (!enabled) return 'off';
-  if (!lastDone && state !== 'due_soon') return 'unrecorded';
-  return state === 'ok' ? 'later' : 'attention';
+/** The day of its first sale is not known, so a vehicle ages from the start of its model year, unless it came new. */
+function wasOlderThan(months: number, { modelYear, added, odometer }: ScheduleMoment): boolean {
+  const isUndriven = added.odometer <= convertDistance(DELIVERY_MILES, 'mi', odometer.unit);
+  const cameNew = isUndriven && added.date < `${modelYear + 2}`;
+  return !cameNew && added.date >= addMonths(`${modelYear}-01-01`, months);
 }
 
-const USUAL_MILES_PER_DAY = 35;
+function limitsAtLatest(interval: ServiceInterval, moment: ScheduleMoment): ScheduleLimits | null {
+  const { added } = moment;
+  const wasFurtherOn = interval.distance !== null && added.odometer >= interval.distance;
+  if (!wasFurtherOn && (interval.months === null || !wasOlderThan(interval.months, moment))) return null;
+  return limitsSince({ date: added.date, odometer: wasFurtherOn ? added.odometer : 0 }, interval, moment);
+}
+
+/** The schedule formula. `lastDone` is the matching record with the newest date, then the highest odometer. */
+export function scheduleItem(rule: ScheduleRule, lastDone: LastDone | null, moment: ScheduleMoment): ScheduleItem {
+  const limits = limitsSince(lastDone ?? { date: moment.added.date, odometer: 0 }, rule.interval, moment);
+  const atLatest = lastDone ? null : limitsAtLatest(rule.interval, moment);
+  const { state } = atLatest ?? limits;
+  const standing = atLatest && state === 'ok' ? 'unknown' : state;
+  return { ...rule, ...limits, unit: moment.odometer.unit, lastDone, atLatest, standing };
+}
 
 /** Only for ordering: the last tenth of a coolant's life is still longer than a whole oil change's. */
 function roughDaysLeft({ distanceLeft, daysLeft, unit }: ScheduleItem): number {
@@ -103,13 +139,22 @@ function roughDaysLeft({ distanceLeft, daysLeft, unit }: ScheduleItem): number {
   return Math.min(milesLeft / USUAL_MILES_PER_DAY, daysLeft ?? Infinity);
 }
 
-/** What a record proves comes before what is assumed. Items with no record keep the template's order. */
-export function groupSchedule(items: readonly ScheduleItem[]): Record<ScheduleGroup, ScheduleItem[]> {
-  const within = (group: ScheduleGroup): ScheduleItem[] => items.filter((item) => scheduleGroup(item) === group);
+/** Among equally urgent items, what a record proves comes before what is assumed. */
+function mostPressingFirst(a: ScheduleItem, b: ScheduleItem): number {
+  const byStanding = STANDING_RANK[b.standing] - STANDING_RANK[a.standing];
+  return byStanding || Number(!a.lastDone) - Number(!b.lastDone) || mostUrgentFirst(a.atLatest ?? a, b.atLatest ?? b);
+}
+
+export type ScheduleGroups = Record<'attention' | 'unknown' | 'later' | 'off', ScheduleItem[]>;
+
+/** Unknown items keep the template's order. */
+export function groupSchedule(items: readonly ScheduleItem[]): ScheduleGroups {
+  const standing = (...wanted: ScheduleStanding[]): ScheduleItem[] =>
+    items.filter((item) => item.enabled && wanted.includes(item.standing));
   return {
-    attention: within('attention').sort((a, b) => Number(!a.lastDone) - Number(!b.lastDone) || mostUrgentFirst(a, b)),
-    later: within('later').sort((a, b) => roughDaysLeft(a) - roughDaysLeft(b)),
-    unrecorded: within('unrecorded'),
-    off: within('off'),
+    attention: standing('overdue', 'due_soon').sort(mostPressingFirst),
+    unknown: standing('unknown'),
+    later: standing('ok').sort((a, b) => roughDaysLeft(a) - roughDaysLeft(b)),
+    off: items.filter(({ enabled }) => !enabled),
   };
 }

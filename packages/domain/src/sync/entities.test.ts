@@ -11,7 +11,11 @@ const lines = (fields) => fields.map(({ label, value }) => `${label} = ${value}`
 it('raises SYNC_PROTOCOL when a schema changes, or an older server would refuse the new values', () => {
   const schemas = Object.entries(entities).map(([name, { schema }]) => [name, z.toJSONSchema(schema)]);
   const fingerprint = createHash('sha256').update(JSON.stringify(schemas)).digest('hex').slice(0, 12);
-  expect({ [SYNC_PROTOCOL]: fingerprint }).toMatchInlineSnapshot();
+  expect({ [SYNC_PROTOCOL]: fingerprint }).toMatchInlineSnapshot(`
+    {
+      "2": "ff99829ae50d",
+    }
+  `);
 });
 
 it('says of every field what the owner calls it, or that it is not shown', () => {

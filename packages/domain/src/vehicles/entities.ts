@@ -30,18 +30,13 @@ export const vehicleEntity = defineEntity({
   maxPerParent: 100,
 });
 
-/** What a reading and a record both say about the odometer. */
-export const odometerEntryFields = {
-  date: labelled('Date', calendarDaySchema, formatDay),
-  odometer: labelled('Odometer', odometerSchema, (figure, row) => `${formatCount(figure)} ${row.odometerUnit}`),
-  odometerUnit: unshown(distanceUnitSchema),
-};
-
 export const readingEntity = defineEntity({
   label: 'Odometer reading',
   parent: 'vehicle',
   schema: z.object({
-    ...odometerEntryFields,
+    date: labelled('Date', calendarDaySchema, formatDay),
+    odometer: labelled('Odometer', odometerSchema, (figure, row) => `${formatCount(figure)} ${row.odometerUnit}`),
+    odometerUnit: unshown(distanceUnitSchema),
     overrides: unshown(
       z
         .array(z.object({ id: rowIdSchema, odometer: odometerSchema }))

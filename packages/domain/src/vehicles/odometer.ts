@@ -30,6 +30,12 @@ export interface OdometerEntry {
   odometer: number;
   odometerUnit: DistanceUnit;
   overrides?: readonly OdometerOverride[];
+  estimatedOdometer?: number | null;
+}
+
+/** An estimate is no reading: it neither sets the odometer nor needs overriding. */
+export function isEstimated(entry: Pick<OdometerEntry, 'odometer' | 'estimatedOdometer'>): boolean {
+  return entry.odometer === entry.estimatedOdometer;
 }
 
 export function odometerIn(unit: DistanceUnit, entry: Pick<OdometerEntry, 'odometer' | 'odometerUnit'>): number {
@@ -51,7 +57,7 @@ export function currentOdometer(entries: readonly OdometerEntry[], unit: Distanc
   for (const entry of entries) {
     const value = odometerIn(unit, entry);
     const leads = value > current.value || (value === current.value && entry.date > (current.date ?? ''));
-    if (leads && !overridden.has(keyOf(entry))) current = { value, unit, date: entry.date };
+    if (leads && !isEstimated(entry) && !overridden.has(keyOf(entry))) current = { value, unit, date: entry.date };
   }
   return current;
 }

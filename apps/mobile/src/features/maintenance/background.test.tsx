@@ -80,7 +80,7 @@ test('reminders outlive the app, and go with a sign-out', async () => {
   phone.killApp();
   phone.notifications.permission = 'denied';
   const app = await startBackground();
-  await screen.findByText(/ in \d/);
+  await screen.findByText(/services not known/);
   await expectOilReminders(remindersAfter(doneOn));
 
   await app.session.signOut();
@@ -118,10 +118,9 @@ test("the maker's schedule is fetched, and kept for when there is no signal", as
 });
 
 test.each([
-  [96_000, null, 'Add your last service (calm)'],
-  [10, null, 'Oil change in 4,990 mi (calm)'],
-  [28_700, 24_000, 'Oil change in 300 mi (dueSoon)'],
-  [29_200, 24_000, 'Oil change 200 mi overdue (overdue)'],
+  [96_000, null, /^Spark plugs in 4,000 mi · \d+ services not known \(notKnown\)/],
+  [28_700, 24_000, /^Oil change in 300 mi · \d+ services not known \(dueSoon\)/],
+  [29_200, 24_000, /^Oil change 200 mi overdue · \d+ services not known \(overdue\)/],
 ])('the status at %i mi, last done at %s, is "%s"', async (odometer, doneAt, text) => {
   const id = await ownerWithVehicle({ odometer });
   if (doneAt) await editElsewhere((editor) => editor.create('record', id, { ...oilChange, odometer: doneAt }));

@@ -1,21 +1,26 @@
 import {
+  capitalized,
+  datePrecision,
   daysBetween,
   forecastDay,
   formatCents,
   formatDay,
   formatMileage,
+  formatMonth,
+  isEstimated,
   type CalendarDay,
   type DistanceUnit,
   type DrivingPace,
   type ScheduleItem,
-  type ScheduleState,
+  type ScheduleStanding,
   type ServiceInterval,
 } from '@companion/domain';
 import type { Tone } from '@companion/ui';
 import { counted } from '@/shared/wording';
 
-export const STATE_LOOKS: Record<ScheduleState, { label: string; tone: Tone }> = {
+export const STATE_LOOKS: Record<ScheduleStanding, { label: string; tone: Tone }> = {
   ok: { label: 'On track', tone: 'good' },
+  unknown: { label: 'Not known', tone: 'neutral' },
   due_soon: { label: 'Due soon', tone: 'caution' },
   overdue: { label: 'Overdue', tone: 'danger' },
 };
@@ -39,9 +44,20 @@ export function describeInterval({ distance, months }: ServiceInterval, unit: Di
   return `Every ${limits}`;
 }
 
-export function describeDue({ dueOdometer, dueDate, unit }: ScheduleItem): string {
-  const atDistance = dueOdometer !== null && `at ${formatMileage(dueOdometer, unit)}`;
-  return `Due ${either(atDistance, dueDate !== null && `on ${formatDay(dueDate)}`)}`;
+/** "about ", for a limit that is counted from an estimate. */
+function roughly({ lastDone }: ScheduleItem, limit: ScheduleItem['leadingLimit']): string {
+  const isRough = lastDone && (limit === 'distance' ? isEstimated(lastDone) : datePrecision(lastDone) !== 'day');
+  return isRough ? 'about ' : '';
+}
+
+export function describeDue(item: ScheduleItem): string {
+  const { dueOdometer, dueDate, unit, atLatest } = item;
+  if (atLatest?.state === 'overdue') return 'It has come due since you added the vehicle, and has no record';
+  if (atLatest) return 'It has no record, so it may be overdue already';
+  const atDistance = dueOdometer !== null && `at ${roughly(item, 'distance')}${formatMileage(dueOdometer, unit)}`;
+  const onDate =
+    dueDate !== null && (roughly(item, 'time') ? `about ${formatMonth(dueDate)}` : `on ${formatDay(dueDate)}`);
+  return `Due ${either(atDistance, onDate)}`;
 }
 
 const DAYS_PER_MONTH = 30.44;
@@ -54,16 +70,23 @@ function describeDays(days: number): string {
   return months <= MOST_MONTHS_SPELLED_OUT ? counted(months, 'month') : counted(Math.floor(months / 12), 'year');
 }
 
+const GAPS_NOT_KNOWN = { ok: 'not known', due_soon: 'due soon, if not already', overdue: 'overdue' };
+
 /** Reads on from the service's name: "in 300 mi", "due now", "12 days overdue". */
-export function describeGap({ leadingLimit, distanceLeft, daysLeft, unit }: ScheduleItem): string {
+export function describeGap(item: ScheduleItem): string {
+  const { leadingLimit, distanceLeft, daysLeft, unit, atLatest } = item;
+  if (atLatest) return GAPS_NOT_KNOWN[atLatest.state];
+  // Several intervals without a record more likely mean services that nobody entered.
+  if (!item.lastDone && item.usedShare > 2) return 'overdue';
   const left = (leadingLimit === 'distance' ? distanceLeft : daysLeft) ?? 0;
   const gap = leadingLimit === 'distance' ? formatMileage(Math.abs(left), unit) : describeDays(Math.abs(left));
-  if (left === 0) return 'due now';
-  return left > 0 ? `in ${gap}` : `${gap} overdue`;
+  const about = roughly(item, leadingLimit);
+  if (left === 0) return `due ${about}now`;
+  return left > 0 ? `in ${about}${gap}` : `${about}${gap} overdue`;
 }
 
 export function gapHeadline(item: ScheduleItem): string {
-  return describeGap(item).replace(/^./, (letter) => letter.toUpperCase());
+  return capitalized(describeGap(item));
 }
 
 export function describeForecast(item: ScheduleItem, pace: DrivingPace | null, today: CalendarDay): string | undefined {

@@ -20,13 +20,16 @@ export const reminderTargetSchema = z.object({ vehicleId: z.string(), serviceTyp
 
 export type DayReminder = Omit<PlannedNotification, 'at'> & { day: CalendarDay };
 
+const STATE_WORDS = { due_soon: 'due soon', overdue: 'due', stillOverdue: 'overdue' };
+
 function noticeFor(vehicle: OwnedVehicle, first: ServiceReminder, others: ServiceReminder[]): DayReminder {
   const { item, state, day, byForecast } = first;
-  const when = `${byForecast ? 'may be' : 'is'} ${state === 'overdue' ? 'due' : 'due soon'}`;
+  const when = `${byForecast ? 'may be' : 'is'} ${STATE_WORDS[state]}`;
   const sentences = [
-    `${describeDue(item)}.`,
+    item.atLatest ? 'It has had no record since you added the vehicle.' : `${describeDue(item)}.`,
     byForecast && 'This goes by your usual pace, so check the odometer.',
-    others.length > 0 && `Also coming up: ${listed(others.map((other) => serviceTypeLabel(other.item.serviceType)))}.`,
+    others.length > 0 &&
+      `Also needs attention: ${listed(others.map((other) => serviceTypeLabel(other.item.serviceType)))}.`,
   ];
   return {
     day,
@@ -43,7 +46,7 @@ export async function readReminders(store: LocalStore, today: CalendarDay): Prom
     const schedule = await readSchedule(store, vehicle, today);
     if (!schedule) return null;
     const all = serviceReminders(schedule.items, schedule.pace, vehicle.odometerUnit, today);
-    const dueFirst = [...all].sort((a, b) => Number(b.state === 'overdue') - Number(a.state === 'overdue'));
+    const dueFirst = [...all].sort((a, b) => Number(a.state === 'due_soon') - Number(b.state === 'due_soon'));
     for (const day of new Set(all.map((reminder) => reminder.day))) {
       const [first, ...others] = dueFirst.filter((reminder) => reminder.day === day);
       if (first) notices.push(noticeFor(vehicle, first, others));

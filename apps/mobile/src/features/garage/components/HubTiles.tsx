@@ -53,8 +53,8 @@ export function HubTiles({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
           key={title}
           title={title}
           icon={icon}
-          tinted={Boolean(status?.concern)}
-          tone={status?.concern ? status.tone : tone}
+          tinted={Boolean(status?.concern && status.tone)}
+          tone={(status?.concern && status.tone) || tone}
           detail={status?.text}
           detailTone={status?.tone}
           onPress={() => router.push(to)}

@@ -18,20 +18,8 @@ function linked(line: StatusLine | undefined, icon: Glyph, to: Href): LinkedLine
   return line && { to, ...line, icon };
 }
 
-/** What matters most now. With nothing pressing it tells how recalls stand, which is never assumed to be fine. */
-export function StatusRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
-  const recalls = linked(useRecallStatus(vehicle), ShieldAlert, routes.recalls(vehicle.id));
-  const service = linked(useMaintenanceStatus(vehicle), Wrench, routes.maintenance(vehicle.id));
-  const accident = linked(useAccidentStatus(vehicle), FilePen, routes.accidentReports(vehicle.id));
+function LineCard({ line, vehicle }: { line: LinkedLine; vehicle: OwnedVehicle }): ReactNode {
   const cramped = useCramped();
-  // Good news waits until nothing that is still being read could contradict it.
-  const line = mostPressing([recalls, service, accident]) ?? (service && accident && recalls);
-  if (!line)
-    return (
-      <Card variant="inset" className="min-h-12">
-        {null}
-      </Card>
-    );
   if (line.concern === 'unsafe') return <SafetyWarning vehicle={vehicle} />;
   const { icon, tone, to } = line;
   const headline = line.headline ?? line.text;
@@ -49,5 +37,31 @@ export function StatusRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       </Text>
       <Icon icon={ChevronRight} tone={tone ?? 'faint'} size={16} />
     </Card>
+  );
+}
+
+/**
+ * What matters most now, and the schedule below it if that needs attention too. With nothing pressing it tells how
+ * recalls stand, which is never assumed to be fine.
+ */
+export function StatusRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
+  const recalls = linked(useRecallStatus(vehicle), ShieldAlert, routes.recalls(vehicle.id));
+  const service = linked(useMaintenanceStatus(vehicle), Wrench, routes.maintenance(vehicle.id));
+  const accident = linked(useAccidentStatus(vehicle), FilePen, routes.accidentReports(vehicle.id));
+  const dueService = service?.concern === 'notKnown' ? undefined : service;
+  // Good news waits until nothing that is still being read could contradict it.
+  const lead = mostPressing([recalls, dueService, accident]) ?? (service && accident && recalls);
+  if (!lead) {
+    return (
+      <Card variant="inset" className="min-h-12">
+        {null}
+      </Card>
+    );
+  }
+  return (
+    <>
+      <LineCard line={lead} vehicle={vehicle} />
+      {service?.concern && service !== lead && <LineCard line={service} vehicle={vehicle} />}
+    </>
   );
 }

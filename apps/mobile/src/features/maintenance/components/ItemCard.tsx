@@ -18,7 +18,7 @@ interface Props {
 
 /** An item that is not yet due keeps its actions on its own screen. */
 export function ItemCard({ vehicleId, item, schedule }: Props): ReactNode {
-  const { serviceType, state } = item;
+  const { serviceType, standing: state } = item;
   const [name, gap] = [serviceTypeLabel(serviceType), gapHeadline(item)];
   const cramped = useCramped();
   const forecast = describeForecast(item, schedule.pace, schedule.today);

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { describeDue, describeForecast, STATE_LOOKS } from '../copy';
 
 export function StatePill({ item }: { item: ScheduleItem }): ReactNode {
-  return <Pill {...STATE_LOOKS[item.state]} />;
+  return <Pill {...STATE_LOOKS[item.standing]} />;
 }
 
 /** How much of the interval is used, when it ends, and the forecast if there is one. */
@@ -15,11 +15,13 @@ export function ItemProgress({ item, schedule }: { item: ScheduleItem; schedule:
   const forecast = describeForecast(item, schedule.pace, schedule.today);
   return (
     <View className="gap-2">
-      <ProgressBar
-        value={item.usedShare}
-        tone={item.state === 'ok' ? 'action' : STATE_LOOKS[item.state].tone}
-        label={`${serviceTypeLabel(item.serviceType)}: interval used`}
-      />
+      {!item.atLatest && (
+        <ProgressBar
+          value={item.usedShare}
+          tone={item.standing === 'ok' ? 'action' : STATE_LOOKS[item.standing].tone}
+          label={`${serviceTypeLabel(item.serviceType)}: interval used`}
+        />
+      )}
       <Text variant="small" tone="secondary">
         {describeDue(item)}
       </Text>

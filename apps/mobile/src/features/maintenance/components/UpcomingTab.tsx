@@ -7,19 +7,20 @@ import type { ReactNode } from 'react';
 import { SyncSign } from '@/features/sync-status';
 import type { OwnedVehicle } from '@/shared/queries';
 import { addresses } from '../addresses';
-import { describeDue, describeInterval, SOURCE_NOTES, WHEN_LAST_DONE } from '../copy';
+import { describeInterval, SOURCE_NOTES, WHEN_LAST_DONE } from '../copy';
 import { serviceIcon } from '../service-icons';
 import { ItemCard } from './ItemCard';
 import { OdometerCard } from './OdometerCard';
 import { ReminderOffer } from './ReminderOffer';
 
+const NOT_KNOWN = 'When these are due is not known. Each is worth having checked, unless you can add its last service.';
+
 function rowDetail(item: ScheduleItem): string {
-  if (!item.enabled) return describeInterval(item.interval, item.unit);
-  return item.state === 'overdue' ? WHEN_LAST_DONE : describeDue(item);
+  return item.enabled ? WHEN_LAST_DONE : describeInterval(item.interval, item.unit);
 }
 
 export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; schedule: VehicleSchedule }): ReactNode {
-  const { attention, later, unrecorded, off } = groupSchedule(schedule.items);
+  const { attention, unknown, later, off } = groupSchedule(schedule.items);
 
   const cards = (items: ScheduleItem[]): ReactNode =>
     items.map((item) => <ItemCard key={item.serviceType} vehicleId={vehicle.id} item={item} schedule={schedule} />);
@@ -44,15 +45,15 @@ export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; sche
       <OdometerCard vehicle={vehicle} schedule={schedule} />
       {attention.length > 0 && <SectionHeading title="Needs attention" />}
       {cards(attention)}
+      {unknown.length > 0 && (
+        <>
+          <SectionHeading title="No record yet" detail={NOT_KNOWN} />
+          {rows(unknown)}
+        </>
+      )}
       {later.length > 0 && <SectionHeading title="Coming up" />}
       {cards(later)}
       {attention.length + later.length > 0 && <ReminderOffer />}
-      {unrecorded.length > 0 && (
-        <>
-          <SectionHeading title="No record yet" detail="These are estimates until you add when each was last done." />
-          {rows(unrecorded)}
-        </>
-      )}
       {off.length > 0 && (
         <>
           <SectionHeading title="Switched off" />

@@ -36,7 +36,7 @@ function IntervalForm({ vehicle, schedule, onClose, ...props }: Props): ReactNod
   const [item] = useState(props.item);
   const known = useKnownServices(vehicle);
   const { control, formState, handleSubmit, setError, setValue } = useForm({
-    resolver: zodResolver(intervalFormSchema),
+    resolver: zodResolver(intervalFormSchema(vehicle.odometerUnit)),
     defaultValues: {
       name: item?.serviceType ?? '',
       distance: String(item?.interval.distance ?? ''),

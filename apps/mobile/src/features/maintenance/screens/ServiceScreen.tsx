@@ -1,5 +1,11 @@
 import type { VehicleSchedule } from '@companion/client';
-import { formatDay, formatMileage, serviceTypeLabel, type ScheduleItem } from '@companion/domain';
+import {
+  capitalized,
+  formatRecordDate,
+  formatRecordMileage,
+  serviceTypeLabel,
+  type ScheduleItem,
+} from '@companion/domain';
 import { askToConfirm, Button, EmptyState, ListRow, RowGroup, Screen, showToast, SwitchRow, Text } from '@companion/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
@@ -65,7 +71,7 @@ function ServiceDetails({ vehicle, item, schedule, onRemoved }: Props): ReactNod
           <ListRow
             icon={NotebookText}
             title="Last done"
-            detail={`${formatDay(lastDone.date)} at ${formatMileage(lastDone.odometer, unit)}`}
+            detail={`${capitalized(formatRecordDate(lastDone))} at ${formatRecordMileage({ ...lastDone, odometerUnit: unit }, unit)}`}
             onPress={() => router.push(routes.record(vehicle.id, { recordId: lastDone.recordId }))}
           />
         )}
