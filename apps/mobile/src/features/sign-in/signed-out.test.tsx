@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
-import { CANNED_VINS } from '@companion/client/testing';
+import { CANNED_VINS, StandInAccount } from '@companion/client/testing';
 import { localDay } from '@companion/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { fillIn, launchApp, onOtherPhone, ownerWithVehicle, press, restartApp, signedIn } from '@/testing/app';
 import { phone } from '@/testing/phone';
 
@@ -99,4 +100,39 @@ test('a tap on a reminder opens its item with an expired token', async () => {
   phone.notifications.tap(phone.notifications.waiting[0]);
   await launchApp();
   expect(await screen.findByText('Track this service')).toBeOnTheScreen();
+});
+
+test('signed out, a downloaded manual, the history and Not synced all open', async () => {
+  await openGarage();
+  await press(/^Daily/);
+  await press(/^Manuals/);
+  await press("Download Owner's manual");
+  await screen.findByText('Available offline');
+  await endSession();
+  await press('Open saved garage');
+  await press("Read Owner's manual");
+  await waitFor(() => expect(phone.webView.props).toBeDefined());
+  await act(async () => phone.webView.post({ type: 'read', id: 1, offset: 0, length: 5 }));
+  await waitFor(() => expect(phone.webView.received).toContainEqual({ type: 'bytes', id: 1, base64: btoa('%PDF-') }));
+
+  await press('Back');
+  await press('Back');
+  await press(/^Maintenance/);
+  await press('History', 'tab');
+  await screen.findByRole('button', { name: /Oil change.*29,000 mi/ });
+  await act(async () => router.push('/not-synced'));
+  expect(await screen.findByRole('heading', { name: 'Not synced' })).toBeOnTheScreen();
+});
+
+test("another account that signs in over the first one's screens starts at its own Garage", async () => {
+  await openGarage();
+  await press(/^Daily/);
+  await press(/^Insurance/);
+  await screen.findByText('P-1234');
+  await endSession();
+  phone.backend.world.owner = new StandInAccount();
+  await press('Sign in');
+  await screen.findByText('Add your first vehicle');
+  expect(screen.queryByText(/P-1234|Daily/, { includeHiddenElements: true })).toBeNull();
+  expect(router.canGoBack()).toBe(false);
 });
