@@ -25,7 +25,7 @@ test('a forgotten password is reset from the sign-in page, and the account delet
   await field(page, 'Email').fill(email);
   await screenshot(page, 'page-forgot');
   await button(page, 'Send link').click();
-  await expect(shown(page, 'It works for')).toBeVisible();
+  await expect(shown(page, 'A link works for')).toBeVisible();
   await screenshot(page, 'page-link-sent');
   const resetPath = () => server.log.match(/\/auth\/reset-password\?token=[\w-]+/g)?.at(-1);
   await expect.poll(resetPath).toBeDefined();

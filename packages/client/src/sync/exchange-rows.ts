@@ -42,8 +42,9 @@ async function pullAhead(api: Api, store: LocalStore, first: SyncReply): Promise
 async function exchange(api: Api, store: LocalStore): Promise<void> {
   const db = await store.db();
   const size = new BatchSize();
-  await offerRows(api, store);
   for (let hasAsked = false; ;) {
+    // In every round, since a garage can move in meanwhile, and an edit to it must not overtake it.
+    await offerRows(api, store);
     const { epoch, mark, cursor, latest, syncedAt } = await db
       .selectFrom('syncState')
       .selectAll()
@@ -60,7 +61,7 @@ async function exchange(api: Api, store: LocalStore): Promise<void> {
     const { sent, reply = await refuseTooLarge(send, sent) } = await size.send(batch, send);
     const last = sent.length === 0 ? await pullAhead(api, store, reply) : reply;
     hasAsked = !last.restored;
-    if (last.restored) await startOffering(db, last).then(() => offerRows(api, store));
+    if (last.restored) await startOffering(db, last);
     else await storeReply(store, sent, last).then(() => takeFileNews(db, movedFiles, reply.lackedFiles));
     if (syncedAt === null) store.announce(['firstPull']);
   }

@@ -29,7 +29,8 @@ afterAll(() => server.close());
 
 async function launch() {
   await keeper?.close();
-  const transport = (name, ...rest) => (blocked(name) ? Promise.reject(offlineFailure()) : http(name, ...rest));
+  const transport = async (name, ...rest) =>
+    (await blocked(name)) ? Promise.reject(offlineFailure()) : http(name, ...rest);
   keeper = new SessionKeeper({ ...device, device, transport, onChange: (next) => (view = next) });
   await keeper.restore();
 }
@@ -282,6 +283,27 @@ it.each([
   const other = await onNewPhone();
   expect([await notesOn(other), (await other.files.list()).sort()]).toEqual([['Once'], photoIds.sort()]);
   expect([await keeper.otherAccounts(), device.databases.has(oldId)]).toEqual([[], false]);
+});
+
+it('offers a moved vehicle before an edit to it, though a slow sync was already under way', async () => {
+  await addReceipt(await addRecord(jeepId, 'Moved'), 1);
+  await loseAccount();
+  await signUp();
+  const { store, requestSync } = view.account;
+  const { write } = store.files;
+  const [sent, answered] = [Promise.withResolvers(), Promise.withResolvers()];
+  vi.spyOn(store.files, 'write').mockImplementationOnce(async (...file) => {
+    blocked = (name) => name === 'sync' && (sent.resolve(), answered.promise);
+    requestSync();
+    await sent.promise;
+    return write(...file);
+  });
+  await keeper.moveOtherAccount(oldId);
+  await edit((editor) => editor.update('vehicle', jeepId, { plate: 'AT ONCE' }));
+  answered.resolve(false);
+  await settle();
+  expect(await listNotSynced(store)).toEqual([]);
+  expect(await (await onNewPhone()).list('vehicle')).toMatchObject([{ plate: 'AT ONCE' }]);
 });
 
 it("adds only a second phone's own work, when both of the lost account's phones move", async () => {
