@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { UnattachedReports } from '@/features/accident';
+import { ConfirmEmailNotice } from '@/features/email-confirmation';
 import { NotSyncedNotice, SyncSign, UpdateNotice } from '@/features/sync-status';
 import { useAppState, useMakerProfile } from '@/shared/app-state';
 import { Loaded } from '@/shared/failures';
@@ -35,6 +36,7 @@ export function GarageScreen(): ReactNode {
       <UpdateNotice />
       <SignedOutNotice />
       <NotSyncedNotice />
+      <ConfirmEmailNotice />
       {hasVehicles && <FirstPullProgress />}
       <Loaded query={vehicles} what="your garage">
         {(owned) =>
