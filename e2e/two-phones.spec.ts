@@ -57,6 +57,7 @@ test('work under a vehicle that the other phone deleted can be read, and moved',
   await button(secondPhone, 'Review').click();
   await expect(shown(secondPhone, 'The vehicle was deleted on another device.')).toBeVisible();
   await expect(shown(secondPhone, 'Example Mutual')).toBeVisible();
+  await expect(shown(secondPhone, 'For Daily (2016 Jeep Grand Cherokee)')).toBeVisible();
   await screenshot(secondPhone, 'not-synced');
   await button(secondPhone, 'Retry').click();
   await expect(shown(secondPhone, 'Save it to another vehicle?')).toBeVisible();

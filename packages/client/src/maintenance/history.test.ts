@@ -33,6 +33,36 @@ it.each([
   [{ search: '_' }, []],
 ])('lists %j newest first', async (filter, expected) => expect(await figures(filter)).toEqual(expected));
 
+it.each([
+  ['brakes', [28_450]],
+  ['batteries', [28_450]],
+  ['switch battery', [28_450]],
+  ['joes', [28_450]],
+  ["joe's o'neil", [28_450]],
+  ['JOE’S oneils', [28_450]],
+  ['cafe', [10_000]],
+  ['2025', [25_000, 20_000]],
+  ['oil 2025', [25_000]],
+  ['May 2025', [20_000]],
+  ['28450', [28_450]],
+  ['28,450 mi', [28_450]],
+  ['28k', [28_450]],
+  ['$120.50', [25_000]],
+  ['120', [25_000]],
+  ['120.51', []],
+  ['$1,240', [28_450]],
+  ['2019', []],
+])('finds by "%s"', async (search, expected) => {
+  const visit = { serviceTypes: ['brake_service', 'battery'], notes: "Two switches, by O'Neil", costCents: 124_000 };
+  await garage.addRecord(28_450, { ...visit, performedBy: 'Joe’s Garage' });
+  expect(await figures({ search })).toEqual(expected);
+});
+
+it('finds a record kept in kilometers by the miles that History shows', async () => {
+  await garage.addRecord(45_000, { odometerUnit: 'km' });
+  expect(await figures({ search: '27,962' })).toEqual([45_000]);
+});
+
 it('totals each year, for all records, one service or a search', async () => {
   expect(await readYearTotals(store, vehicle.id)).toEqual([
     { year: '2025', records: 2, cents: 12_050 },

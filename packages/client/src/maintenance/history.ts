@@ -1,16 +1,16 @@
-import { SERVICE_TYPE_LABELS, toOwnerRows, type OwnerRow } from '@companion/domain';
+import { toOwnerRows, type OwnerRow } from '@companion/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { fieldOf } from '../store/local-rows.ts';
 import type { LocalStore } from '../store/local-store.ts';
 import { ANY_SERVICE } from '../store/maintenance-tables.ts';
+import { searchConditions } from './history-search.ts';
 
 export const HISTORY_PAGE = 50;
 
 const SHOPS_FROM_RECORDS = 100;
-const MOST_SEARCH_WORDS = 10;
 
 export interface HistoryFilter {
-  /** Each word must be in the record's services, shop or notes. */
+  /** Each word must be in the record's services, shop or notes, or be its year, month, mileage or cost. */
   search?: string;
   serviceType?: string;
 }
@@ -30,25 +30,8 @@ export interface YearTotal {
   cents: number;
 }
 
-/** SQLite ignores case only for ASCII, so each letter is spelled both ways. The brackets also keep `*` and `?` literal. */
-function globFor(word: string): string {
-  const spellings = (letter: string): string => `[${letter.toLowerCase()}${letter.toUpperCase()}${letter}]`;
-  return `*${[...word].map((letter) => ('^]-'.includes(letter) ? letter : spellings(letter))).join('')}*`;
-}
-
-function searchWords({ search = '' }: HistoryFilter): string[] {
-  return search.split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
-}
-
-const LABELS = JSON.stringify(SERVICE_TYPE_LABELS);
-
 function matchingRecords(vehicleId: string, filter: HistoryFilter): RawBuilder<unknown> {
-  const words = searchWords(filter).map(globFor);
-  const holdsWords = words.map(
-    (glob) => sql`and (${fieldOf('record', 'notes')} glob ${glob} or ${fieldOf('record', 'performedBy')} glob ${glob}
-      or exists (select 1 from json_each(${fieldOf('record', 'serviceTypes')}) as service
-        where coalesce(${LABELS} ->> ('$.' || json_quote(service.value)), service.value) glob ${glob}))`,
-  );
+  const holdsWords = searchConditions(vehicleId, filter.search).map((condition) => sql`and ${condition}`);
   return sql`serviceLog cross join rows on rows.id = recordId
     where vehicleId = ${vehicleId} and serviceType = ${filter.serviceType ?? ANY_SERVICE} ${sql.join(holdsWords, sql` `)}`;
 }
@@ -82,7 +65,7 @@ export async function readYearTotals(
   filter: HistoryFilter = {},
 ): Promise<YearTotal[]> {
   const totals =
-    searchWords(filter).length === 0
+    searchConditions(vehicleId, filter.search).length === 0
       ? sql`select year, records, cents from yearTotals
           where vehicleId = ${vehicleId} and serviceType = ${filter.serviceType ?? ANY_SERVICE}`
       : sql`select substr(date, 1, 4) as year, count(*) as records, sum(cents) as cents

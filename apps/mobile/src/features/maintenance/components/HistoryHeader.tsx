@@ -96,7 +96,7 @@ export function HistoryHeader({ vehicleId, totals, filter, onFilter }: Props): R
       <TextField
         hideLabel
         label="Search records"
-        placeholder={useCramped() ? 'Search' : 'Search services, shops and notes'}
+        placeholder={useCramped() ? 'Search' : 'Service, shop, year, mileage or cost'}
         icon={Search}
         inputMode="search"
         autoCorrect={false}
