@@ -12,7 +12,6 @@ import {
   type OwnerRow,
 } from '@companion/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { isReadableEntry } from '../store/format-2.ts';
 import { fieldOf } from '../store/local-rows.ts';
 import type { LocalStore } from '../store/local-store.ts';
 import { IS_ODOMETER_ENTRY } from '../store/maintenance-tables.ts';
@@ -27,8 +26,9 @@ const DATE = fieldOf('reading', 'date');
 const FIGURE = fieldOf('reading', 'odometer');
 const UNIT = fieldOf('reading', 'odometerUnit');
 
-/** An estimated figure is no entry. */
-const IS_ENTRY = sql`${sql.raw(`${IS_ODOMETER_ENTRY} and ${isReadableEntry('fields')}`)}
+/** An estimated figure is no entry, and nor is one that only a later release can read. */
+const IS_ENTRY = sql`${sql.raw(IS_ODOMETER_ENTRY)} and ${DATE} glob '????-??-??' and typeof(${FIGURE}) = 'integer'
+  and ${UNIT} in (${sql.join(UNITS)})
   and ${fieldOf('record', 'estimatedOdometer')} is not ${FIGURE}`;
 
 const HAS_EXACT_DAY = sql`${fieldOf('record', 'estimatedDate')} is not ${DATE}

@@ -2,10 +2,8 @@ import { KM_PER_MILE } from '@companion/domain';
 import { ANY_SERVICE, following } from './maintenance-tables.ts';
 
 /** A later release may store an entry without one of these, or in a new unit. Such a row counts for nothing here. */
-export function isReadableEntry(fields: string): string {
-  return `${fields} ->> 'date' glob '????-??-??' and typeof(${fields} ->> 'odometer') = 'integer'
-    and ${fields} ->> 'odometerUnit' in ('mi', 'km')`;
-}
+const IS_READABLE = `new.fields ->> 'date' glob '????-??-??' and typeof(new.fields ->> 'odometer') = 'integer'
+  and new.fields ->> 'odometerUnit' in ('mi', 'km')`;
 
 const LOG_RECORD = `insert into serviceLog
   select new.parentId, serviceType, new.fields ->> 'date',
@@ -13,7 +11,7 @@ const LOG_RECORD = `insert into serviceLog
     new.id, coalesce(new.fields ->> 'costCents', 0)
   from (select value collate nocase as serviceType from json_each(new.fields, '$.serviceTypes') where type = 'text'
     union select '${ANY_SERVICE}')
-  where new.parentId is not null and ${isReadableEntry('new.fields')};`;
+  where new.parentId is not null and ${IS_READABLE};`;
 
 const LOG_OVERRIDES = `insert into overriddenEntries
   select new.id, value ->> 'id', value ->> 'odometer' from json_each(new.fields, '$.overrides')

@@ -1,6 +1,8 @@
 import {
+  bareSchema,
   changedFields,
   editBetween,
+  fieldNameOf,
   hasFile,
   judgeChange,
   judgeFields,
@@ -20,6 +22,7 @@ import {
   type RowChange,
   type Verdict,
 } from '@companion/domain';
+import { z } from 'zod';
 import { EditRefused } from './edit-refused.ts';
 import {
   anyOf,
@@ -43,12 +46,14 @@ function accepted(verdict: Verdict): FieldValues | null {
   return verdict.fields;
 }
 
-/** Each list member's part goes alone, so that one which another phone has removed takes no other edit with it. */
-function apartByMember(rules: EntityRules, edit: FieldValues): FieldValues[] {
+/** Each list member's part goes alone, as does a list of texts, so that a refusal takes no other edit with it. */
+export function apartByMember(rules: EntityRules, edit: FieldValues): FieldValues[] {
   const parts = new Map<string | undefined, FieldValues>();
   for (const [path, value] of Object.entries(edit)) {
-    const member = memberPathOf(rules, path);
-    parts.set(member, { ...parts.get(member), [path]: value });
+    const name = fieldNameOf(path);
+    const list = name !== path && bareSchema(rules.schema.shape[name]) instanceof z.ZodArray ? name : undefined;
+    const part = memberPathOf(rules, path) ?? list;
+    parts.set(part, { ...parts.get(part), [path]: value });
   }
   return [...parts.values()];
 }

@@ -1,2 +1,2 @@
-export { discardNotSynced, listNotSynced, retryNotSynced, type NotSyncedItem } from './not-synced.ts';
+export { discardNotSynced, listNotSynced, retryNotSynced, updateOrHold, type NotSyncedItem } from './not-synced.ts';
 export * from './sync-progress.ts';

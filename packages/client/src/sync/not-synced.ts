@@ -1,14 +1,19 @@
 import {
   describeVehicle,
+  editBetween,
   hasFile,
   isKnownInFull,
   joinEdits,
+  judgeFields,
   memberPathOf,
+  missingMemberOf,
   readFields,
+  removedMemberRefusal,
   rulesOf,
   stepsOf,
   toOwnerRows,
   valueAt,
+  withEdit,
   writableFields,
   type EntityName,
   type EntityRules,
@@ -20,7 +25,7 @@ import type { DevicePorts } from '../ports.ts';
 import { EditRefused } from '../store/edit-refused.ts';
 import { findRow, type LiveRow } from '../store/local-rows.ts';
 import type { LocalStore } from '../store/local-store.ts';
-import type { RowEditor } from '../store/row-editor.ts';
+import { apartByMember, type RowEditor } from '../store/row-editor.ts';
 import type { LocalDb } from '../store/tables.ts';
 import { subjectRowId } from '../vehicles/derived-row-id.ts';
 
@@ -53,17 +58,53 @@ export async function holdBack(
   device: DevicePorts,
   item: Omit<NotSyncedItem, 'id' | 'refusedAt' | 'vehicleName'>,
 ): Promise<void> {
-  // Typing queues a change at every pause. Refused for one cause, they are one thing to the owner.
-  const sameCause = db.deleteFrom('notSynced').where('rowId', '=', item.rowId).where('detail', '=', item.detail);
-  const earlier =
-    item.action === 'update' ? await sameCause.where('action', '=', 'update').returningAll().execute() : [];
-  const fields = earlier.reduce((later, held) => joinEdits(JSON.parse(held.fields), later), item.fields);
-  const stored = { ...item, fields: JSON.stringify(fields), rows: earlier[0]?.rows ?? JSON.stringify(item.rows) };
+  const rules = rulesOf(item.rows[0]?.entity ?? '');
+  const membersOf = (edit: FieldValues): string[] =>
+    Object.keys(edit).flatMap((path) => (rules && memberPathOf(rules, path)) ?? []);
+  // Typing queues a change at every pause. Refused for one cause, or about one member, they are one thing to the owner.
+  const updates = db.selectFrom('notSynced').selectAll().where('rowId', '=', item.rowId).where('action', '=', 'update');
+  const earlier = (item.action === 'update' ? await updates.execute() : []).find(
+    ({ detail, fields }) =>
+      detail === item.detail || membersOf(JSON.parse(fields)).some((it) => membersOf(item.fields).includes(it)),
+  );
+  if (earlier) {
+    const fields = JSON.stringify(joinEdits(JSON.parse(earlier.fields), item.fields));
+    await db.updateTable('notSynced').set({ fields }).where('id', '=', earlier.id).execute();
+    return;
+  }
+  const stored = { ...item, fields: JSON.stringify(item.fields), rows: JSON.stringify(item.rows) };
   const vehicleName = await vehicleNameAbove(db, item.rowId);
   await db
     .insertInto('notSynced')
     .values({ ...stored, vehicleName, id: device.newId(), refusedAt: device.now().toISOString() })
     .execute();
+}
+
+/**
+ * For an edit that was typed a while ago, with no form left to show a refusal. What no longer fits the row, such as a
+ * value of a member that another phone has removed, is held for the owner, and the rest is saved.
+ */
+export async function updateOrHold(
+  editor: RowEditor,
+  device: DevicePorts,
+  entity: EntityName,
+  id: string,
+  edit: FieldValues,
+): Promise<void> {
+  const rules = rulesOf(entity);
+  for (const fields of apartByMember(rules, edit)) {
+    const row = await findRow(editor.db, id);
+    const before = readFields(rules, row?.fields);
+    if (!row?.fields || !before) return editor.update(entity, id, fields);
+    const wanted = withEdit(rules, before, fields);
+    const orphan = Object.keys(fields).find((path) => fields[path] && missingMemberOf(rules, wanted, path));
+    const refusal = orphan
+      ? removedMemberRefusal(rules, orphan)
+      : judgeFields(rules, editBetween(rules, before, wanted), row.fields).refusal;
+    const held = { action: 'update', rowId: id, parentId: row.parentId, fields } as const;
+    if (refusal) await holdBack(editor.db, device, { ...refusal, ...held, rows: [{ ...row, fields: row.fields }] });
+    else await editor.update(entity, id, fields);
+  }
 }
 
 /** Splits a family into what the owner would keep or discard as one: a vehicle alone, or a row with its children. */

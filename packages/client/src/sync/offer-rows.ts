@@ -63,12 +63,18 @@ async function adoptId(db: LocalDb, oldId: string, newId: string): Promise<void>
   await db.deleteFrom('deviceValues').where('ownerId', '=', oldId).execute();
 }
 
-async function takeOutcomes(db: LocalDb, device: DevicePorts, outcomes: OfferOutcome[]): Promise<void> {
+async function takeOutcomes(
+  db: LocalDb,
+  device: DevicePorts,
+  outcomes: OfferOutcome[],
+  fileNames: Set<string>,
+): Promise<void> {
   const offered = outcomes.map(({ rowId }) => rowId);
   await db.deleteFrom('offerQueue').where('rowId', 'in', anyOf(offered)).execute();
-  const wanted = outcomes.flatMap(({ rowId, wantsFile }) => (wantsFile ? rowId : []));
-  const stillHere = (await liveFamilies(db, wanted)).filter(hasFile).map(({ id }) => id);
-  await queueFiles(db, stillHere, 'upload');
+  const wanted = outcomes.flatMap(({ rowId, wantsFile }) => (wantsFile && fileNames.has(rowId) ? rowId : []));
+  const uploads = (await liveFamilies(db, wanted)).filter(hasFile).map(({ id }) => id);
+  await db.deleteFrom('fileQueue').where('rowId', 'in', anyOf(uploads)).execute();
+  await queueFiles(db, uploads, 'upload');
   for (const { rowId, refusal, sameAs, leftOut } of outcomes) {
     if (sameAs) await adoptId(db, rowId, sameAs);
     const [row] = leftOut ? await liveFamilies(db, [sameAs ?? rowId]) : [];
@@ -97,10 +103,11 @@ export async function offerRows(api: Api, store: LocalStore): Promise<void> {
       await startOffering(db, reply);
       continue;
     }
-    const outcomes = reply?.outcomes ?? sent.map(({ id }) => ({ rowId: id, refusal: TOO_LARGE }));
+    const outcomes: OfferOutcome[] = reply?.outcomes ?? sent.map(({ id }) => ({ rowId: id, refusal: TOO_LARGE }));
     if (outcomes.length !== sent.length) throw unreadableFailure(200);
+    const fileNames = new Set(outcomes.some((outcome) => outcome.wantsFile) ? await store.files.list() : []);
     await db.transaction().execute(async (trx) => {
-      await takeOutcomes(trx, store.device, outcomes);
+      await takeOutcomes(trx, store.device, outcomes, fileNames);
       if (reply) await trx.updateTable('syncState').set({ mark: reply.mark }).execute();
     });
     store.announce([...Object.keys(entities), 'erased', 'sync']);

@@ -44,9 +44,9 @@ it("reads a row in the owner's words, without what the app filled in", () => {
 
 it('reads an edit in the same words, with what it empties and removes', () => {
   const edit = { 'police/badge': '41', 'witnesses/a/phone': '555-0100', 'witnesses/b': null, description: '' };
-  expect(lines(editInWords(accidentReport, edit))).toEqual([
+  expect(lines(editInWords(accidentReport, edit, { witnesses: [{ id: 'a', name: 'Cyclist' }] }))).toEqual([
     'Police: Badge number = 41',
-    'Witness: Phone = 555-0100',
+    'Witness: Phone (Cyclist) = 555-0100',
     'Witness = Removed',
     'What happened = Cleared',
   ]);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { EntityRules } from './define-entity.ts';
 import type { FieldValues } from './endpoints.ts';
-import { isGroup, schemaBelow, stepsOf } from './field-paths.ts';
+import { isGroup, schemaBelow, stepsOf, valueAt } from './field-paths.ts';
 
 type Format<Value> = (value: Value, row: FieldValues) => string;
 
@@ -69,8 +69,8 @@ export function rowInWords(rules: EntityRules, fields: FieldValues): FieldInWord
   return inWords({ schema: rules.schema, labels: [] }, fields, fields).filter(({ value }) => value);
 }
 
-/** The same for an edit, in which emptying a field counts too. */
-export function editInWords(rules: EntityRules, edit: FieldValues): FieldInWords[] {
+/** The same for an edit, in which emptying a field counts too. `row` names the person that a value is about. */
+export function editInWords(rules: EntityRules, edit: FieldValues, row?: FieldValues): FieldInWords[] {
   return Object.entries(edit).flatMap(([path, value]) => {
     const steps = stepsOf(path);
     const list = steps.slice(0, -1).reduce(placeBelow, { schema: rules.schema, labels: [] });
@@ -83,6 +83,9 @@ export function editInWords(rules: EntityRules, edit: FieldValues): FieldInWords
       ];
     }
     if (value === null || value === '') return [{ label, value: place.isMember ? 'Removed' : 'Cleared' }];
-    return inWords(place, value, edit).filter((field) => field.value);
+    const member = list.isMember ? valueAt(row, steps.slice(0, -1)) : undefined;
+    const whose = isGroup(member) && member.name && member.name !== value ? ` (${member.name})` : '';
+    const filled = inWords(place, value, edit).filter((field) => field.value);
+    return filled.map((field) => ({ ...field, label: field.label + whose }));
   });
 }

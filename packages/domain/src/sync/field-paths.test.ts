@@ -79,6 +79,7 @@ it('swaps a repair shop whole, so that two choices never mix', () => {
 });
 
 it.each([
+  [{ witnesses: [], 'witnesses/a': { id: 'a' } }],
   [{ 'police/station': 'North' }],
   [{ 'description/length': 1 }],
   [{ 'police/__proto__': { badge: '1' } }],

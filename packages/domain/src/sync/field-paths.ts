@@ -59,15 +59,13 @@ export function changedFields<Values extends object>(before: object, after: Valu
   return Object.fromEntries(differences(before, after, [])) as Partial<Values>;
 }
 
-function travelsWhole(rules: EntityRules, path: string): boolean {
-  return rules.together?.some((group) => group.includes(fieldNameOf(path))) ?? false;
+function groupOf(rules: EntityRules, path: string): string[] | undefined {
+  return rules.together?.find((group) => group.includes(fieldNameOf(path)));
 }
 
 /** The paths, with each that lies in a `together` group replaced by all of that group's fields. */
 export function withCompanionFields(rules: EntityRules, paths: string[]): string[] {
-  const groupOf = (path: string): string[] | undefined =>
-    rules.together?.find((group) => group.includes(fieldNameOf(path)));
-  return [...new Set(paths.flatMap((path) => groupOf(path) ?? path))];
+  return [...new Set(paths.flatMap((path) => groupOf(rules, path) ?? path))];
 }
 
 export function pickFields(fields: FieldValues | null, paths: string[]): FieldValues {
@@ -92,8 +90,38 @@ export function pathsDownTo(path: string): string[] {
   return path.split('/').map((_, at, steps) => steps.slice(0, at + 1).join('/'));
 }
 
-/** A group is set key by key, which keeps the keys that a later release added to it. */
+/** Equal values count most. One that begins the other was caught while it was typed, and any other pair counts against. */
+function likeness(one: FieldValues, other: FieldValues): number {
+  const scores = Object.entries(one).map(([key, text]): number => {
+    const known = Object.hasOwn(other, key) && other[key];
+    if (!text || !known || typeof text !== 'string' || typeof known !== 'string') return 0;
+    return text === known ? 3 : text.startsWith(known) || known.startsWith(text) ? 1 : -2;
+  });
+  return scores.reduce((sum, score) => sum + score, 0);
+}
+
+/** Gives each member that has no id that of the stored member which it most resembles, if any. */
+export function withIdsOfAlike(stored: unknown, given: unknown): unknown {
+  if (!Array.isArray(stored) || !Array.isArray(given)) return given;
+  const free = new Set<FieldValues>(stored.filter(isGroup));
+  for (const member of free) if (given.some((other) => keyOf(other) === member.id)) free.delete(member);
+  const pairs = given.flatMap((member, at) =>
+    isGroup(member) && !member.id ? [...free].map((known) => ({ at, known, score: likeness(member, known) })) : [],
+  );
+  const named = [...given];
+  for (const { at, known } of pairs.filter(({ score }) => score > 0).sort((a, b) => b.score - a.score)) {
+    if (!named[at].id && free.delete(known)) named[at] = { ...named[at], id: known.id };
+  }
+  return named;
+}
+
+/** A group or a member is set key by key, which keeps the keys that a later release added to it. */
 function mergedInto(current: unknown, value: unknown): unknown {
+  if (Array.isArray(value)) {
+    const members = partsOf(current);
+    const named = withIdsOfAlike(current, value) as unknown[];
+    return named.map((member) => mergedInto(members?.get(keyOf(member) as string), member));
+  }
   if (!isGroup(current) || !isGroup(value)) return value;
   const earlier = new Map(Object.entries(current));
   const given = Object.entries(value).map(([key, part]) => [key, mergedInto(earlier.get(key), part)]);
@@ -115,7 +143,7 @@ export function withEdit<Values extends object>(rules: EntityRules, fields: Valu
   let edited: unknown = fields;
   for (const [path, value] of Object.entries(edit)) {
     if (value === undefined) continue;
-    const isSwapped = path === fieldNameOf(path) && travelsWhole(rules, path);
+    const isSwapped = path === fieldNameOf(path) && groupOf(rules, path) !== undefined;
     edited = isSwapped ? { ...(edited as object), [path]: value } : setAt(edited, stepsOf(path), value);
   }
   return edited as Values;
@@ -143,4 +171,10 @@ export function memberPathOf(rules: EntityRules, path: string): string | undefin
     if (isList && schema instanceof z.ZodObject) return pathOf(steps.slice(0, at + 1));
   }
   return undefined;
+}
+
+/** The member that a path lies in, if the fields do not have it. */
+export function missingMemberOf(rules: EntityRules, fields: unknown, path: string): string | undefined {
+  const member = memberPathOf(rules, path);
+  return member && member !== path && valueAt(fields, stepsOf(member)) === undefined ? member : undefined;
 }

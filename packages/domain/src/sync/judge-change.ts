@@ -5,11 +5,10 @@ import { rulesOf } from './entities.ts';
 import { labelOf } from './field-labels.ts';
 import {
   fieldNameOf,
-  memberPathOf,
+  missingMemberOf,
   pickFields,
   schemaBelow,
   stepsOf,
-  valueAt,
   withCompanionFields,
   withEdit,
 } from './field-paths.ts';
@@ -51,11 +50,20 @@ export function writableFields({ entity, fields }: Pick<SyncedRow, 'entity' | 'f
 /** What is wrong with an edit, whatever values it holds. */
 function faultInPaths(rules: EntityRules, paths: string[], isNewRow: boolean): string | undefined {
   if (paths.length > MAX_PATHS_PER_CHANGE) return 'This change has too many parts.';
+  // Each path below a long list would cost as much as the list.
+  if (paths.some((path) => path.includes('/') && paths.includes(fieldNameOf(path)))) {
+    return 'This change sets a field both whole and in part.';
+  }
   if (!paths.every((path) => ownerMayWrite(rules, path) && (!isNewRow || path === fieldNameOf(path)))) {
     return `Part of this ${nounOf(rules)} can't be changed from the app.`;
   }
   const isWhole = isNewRow || withCompanionFields(rules, paths).every((path) => paths.includes(path));
   return isWhole ? undefined : 'This change left out a value that goes with it.';
+}
+
+export function removedMemberRefusal(rules: EntityRules, path: string): Refusal {
+  const list = labelOf(rules.schema.shape[fieldNameOf(path)]);
+  return { reason: 'deleted', detail: `This ${list?.toLowerCase()} was removed on another device.` };
 }
 
 function judgeEdit(rules: EntityRules, edit: FieldValues, stored: FieldValues): Verdict {
@@ -66,14 +74,8 @@ function judgeEdit(rules: EntityRules, edit: FieldValues, stored: FieldValues): 
   if (edited.sha256 !== before.sha256 || edited.sizeBytes !== before.sizeBytes) {
     return refuse('invalid', "A photo can't be swapped. Add a new one instead.");
   }
-  const orphan = paths.find((path) => {
-    const member = memberPathOf(rules, path);
-    return member !== undefined && member !== path && valueAt(edited, stepsOf(member)) === undefined;
-  });
-  if (orphan) {
-    const list = labelOf(rules.schema.shape[fieldNameOf(orphan)]);
-    return refuse('deleted', `This ${list?.toLowerCase()} was removed on another device.`);
-  }
+  const orphan = paths.find((path) => missingMemberOf(rules, edited, path));
+  if (orphan) return { refusal: removedMemberRefusal(rules, orphan) };
   const { data, error } = rules.schema.safeParse(edited);
   // A later release may allow more in a field, which is no fault of an edit to another.
   const touched = paths.map(fieldNameOf);

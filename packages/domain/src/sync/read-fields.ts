@@ -3,6 +3,8 @@ import type { EntityRules } from './define-entity.ts';
 import type { FieldValues } from './endpoints.ts';
 import { bareSchema, isGroup, withEdit } from './field-paths.ts';
 
+const MOST_MEMBERS_MENDED = 200;
+
 /** Undefined when nothing can be made of the value. */
 function readTolerantly(schema: z.ZodType, value: unknown): unknown {
   const { success, data, error } = schema.safeParse(value);
@@ -11,10 +13,10 @@ function readTolerantly(schema: z.ZodType, value: unknown): unknown {
   if (bare instanceof z.ZodObject && isGroup(value)) {
     const parts = Object.entries<z.ZodType>(bare.shape).map(([key, part]) => [key, readTolerantly(part, value[key])]);
     if (parts.every(([, part]) => part !== undefined)) return Object.fromEntries(parts);
-  } else if (bare instanceof z.ZodArray && Array.isArray(value)) {
+  } else if (bare instanceof z.ZodArray && Array.isArray(value) && value.length <= MOST_MEMBERS_MENDED) {
     const members = value.map((member) => readTolerantly(bare.element as z.ZodType, member));
     return members.filter((member) => member !== undefined);
-  } else if (error.issues.every(({ code }) => code === 'too_big')) {
+  } else if (!Array.isArray(value) && error.issues.every(({ code }) => code === 'too_big')) {
     return value;
   }
   return schema.safeParse(undefined).data;

@@ -209,3 +209,19 @@ test('typing in an open report undoes nothing that another phone put beside it',
   const witnesses = [{ name: 'Bus driver' }, { name: 'Cyclist' }];
   await waitFor(() => expect(reportsOf(id)).toMatchObject([{ otherParty, witnesses }]));
 });
+
+test("a letter that was typed and deleted does not hide another phone's value", async () => {
+  const id = await openFlow();
+  await fillIn('Their name', 'Other driver');
+  await waitFor(() => expect(reportsOf(id)).toHaveLength(1));
+  const keeps = jest.spyOn(LocalStore.prototype, 'keep').mockClear();
+  await fillIn('Their insurer', 'x');
+  await fillIn('Their insurer', '');
+  await waitFor(() => expect(keeps).toHaveBeenCalledWith(reportsOf(id)[0].id, 'typing', undefined));
+  const theirs = { 'otherParty/insurer': 'Mutual' };
+  await onOtherPhone(({ store }) =>
+    store.edit((editor) => editor.update('accidentReport', reportsOf(id)[0].id, theirs)),
+  );
+  phone.app.bringToFront();
+  expect(await screen.findByDisplayValue('Mutual')).toBeOnTheScreen();
+});

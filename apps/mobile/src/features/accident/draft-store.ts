@@ -1,4 +1,4 @@
-import type { LocalStore } from '@companion/client';
+import { updateOrHold, type LocalStore } from '@companion/client';
 import {
   accidentReportEntity,
   editBetween,
@@ -45,7 +45,7 @@ export async function settleTyping(store: LocalStore, id: string): Promise<void>
   if (!typed) return;
   const photos = await store.list('accidentPhoto', id);
   await store.edit(async (editor) => {
-    await editor.update('accidentReport', id, withoutCaptions(typed));
+    await updateOrHold(editor, store.device, 'accidentReport', id, withoutCaptions(typed));
     for (const photo of photos) {
       const caption = typed[CAPTION_OF + photo.id];
       if (typeof caption === 'string') await editor.update('accidentPhoto', photo.id, { caption });

@@ -6,6 +6,8 @@ const PAUSE_MS = 1_500;
 
 interface Listener {
   onCreated(): void;
+  /** All that was typed has moved into the report. */
+  onSettled(): void;
   /** Null once a later write has succeeded. */
   onFailure(error: unknown): void;
 }
@@ -52,7 +54,11 @@ export class DraftWriter {
   /** Moves what was typed into the report, without starting one. */
   close(): void {
     clearTimeout(this.#pause);
-    this.#run(() => settleTyping(this.#store, this.#opened.id)).catch(() => undefined);
+    const pause = this.#pause;
+    this.#run(async () => {
+      await settleTyping(this.#store, this.#opened.id);
+      if (pause === this.#pause) this.#listener.onSettled();
+    }).catch(() => undefined);
   }
 
   async #run(work: () => Promise<void>): Promise<void> {

@@ -26,10 +26,12 @@ export interface Draft {
 export function useDraft({ report: opened, typed, isNew }: OpenedReport): Draft {
   const { store } = useAccount();
   const [failure, setFailure] = useState<unknown>(null);
+  const [hasSettled, setHasSettled] = useState(false);
   const [writer] = useState(
     () =>
       new DraftWriter(store, opened, !isNew, {
         onCreated: () => router.setParams({ reportId: opened.id, fresh: undefined }),
+        onSettled: () => setHasSettled(true),
         onFailure: setFailure,
       }),
   );
@@ -38,7 +40,8 @@ export function useDraft({ report: opened, typed, isNew }: OpenedReport): Draft 
   const stored = useStoredReport(opened.id).data;
   const [lastStored, setLastStored] = useState<Report>();
   const [unsettled, setUnsettled] = useState(typed);
-  if (stored && stored !== lastStored) {
+  if (stored && (stored !== lastStored || hasSettled)) {
+    setHasSettled(false);
     setLastStored(stored);
     setUnsettled(typingBetween(stored, withTyping(stored, unsettled)));
   }

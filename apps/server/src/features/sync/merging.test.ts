@@ -84,3 +84,12 @@ it('holds the edits to a witness whom the other phone removed, and brings the wi
   await reconnect();
   expect(await onBoth()).toMatchObject(Array(2).fill({ witnesses: [{ ...witness, phone: '555-0100' }] }));
 });
+
+it('saves the notes of a phone whose change to the services can no longer be made', async () => {
+  const { edit, onBoth } = await sharedRow('record', { ...OIL_CHANGE, serviceTypes: ['oil_change', 'battery'] });
+  await edit(first, () => ({ serviceTypes: ['battery'] }));
+  await edit(second, () => ({ serviceTypes: ['oil_change'], notes: 'Synthetic' }));
+  await reconnect();
+  expect(await onBoth()).toMatchObject(Array(2).fill({ serviceTypes: ['battery'], notes: 'Synthetic' }));
+  expect(await listNotSynced(second.store)).toMatchObject([{ fields: { 'serviceTypes/battery': null } }]);
+});

@@ -35,7 +35,7 @@ async function sync(context: ServerContext, accountId: string, request: SyncRequ
     changes.length > 0
       ? await writeAccount(context, accountId, async (writer) => {
           const standing = await readStanding(writer.db, accountId, request);
-          const outcomes = standing.restored ? null : await applyChanges(writer, changes, standing.epoch);
+          const outcomes = standing.restored ? null : await applyChanges(writer, request, standing.epoch);
           return { outcomes, mark: await writer.seal(), latest: writer.lastVersion };
         })
       : { ...before, outcomes: [] };

@@ -9,7 +9,7 @@ const REMOVALS_KEPT = 100;
 export interface Stamps {
   /** The latest that has written the row. */
   protocol: number;
-  /** A number that grows with every edit. A path's stamp also stands for all below it. */
+  /** A number that grows with every edit. A member's stamp also stands for its values. */
   byPath: Record<string, number>;
 }
 
@@ -41,8 +41,14 @@ export function writeStamps({ protocol, byPath }: Stamps, fields: FieldValues): 
   return JSON.stringify(kept);
 }
 
-export function stampAt({ byPath }: Stamps, path: string): number {
-  return Math.max(0, ...pathsDownTo(path).map((above) => (Object.hasOwn(byPath, above) ? byPath[above]! : 0)));
+/** What was set apart goes by its own stamps. Only the rest goes by the stamp of the whole group or list. */
+export function isLaterAt(path: string, one: Stamps, other: Stamps): boolean {
+  const [name = path, ...below] = pathsDownTo(path);
+  const lead = (paths: string[]): number => {
+    const latest = ({ byPath }: Stamps): number => Math.max(0, ...paths.map((it) => byPath[it] ?? 0));
+    return latest(one) - latest(other);
+  };
+  return (lead(below) || lead([name])) > 0;
 }
 
 export interface WriteMoment {
@@ -62,6 +68,7 @@ export function stampEdit(text: string | undefined, paths: string[], fields: Fie
     Math.floor(rankAt(moment.now) * STAMPS_PER_RANK),
     ...Object.values(byPath).map((earlier) => earlier + 1),
   );
-  const edited = Object.fromEntries(paths.map((path) => [path, stamp]));
-  return writeStamps({ protocol, byPath: joinEdits(byPath, edited) }, fields);
+  const stamped = (some: string[]): Stamps['byPath'] => Object.fromEntries(some.map((path) => [path, stamp]));
+  const apart = joinEdits(byPath, stamped(paths.filter((path) => path.includes('/'))));
+  return writeStamps({ protocol, byPath: { ...apart, ...stamped(paths) } }, fields);
 }

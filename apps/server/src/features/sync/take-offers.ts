@@ -20,7 +20,7 @@ import {
 import type { ServerContext } from '../../feature.ts';
 import { decodeVin } from '../vin/index.ts';
 import type { AccountWriter } from './account-writer.ts';
-import { mergeOffer, offeredStamps } from './merge-offer.ts';
+import { mergeOffer, readOffer } from './merge-offer.ts';
 import { readStamps, writeStamps } from './stamps.ts';
 import { needsLaterServer } from './timeline.ts';
 
@@ -48,7 +48,8 @@ async function mergeInto(writer: AccountWriter, row: SyncedRow, offer: OfferedRo
 async function addBack(writer: AccountWriter, offer: OfferedRow, verdict: Verdict): Promise<Outcome> {
   if (verdict.refusal) return verdict;
   const { fields } = verdict;
-  const stamps = writeStamps(offeredStamps(rulesOf(offer.entity as EntityName), offer.stamps), fields ?? {});
+  const read = readOffer(rulesOf(offer.entity as EntityName), { ...offer, fields: offer.fields ?? {} });
+  const stamps = writeStamps(read.stamps, fields ?? {});
   return { refusal: (await writer.stageIfRoom({ ...offer, fields, stamps })) ?? undefined };
 }
 

@@ -18,7 +18,9 @@ import { useDiscard, useRetry } from '../queries';
 function heldInWords({ action, rows: [row], fields }: NotSyncedItem): FieldInWords[] {
   const rules = rulesOf(row?.entity ?? '');
   if (!rules) return [];
-  return action === 'update' ? editInWords(rules, fields) : rowInWords(rules, readFields(rules, row?.fields) ?? {});
+  return action === 'update'
+    ? editInWords(rules, fields, row?.fields)
+    : rowInWords(rules, readFields(rules, row?.fields) ?? {});
 }
 
 export function HeldChange({ item }: { item: NotSyncedItem }): ReactNode {

@@ -101,6 +101,7 @@ export class Referee {
         }
         for (const [path, value] of appliedAt(changed, given)) {
           if (isMark(value)) this.#appliedMarks.add(value);
+          else if (action === 'create') continue;
           this.#lastApplied.set(`${rowId} ${path}`, { rowId, path, value });
           this.#appliedThisEpoch.add(`${rowId} ${path}`);
         }
@@ -139,7 +140,7 @@ export class Referee {
       held.flatMap(({ rowId, fields }) => Object.keys(fields).map((path) => `${rowId} ${path}`)),
     );
     const isHeld = ({ rowId, path }: Applied): boolean =>
-      heldIds.has(rowId) || heldPaths.has(`${rowId} ${witnessOf(path)}`);
+      heldIds.has(rowId) || pathsDownTo(path).some((above) => heldPaths.has(`${rowId} ${above}`));
     this.checkServer(
       rows,
       [...this.#lastApplied].flatMap(([key, applied]) => (isHeld(applied) ? [] : key)),
