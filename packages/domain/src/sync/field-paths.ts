@@ -117,7 +117,7 @@ export function withIdsOfAlike(stored: unknown, given: unknown): unknown {
 
 /** A group or a member is set key by key, which keeps the keys that a later release added to it. */
 function mergedInto(current: unknown, value: unknown): unknown {
-  if (Array.isArray(value)) {
+  if (Array.isArray(current) && Array.isArray(value)) {
     const members = partsOf(current);
     const named = withIdsOfAlike(current, value) as unknown[];
     return named.map((member) => mergedInto(members?.get(keyOf(member) as string), member));

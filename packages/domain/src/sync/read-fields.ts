@@ -3,7 +3,7 @@ import type { EntityRules } from './define-entity.ts';
 import type { FieldValues } from './endpoints.ts';
 import { bareSchema, isGroup, withEdit } from './field-paths.ts';
 
-const MOST_MEMBERS_MENDED = 200;
+const MOST_MEMBERS_MENDED = 60;
 
 /** Undefined when nothing can be made of the value. */
 function readTolerantly(schema: z.ZodType, value: unknown): unknown {

@@ -113,3 +113,17 @@ it('holds kept typing that no longer fits, saves the rest, and brings it back wh
   for (const item of held) await retryNotSynced(phone.store, item);
   expect(people(await report()).sort()).toEqual(['Ann', 'Bob', 'Cy']);
 });
+
+it.each(['create', 'update'])('refuses a %s that is nested without end', async (action) => {
+  await edit({ 'police/badge': '41' });
+  await report();
+  const change = newChange(action, 'accidentReport', {
+    rowId,
+    fields: { witnesses: 'DEEP', police: { badge: 'DEEP' } },
+  });
+  const body = JSON.stringify({ changes: [change] }).replaceAll('"DEEP"', '['.repeat(20_000) + ']'.repeat(20_000));
+  const { token } = await server.addSession(accountId);
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+  const reply = await server.app.inject({ method: 'POST', url: '/api/sync', headers, body });
+  expect(reply.json()).toMatchObject({ outcomes: [{ refusal: { reason: 'invalid' } }] });
+});

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   changedFields,
   partsOf,
@@ -21,7 +22,7 @@ import { readStamps } from './stamps.ts';
 function withoutDefaults(rules: EntityRules, fields: FieldValues): FieldValues {
   const isDefault = (name: string): boolean =>
     Object.hasOwn(rules.schema.shape, name) &&
-    JSON.stringify(fields[name]) === JSON.stringify(rules.schema.shape[name].safeParse(undefined).data);
+    isDeepStrictEqual(fields[name], rules.schema.shape[name].safeParse(undefined).data);
   const given = Object.keys(fields).filter((name) => !isDefault(name));
   const kept = new Set(withCompanionFields(rules, given));
   return Object.fromEntries(Object.entries(fields).filter(([name]) => kept.has(name)));
