@@ -1,16 +1,35 @@
-import { formatMileage, odometerDoubt, type CalendarDay, type CurrentOdometer } from '@companion/domain';
+import { readDoubtContext, readOdometer, type LocalStore, type VehicleKey } from '@companion/client';
+import { localDay, odometerDoubt, readingDoubt, type CheckedEntry, type OdometerDoubt } from '@companion/domain';
 import { askToConfirm } from '@companion/ui';
 
-/** Asks about a figure that looks like a typing mistake. True when it may be saved. */
-export async function confirmOdometer(current: CurrentOdometer, value: number, day: CalendarDay): Promise<boolean> {
-  const doubt = odometerDoubt(current, value, day);
+type CheckedVehicle = VehicleKey & { year: number };
+
+/** True when there is no doubt, or the owner says that the entry is right. */
+export async function confirmDespite(doubt: OdometerDoubt | null | undefined): Promise<boolean> {
   if (!doubt) return true;
-  const [typed, last] = [formatMileage(value, current.unit), formatMileage(current.value, current.unit)];
-  const gap = formatMileage(Math.abs(value - current.value), current.unit);
   return askToConfirm({
-    title: `Is ${typed} right?`,
-    text: `That is ${gap} ${doubt === 'lower' ? 'lower than' : 'more than'} the latest reading, ${last}.`,
-    confirmLabel: `Yes, use ${typed}`,
+    title: doubt.question,
+    text: doubt.reason,
+    confirmLabel: `Yes, use ${doubt.subject}`,
     cancelLabel: 'No, let me fix it',
   });
+}
+
+/** Asks about a record whose date or figure looks like a mistake. Give an edited record its id. */
+export async function confirmRecord(
+  store: LocalStore,
+  vehicle: CheckedVehicle,
+  record: CheckedEntry,
+): Promise<boolean> {
+  return confirmDespite(odometerDoubt(record, await readDoubtContext(store, vehicle, [record], localDay(new Date()))));
+}
+
+/** The same for a reading that is to become the odometer. */
+export async function confirmReading(
+  store: LocalStore,
+  vehicle: CheckedVehicle,
+  reading: CheckedEntry,
+): Promise<boolean> {
+  const context = await readDoubtContext(store, vehicle, [reading], localDay(new Date()));
+  return confirmDespite(readingDoubt(reading, await readOdometer(store, vehicle), context));
 }

@@ -1,5 +1,6 @@
 import {
   currentOdometer,
+  datePrecision,
   distanceUnitSchema,
   convertDistance,
   localDay,
@@ -7,6 +8,8 @@ import {
   overridesFor,
   PACE_ENTRIES,
   type CalendarDay,
+  type CheckedEntry,
+  type DoubtContext,
   type CurrentOdometer,
   type OdometerEntry,
   type OwnerRow,
@@ -84,6 +87,21 @@ export async function entriesAround(db: LocalDb, vehicleId: string, day: Calenda
     db,
   );
   return rows;
+}
+
+/** What `odometerDoubts` needs in order to check these entries. One entry reads only its neighbours. */
+export async function readDoubtContext(
+  store: LocalStore,
+  vehicle: VehicleKey & { year: number },
+  entries: readonly CheckedEntry[],
+  today: CalendarDay,
+): Promise<DoubtContext> {
+  const [db, [only]] = [await store.db(), entries];
+  const known =
+    only && entries.length === 1
+      ? await entriesAround(db, vehicle.id, datePrecision(only) === 'estimate' ? today : only.date)
+      : (await exactEntries(vehicle.id).execute(db)).rows;
+  return { known, unit: vehicle.odometerUnit, modelYear: vehicle.year, today };
 }
 
 /** The owner's lowest reading that still counts, which is where tracking began. Null without any. */

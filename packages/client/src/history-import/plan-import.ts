@@ -1,9 +1,7 @@
 import {
-  odometerDoubt,
   odometerIn,
   serviceKey,
   type CalendarDay,
-  type CurrentOdometer,
   type DistanceUnit,
   type Fields,
   type OwnerRow,
@@ -74,13 +72,6 @@ export function planImport(
   const records = withoutExisting(found, existing, vehicle.odometerUnit);
   const unanswered = questions.filter((question) => !isAnswered(question, answers));
   return { ...preview, records, questions, unanswered, alreadyThere: found.length - records.length };
-}
-
-/** The highest record that would make the odometer leap. */
-export function leapingRecord(records: PlannedRecord[], current: CurrentOdometer): PlannedRecord | undefined {
-  const figure = (record: PlannedRecord): number => odometerIn(current.unit, record);
-  const leaps = records.filter((record) => odometerDoubt(current, figure(record), record.date) === 'leap');
-  return leaps.sort((a, b) => figure(b) - figure(a))[0];
 }
 
 /** Saves all of them or none. */

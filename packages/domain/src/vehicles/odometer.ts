@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daysBetween, type CalendarDay } from '../basics/calendar-day.ts';
+import type { CalendarDay } from '../basics/calendar-day.ts';
 import { convertDistance, formatCount, type DistanceUnit } from '../basics/distance.ts';
 import { readWholeDistance } from '../basics/typed-number.ts';
 
@@ -49,15 +49,20 @@ export interface CurrentOdometer {
   date: CalendarDay | null;
 }
 
-/** The highest entry that no lower reading overrides. The order of the entries never matters. */
-export function currentOdometer(entries: readonly OdometerEntry[], unit: DistanceUnit): CurrentOdometer {
+/** Those that are no estimate, and that no reading overrides. */
+export function countingEntries<Entry extends OdometerEntry>(entries: readonly Entry[]): Entry[] {
   const keyOf = ({ id, odometer }: OdometerOverride): string => `${id} ${odometer}`;
   const overridden = new Set(entries.flatMap((entry) => entry.overrides ?? []).map(keyOf));
+  return entries.filter((entry) => !isEstimated(entry) && !overridden.has(keyOf(entry)));
+}
+
+/** The highest entry that no lower reading overrides. The order of the entries never matters. */
+export function currentOdometer(entries: readonly OdometerEntry[], unit: DistanceUnit): CurrentOdometer {
   let current: CurrentOdometer = { value: 0, unit, date: null };
-  for (const entry of entries) {
+  for (const entry of countingEntries(entries)) {
     const value = odometerIn(unit, entry);
     const leads = value > current.value || (value === current.value && entry.date > (current.date ?? ''));
-    if (leads && !isEstimated(entry) && !overridden.has(keyOf(entry))) current = { value, unit, date: entry.date };
+    if (leads) current = { value, unit, date: entry.date };
   }
   return current;
 }
@@ -65,16 +70,4 @@ export function currentOdometer(entries: readonly OdometerEntry[], unit: Distanc
 /** What a reading must override to become the odometer. */
 export function overridesFor(value: number, unit: DistanceUnit, entries: readonly OdometerEntry[]): OdometerOverride[] {
   return entries.filter((entry) => odometerIn(unit, entry) > value).map(({ id, odometer }) => ({ id, odometer }));
-}
-
-const LIKELY_RISE_MILES = 1_000;
-const LIKELY_MILES_PER_DAY = 200;
-
-/** Whether a new figure, read on `day`, deserves a question. Both kinds are allowed once the owner confirms. */
-export function odometerDoubt(current: CurrentOdometer, value: number, day: CalendarDay): 'lower' | 'leap' | null {
-  if (value < current.value) return 'lower';
-  if (current.date === null) return null;
-  const days = Math.max(0, daysBetween(current.date, day));
-  const likelyRise = convertDistance(LIKELY_RISE_MILES + LIKELY_MILES_PER_DAY * days, 'mi', current.unit);
-  return value - current.value > likelyRise ? 'leap' : null;
 }

@@ -64,5 +64,5 @@ export async function settleTypedDetails(store: LocalStore, arrival: Arrival): P
   if (answer === 'saved') return keep();
   const changed = changedFields(vehicle, { odometerUnit, ...(answer === 'typed' && { nickname }) });
   const before = await readOdometer(store, { id: vehicle.id, odometerUnit });
-  return saveVehicleEdit(store, vehicle.id, { changed, relabel: false, before, odometer });
+  return saveVehicleEdit(store, vehicle, { changed, relabel: false, before, odometer });
 }

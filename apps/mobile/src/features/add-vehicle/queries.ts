@@ -1,8 +1,16 @@
-import { localDay, type DecodedVin, type EndpointReply, type Endpoints, type NewVehicle } from '@companion/domain';
+import {
+  localDay,
+  odometerDoubt,
+  type DecodedVin,
+  type EndpointReply,
+  type Endpoints,
+  type NewVehicle,
+} from '@companion/domain';
 import { skipToken, useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { newId } from '@/device/ids';
 import { useAccount, useMakerProfile } from '@/shared/app-state';
+import { confirmDespite } from '@/shared/confirm-odometer';
 import type { OwnedVehicle } from '@/shared/queries';
 import { settleTypedDetails } from './already-added';
 import { suggestedNickname, type VehicleDetails } from './details-form';
@@ -49,7 +57,11 @@ export function useSaveNewVehicle(): VehicleSaving {
     async mutationFn({ vin, decoded, typed }) {
       const id = ids[vin] ?? newId();
       setIds({ ...ids, [vin]: id });
-      const vehicle = (await inGarage(vin)) ?? (await add({ ...typed, vin, id, odometerDate: localDay(new Date()) }));
+      const [today, saved, modelYear] = [localDay(new Date()), await inGarage(vin), decoded.year];
+      const first = { ...typed, date: today };
+      const doubt = modelYear ? odometerDoubt(first, { known: [], unit: typed.odometerUnit, modelYear, today }) : null;
+      if (!saved && !(await confirmDespite(doubt))) return false;
+      const vehicle = saved ?? (await add({ ...typed, vin, id, odometerDate: today }));
       const arrival = {
         vehicle,
         typed,

@@ -1,6 +1,5 @@
-import { readOdometer } from '@companion/client';
+import { readDoubtContext } from '@companion/client';
 import {
-  leapingRecord,
   MAX_HISTORY_BYTES,
   openHistory,
   saveImport,
@@ -8,16 +7,16 @@ import {
   type ImportPlan,
   type PlannedRecord,
 } from '@companion/client/history-import';
-import { odometerIn, type OwnerRow } from '@companion/domain';
+import { localDay, odometerDoubts, odometerIn, type OdometerDoubt, type OwnerRow } from '@companion/domain';
 import { askToConfirm, showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { pickDocument } from '@/device/documents';
 import { haptics } from '@/device/haptics';
 import { useAccount } from '@/shared/app-state';
-import { confirmOdometer } from '@/shared/confirm-odometer';
+import { confirmDespite } from '@/shared/confirm-odometer';
 import type { OwnedVehicle } from '@/shared/queries';
 import { useLocalQuery } from '@/shared/use-local-query';
-import { counted } from '@/shared/wording';
+import { counted, listed } from '@/shared/wording';
 
 export function useAllRecords(vehicleId: string): UseQueryResult<OwnerRow<'record'>[]> {
   return useLocalQuery({
@@ -41,6 +40,19 @@ export function useChooseFile(onChosen: (file: ChosenFile) => void): UseMutation
   });
 }
 
+const MOST_LINES_NAMED = 5;
+
+/** One question stands for all the doubtful rows of a file. */
+function withOtherLines([record, doubt]: [PlannedRecord, OdometerDoubt], doubtful: PlannedRecord[]): OdometerDoubt {
+  const lines = doubtful.filter((other) => other !== record).map(({ line }) => String(line));
+  const reason = `Line ${record.line}: ${doubt.reason}`;
+  if (lines.length === 0) return { ...doubt, reason };
+  const unnamed = lines.splice(MOST_LINES_NAMED);
+  const named = listed(unnamed.length > 0 ? [...lines, counted(unnamed.length, 'other')] : lines);
+  const others = `${lines.length > 1 ? 'Lines' : 'Line'} ${named} may be wrong too.`;
+  return { ...doubt, subject: 'them all', reason: `${reason} ${others}` };
+}
+
 /** `toFix` is a record whose odometer the owner wants to correct first. */
 type ImportOutcome = { saved: boolean; toFix?: PlannedRecord };
 
@@ -48,10 +60,12 @@ export function useImport(vehicle: OwnedVehicle): UseMutationResult<ImportOutcom
   const { store } = useAccount();
   return useMutation({
     async mutationFn({ records, problems }) {
-      const current = await readOdometer(store, vehicle);
-      const leap = leapingRecord(records, current);
-      if (leap && !(await confirmOdometer(current, odometerIn(current.unit, leap), leap.date))) {
-        return { saved: false, toFix: leap };
+      const doubts = odometerDoubts(records, await readDoubtContext(store, vehicle, records, localDay(new Date())));
+      // The highest does the most harm, since it may become the odometer.
+      const figure = (record: PlannedRecord): number => odometerIn(vehicle.odometerUnit, record);
+      const [worst] = [...doubts].sort(([a], [b]) => figure(b) - figure(a));
+      if (worst && !(await confirmDespite(withOtherLines(worst, [...doubts.keys()])))) {
+        return { saved: false, toFix: worst[0] };
       }
       const mayGoOn =
         problems.length === 0 ||

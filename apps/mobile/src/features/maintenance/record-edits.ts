@@ -1,16 +1,10 @@
 import { readOdometer } from '@companion/client';
-import {
-  changedFields,
-  odometerDoubt,
-  type CurrentOdometer,
-  type OwnerRow,
-  type RecordFormValues,
-} from '@companion/domain';
+import { changedFields, type CurrentOdometer, type OwnerRow, type RecordFormValues } from '@companion/domain';
 import { askToConfirm, showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { haptics } from '@/device/haptics';
 import { useAccount } from '@/shared/app-state';
-import { confirmOdometer } from '@/shared/confirm-odometer';
+import { confirmRecord } from '@/shared/confirm-odometer';
 import { UNCOUNTED_NOTE, usePullBeforeAsking } from '@/shared/freshness';
 import type { OwnedVehicle } from '@/shared/queries';
 import { useLocalQuery } from '@/shared/use-local-query';
@@ -48,8 +42,6 @@ interface RecordEdit {
   before: RecordFormValues | null;
   values: RecordFormValues;
   receipts: ReceiptChanges;
-  /** The odometer without this record. */
-  others: CurrentOdometer;
 }
 
 /** Saves the record and its receipts as one edit. Gives false when the owner goes back to fix the odometer. */
@@ -57,14 +49,13 @@ export function useSaveRecord(vehicle: OwnedVehicle): UseMutationResult<boolean,
   const { store } = useAccount();
   const untilHistoryIsRead = useHistoryCatchUp(vehicle.id);
   return useMutation({
-    async mutationFn({ id, before, values, receipts, others }) {
+    async mutationFn({ id, before, values, receipts }) {
       const changed = changedFields(before ?? {}, values);
       const hasNewFigure = 'odometer' in changed;
-      // A lower figure is usually an old receipt, for which the form's note is enough.
-      const isLeap = hasNewFigure && odometerDoubt(others, values.odometer, values.date) === 'leap';
-      if (isLeap && !(await confirmOdometer(others, values.odometer, values.date))) return false;
-
       const { odometerUnit } = vehicle;
+      const checked = { ...values, odometerUnit, id };
+      if ((hasNewFigure || 'date' in changed) && !(await confirmRecord(store, vehicle, checked))) return false;
+
       await store.withNewFiles(new Map(receipts.added.map((photo) => [photo.id, photo.bytes])), async (editor) => {
         if (before) await editor.update('record', id, hasNewFigure ? { ...changed, odometerUnit } : changed);
         else await editor.create('record', vehicle.id, { ...values, odometerUnit }, id);

@@ -2,7 +2,6 @@ import {
   discardNotSynced,
   entriesAbove,
   listNotSynced,
-  readOdometer,
   retryNotSynced,
   type LocalStore,
   type NotSyncedItem,
@@ -12,7 +11,7 @@ import { askToConfirm, showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '@/shared/app-state';
 import { askForVehicle } from '@/shared/choose-vehicle';
-import { confirmOdometer } from '@/shared/confirm-odometer';
+import { confirmReading, confirmRecord } from '@/shared/confirm-odometer';
 import type { OwnedVehicle } from '@/shared/queries';
 import { useLocalQuery } from '@/shared/use-local-query';
 
@@ -29,11 +28,9 @@ async function checkedFor(
   const [reading] = toOwnerRows('reading', item.rows);
   const entry = reading ?? toOwnerRows('record', item.rows)[0];
   if (!entry) return item;
-  const [current, figure] = [await readOdometer(store, vehicle), odometerIn(vehicle.odometerUnit, entry)];
-  // A record below the odometer is only an old receipt.
-  if (!reading && figure < current.value) return item;
-  if (!(await confirmOdometer(current, figure, entry.date))) return null;
+  if (!(await (reading ? confirmReading : confirmRecord)(store, vehicle, entry))) return null;
   if (!reading) return item;
+  const figure = odometerIn(vehicle.odometerUnit, entry);
   const overrides = overridesFor(figure, vehicle.odometerUnit, await entriesAbove(await store.db(), vehicle, figure));
   return { ...item, rows: item.rows.map((row) => ({ ...row, fields: { ...row.fields, overrides } })) };
 }

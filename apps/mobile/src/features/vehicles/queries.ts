@@ -1,10 +1,16 @@
-import { countVehicleContents, readOdometer, relabelDistances, saveReading, type LocalStore } from '@companion/client';
-import { formatMileage, localDay, type CurrentOdometer, type Fields } from '@companion/domain';
+import {
+  countVehicleContents,
+  readDoubtContext,
+  relabelDistances,
+  saveReading,
+  type LocalStore,
+} from '@companion/client';
+import { formatMileage, localDay, readingDoubt, type CurrentOdometer, type Fields } from '@companion/domain';
 import { askToChoose, showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useAccount } from '@/shared/app-state';
-import { confirmOdometer } from '@/shared/confirm-odometer';
+import { confirmDespite, confirmReading } from '@/shared/confirm-odometer';
 import { UNCOUNTED_NOTE, usePullBeforeAsking } from '@/shared/freshness';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
@@ -16,7 +22,8 @@ export function useSaveOdometer(vehicle: OwnedVehicle): UseMutationResult<boolea
   return useMutation({
     async mutationFn(odometer) {
       const now = new Date();
-      if (!(await confirmOdometer(await readOdometer(store, vehicle), odometer, localDay(now)))) return false;
+      const reading = { date: localDay(now), odometer, odometerUnit: vehicle.odometerUnit };
+      if (!(await confirmReading(store, vehicle, reading))) return false;
       await store.edit((editor) => saveReading(editor, vehicle, odometer, now));
       showToast(`Odometer saved: ${formatMileage(odometer, vehicle.odometerUnit)}`);
       return true;
@@ -36,11 +43,16 @@ export interface VehicleEdit {
 /** Gives false when the owner goes back to fix the odometer. */
 export async function saveVehicleEdit(
   store: LocalStore,
-  id: string,
+  { id, year }: OwnedVehicle,
   { changed, relabel, before, odometer }: VehicleEdit,
 ): Promise<boolean> {
   const now = new Date();
-  if (!(await confirmOdometer(before, odometer, localDay(now)))) return false;
+  const reading = { date: localDay(now), odometer, odometerUnit: before.unit };
+  if (odometer !== before.value) {
+    const context = await readDoubtContext(store, { id, year, odometerUnit: before.unit }, [reading], reading.date);
+    const known = relabel ? context.known.map((entry) => ({ ...entry, odometerUnit: before.unit })) : context.known;
+    if (!(await confirmDespite(readingDoubt(reading, before, { ...context, known })))) return false;
+  }
   await store.edit(async (editor) => {
     await editor.update('vehicle', id, changed);
     if (relabel) await relabelDistances(editor, id, before.unit);
@@ -50,9 +62,9 @@ export async function saveVehicleEdit(
   return true;
 }
 
-export function useSaveVehicle({ id }: OwnedVehicle): UseMutationResult<boolean, Error, VehicleEdit> {
+export function useSaveVehicle(vehicle: OwnedVehicle): UseMutationResult<boolean, Error, VehicleEdit> {
   const { store } = useAccount();
-  return useMutation({ mutationFn: (edit) => saveVehicleEdit(store, id, edit) });
+  return useMutation({ mutationFn: (edit) => saveVehicleEdit(store, vehicle, edit) });
 }
 
 /** Says what becomes of a vehicle's upcoming bookings. */

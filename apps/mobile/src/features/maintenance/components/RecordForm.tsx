@@ -93,9 +93,7 @@ export function RecordForm({ vehicle, opened, start, onClose }: Props): ReactNod
       setValue('serviceTypes', withTypedService(getValues('serviceTypes'), typedService, known), { shouldDirty: true });
       setTypedService('');
     }
-    return handleSubmit((values) =>
-      save.mutate({ id, before: valuesOf(opened), values, receipts, others: opened.odometer }, { onSuccess }),
-    )();
+    return handleSubmit((values) => save.mutate({ id, before: valuesOf(opened), values, receipts }, { onSuccess }))();
   }
 
   const footer = (
