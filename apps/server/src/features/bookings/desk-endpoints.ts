@@ -35,12 +35,16 @@ const deskQuerySchema = z.strictObject({
 });
 export type DeskQuery = z.output<typeof deskQuerySchema>;
 
-// Strict, so that a misspelt field is refused: the owner cannot correct a dealer's record.
-const workDoneSchema = recordEntity.schema
-  .omit({ performedBy: true, source: true })
-  .partial({ date: true, serviceTypes: true })
-  .strict();
-export type WorkDone = z.output<typeof workDoneSchema>;
+// Strict, so that a misspelt field is refused: the owner cannot edit a dealer's record.
+const recordFromDeskSchema = z.strictObject({
+  record: recordEntity.schema
+    .pick({ date: true, odometer: true, odometerUnit: true, serviceTypes: true, costCents: true, notes: true })
+    .partial({ date: true, serviceTypes: true })
+    .strict(),
+  /** Someone has checked a date or figure that was refused as doubtful. */
+  confirmed: z.boolean().optional(),
+});
+export type RecordFromDesk = z.output<typeof recordFromDeskSchema>;
 
 // They are open only in that they take no owner's token. Their routes ask for a desk key.
 const answer = { method: 'POST', open: true, params: idParamsSchema, reply: deskBookingSchema } as const;
@@ -61,6 +65,13 @@ export const deskEndpoints = {
     ...answer,
     path: '/desk/bookings/:id/complete',
     summary: "Mark a booking done, and perhaps add a record to the vehicle's history",
-    body: z.strictObject({ record: workDoneSchema.optional() }).nullish(),
+    body: recordFromDeskSchema.partial().nullish(),
+  },
+  correctRecord: {
+    ...answer,
+    method: 'PUT',
+    path: '/desk/bookings/:id/record',
+    summary: 'Replace the record that completing a booking added',
+    body: recordFromDeskSchema,
   },
 } satisfies Record<string, Endpoint>;

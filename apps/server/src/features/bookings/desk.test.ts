@@ -3,11 +3,12 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { testVehicle } from '@companion/client/testing';
 import { DRIVER_ROW_ID } from '@companion/domain';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { ImportFile } from '../../imports/index.ts';
 import { serverForTest } from '../../testing/server-for-test.ts';
 import { restoreBackup, takeBackup } from '../backup/backups.ts';
 import { importDealers } from '../dealers/import-dealers.ts';
+import { writeAccount } from '../sync/index.ts';
 import { issueDeskKey, revokeDeskKey } from './desk-keys.ts';
 
 const [HARBOR, LAKESIDE, NO_CAPACITY] = ['D1', 'D2', 'D3'];
@@ -82,6 +83,56 @@ test('a booking goes from requested to confirmed to completed, and its record jo
   expect(await owner.statuses()).toEqual(['completed']);
   const fields = { ...WORK, date: '2027-01-07', serviceTypes: ['oil_change'], performedBy: 'Harbor Motors' };
   expect(await owner.rows('record')).toMatchObject([{ fields: { ...fields, source: 'dealer' } }]);
+});
+
+describe("a desk's record", () => {
+  const TYPO = { ...WORK, odometer: 298_000 };
+  let booking;
+  const correct = (body, desk = harbor) => desk.call('PUT', `/desk/bookings/${booking.id}/record`, body);
+  const figures = async () => (await owner.rows('record')).map(({ fields }) => fields.odometer);
+
+  beforeEach(async () => {
+    const [reading] = await owner.rows('reading');
+    await owner.change('update', 'reading', reading.id, { date: '2027-01-02' });
+    await owner.book();
+    [booking] = await harbor.list();
+    await harbor.answer('confirm', booking);
+    time = Date.parse(SLOT);
+  });
+
+  test("must be confirmed when doubtful, and the refusal tells nothing of the owner's history", async () => {
+    const refusal = async (record) => (await harbor.answer('complete', booking, { record })).json();
+    const high = await refusal(TYPO);
+    expect(high).toMatchObject({ status: 422, type: '/problems/doubtful-record' });
+    expect(high.detail).not.toMatch(/\d/);
+    expect(await refusal({ ...WORK, odometer: 2_980 })).toEqual(high);
+    const [fitting, unfitting] = [20_000, 90_000].map((odometer) => ({ ...WORK, date: '2024-01-07', odometer }));
+    expect(await refusal(fitting)).toEqual({ ...(await refusal(unfitting)), status: 422 });
+    expect([await owner.statuses(), await figures()]).toEqual([['confirmed'], []]);
+
+    await harbor.answer('complete', booking, { record: TYPO, confirmed: true });
+    expect([await owner.statuses(), await figures()]).toEqual([['completed'], [298_000]]);
+  });
+
+  test('can be corrected by that desk alone, under the same rule', async () => {
+    expect((await correct({ record: WORK })).statusCode).toBe(409);
+    await harbor.answer('complete', booking, { record: TYPO, confirmed: true });
+    expect((await correct({ record: WORK }, await openDesk(LAKESIDE))).statusCode).toBe(404);
+    expect((await correct({ record: { ...TYPO, notes: 'Synthetic' } })).statusCode).toBe(200);
+    expect((await correct({ record: { ...WORK, odometer: 2_980 } })).statusCode).toBe(422);
+    expect((await correct({ record: WORK })).statusCode).toBe(200);
+    expect(await figures()).toEqual([30_100]);
+  });
+
+  test('can be corrected when 0.2.0 stored it', async () => {
+    await harbor.answer('complete', booking);
+    expect((await correct({ record: WORK })).statusCode).toBe(409);
+    const visit = { date: '2027-01-07', serviceTypes: ['oil_change'], performedBy: 'Harbor Motors', source: 'dealer' };
+    const row = { id: randomUUID(), entity: 'record', parentId: owner.vehicle.id, fields: { ...TYPO, ...visit } };
+    await writeAccount(server.context, (await owner.call('GET', '/account')).json().id, (writer) => writer.put(row));
+    await correct({ record: WORK });
+    expect(await figures()).toEqual([30_100]);
+  });
 });
 
 test("one dealer's key sees and answers no other dealer's bookings, and is no owner's token", async () => {
