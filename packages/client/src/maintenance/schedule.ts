@@ -1,7 +1,6 @@
 import {
   drivingPace,
   estimateOdometer,
-  GENERAL_SCHEDULE,
   isEstimated,
   KM_PER_MILE,
   localDay,
@@ -9,6 +8,7 @@ import {
   scheduleItem,
   scheduleRules,
   scheduleTemplateSchema,
+  templateFor,
   type CalendarDay,
   type CurrentOdometer,
   type DrivingPace,
@@ -131,8 +131,8 @@ export async function readSchedule(
     readOdometer(store, vehicle),
     recentEntries(db, vehicle.id),
   ]);
-  const template = cached?.value ?? GENERAL_SCHEDULE;
-  const rules = scheduleRules(template, choices, vehicle.odometerUnit);
+  const template = templateFor(vehicle, cached?.value);
+  const rules = scheduleRules(template, choices, vehicle);
   const [records, first, above] = await Promise.all([
     lastDone(db, vehicle, rules, odometer.value),
     firstReading(db, vehicle),

@@ -1,10 +1,12 @@
 import type { Problem } from '../contract/endpoint.ts';
 import type { Dealer } from '../dealers/dealer.ts';
 import { LEFT_NETWORK_MESSAGE } from '../dealers/endpoints.ts';
+import { mayNeed, whyNotNeeded } from '../maintenance/service-types.ts';
 import type { Recall } from '../recalls/endpoints.ts';
 import { changedFields } from '../sync/field-paths.ts';
 import type { OwnerRow } from '../sync/entities.ts';
 import { limitRefusal } from '../sync/judge-change.ts';
+import type { VehicleBuild } from '../vehicles/build.ts';
 import type { NewBooking } from './endpoints.ts';
 import { bookingEntity, type BookingFields } from './entities.ts';
 import { isFarEnoughAhead, slotStarts } from './slots.ts';
@@ -20,6 +22,7 @@ export interface BookingSurroundings {
   /** Past ones too. */
   vehicleBookingCount: number;
   vehicleRecalls: Recall[];
+  vehicle: VehicleBuild;
   dealer: Dealer | null;
   isSlotFull: boolean;
   sampleDesk: boolean;
@@ -48,6 +51,9 @@ export function judgeBooking(wanted: NewBooking, around: BookingSurroundings, no
   if (!dealer) return refused(404, LEFT_NETWORK_MESSAGE);
   if (!isFarEnoughAhead(slotStart, now)) return refused(422, 'Choose a time at least 2 hours from now.');
   if (!slotStarts(dealer, now).includes(slotStart)) return refused(422, "The dealer doesn't offer that time.");
+
+  const needless = wanted.serviceTypes.find((type) => !mayNeed(around.vehicle, type));
+  if (needless) return refused(422, whyNotNeeded(needless));
 
   const recall = around.vehicleRecalls.find(({ id }) => id === recallId) ?? null;
   if (recallId !== null && !recall)

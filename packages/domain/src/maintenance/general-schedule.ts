@@ -1,18 +1,40 @@
-import type { ScheduleTemplate } from './endpoints.ts';
+import type { VehicleBuild } from '../vehicles/build.ts';
+import type { ScheduleTemplate, TemplateItem } from './endpoints.ts';
+import { mayNeed, type FixedServiceType } from './service-types.ts';
 
-/** Guidance for any vehicle, used until the maker's own schedule is known. */
-export const GENERAL_SCHEDULE: ScheduleTemplate = {
-  source: 'general',
-  items: [
-    { serviceType: 'oil_change', intervalMiles: 5_000, intervalMonths: 6 },
-    { serviceType: 'tire_rotation', intervalMiles: 7_500, intervalMonths: null },
-    { serviceType: 'brake_inspection', intervalMiles: 15_000, intervalMonths: 12 },
-    { serviceType: 'cabin_air_filter', intervalMiles: 20_000, intervalMonths: 24 },
-    { serviceType: 'engine_air_filter', intervalMiles: 30_000, intervalMonths: 36 },
-    { serviceType: 'wiper_blades', intervalMiles: null, intervalMonths: 12 },
-    { serviceType: 'brake_fluid', intervalMiles: null, intervalMonths: 24 },
-    { serviceType: 'transmission_fluid', intervalMiles: 60_000, intervalMonths: null },
-    { serviceType: 'coolant', intervalMiles: 100_000, intervalMonths: 60 },
-    { serviceType: 'spark_plugs', intervalMiles: 100_000, intervalMonths: null },
-  ],
-};
+type Guidance = [
+  service: FixedServiceType,
+  miles: number | null,
+  months: number | null,
+  /** Without it, the item is for every vehicle that may need it. */
+  isFor?: (build: VehicleBuild) => boolean,
+];
+
+const hasEngine = ({ powertrain }: VehicleBuild): boolean => powertrain !== 'electric';
+
+const GUIDANCE: Guidance[] = [
+  ['oil_change', 5_000, 6],
+  ['tire_rotation', 7_500, null],
+  // A gasoline engine's filter is mostly in the tank, and is not changed.
+  ['Fuel filter', 15_000, 12, ({ powertrain }) => powertrain === 'diesel'],
+  ['brake_inspection', 15_000, 12],
+  ['cabin_air_filter', 20_000, 24],
+  ['engine_air_filter', 30_000, 36],
+  ['wiper_blades', null, 12],
+  ['brake_fluid', null, 24],
+  ['transmission_fluid', 60_000, null, hasEngine],
+  ['Axle fluid', 60_000, null, ({ drive }) => drive !== null],
+  ['Transfer case fluid', 60_000, null, ({ drive }) => drive !== null],
+  ['coolant', 100_000, 60, hasEngine],
+  ['Battery coolant', 100_000, 60, ({ powertrain }) => powertrain !== null],
+  ['spark_plugs', 100_000, null],
+  ['Drive belt', 100_000, null],
+];
+
+/** Guidance for any vehicle of this build, used where the maker's own schedule is not known. */
+export function generalSchedule(build: VehicleBuild): ScheduleTemplate {
+  const items = GUIDANCE.flatMap(([serviceType, intervalMiles, intervalMonths, isFor]): TemplateItem[] =>
+    mayNeed(build, serviceType) && (isFor?.(build) ?? true) ? [{ serviceType, intervalMiles, intervalMonths }] : [],
+  );
+  return { source: 'general', items };
+}

@@ -1,8 +1,10 @@
 import type { z } from 'zod';
 import { convertDistance, type DistanceUnit } from '../basics/distance.ts';
+import type { VehicleBuild } from '../vehicles/build.ts';
 import type { ScheduleTemplate } from './endpoints.ts';
 import type { scheduleChoiceEntity } from './entities.ts';
-import { serviceKey } from './service-types.ts';
+import { generalSchedule } from './general-schedule.ts';
+import { fixedServiceOf, mayNeed, serviceKey } from './service-types.ts';
 
 export type ScheduleChoice = z.output<typeof scheduleChoiceEntity.schema>;
 
@@ -30,21 +32,38 @@ function intervalIn(
   return { distance: distance && convertDistance(distance, distanceUnit, unit), months };
 }
 
-/** The template with the owner's choices laid over it. A choice without an interval leaves the template's in force. */
+/** The template for a vehicle as it is now, from whatever the server last said. With no powertrain, it is a gasoline one's. */
+export function templateFor(build: VehicleBuild, served: Partial<ScheduleTemplate> = {}): ScheduleTemplate {
+  const asServed = served.source === 'maker' ? served.items : undefined;
+  const fromMaker = served.makerItemsByPowertrain?.[build.powertrain ?? 'gasoline'] ?? asServed ?? [];
+  const items = fromMaker.filter(({ serviceType }) => mayNeed(build, serviceType));
+  return items.length > 0 ? { source: 'maker', items } : generalSchedule(build);
+}
+
+/**
+ * The template with the owner's choices laid over it. A choice without an interval leaves the template's in force, and
+ * one for a service that the vehicle cannot need is passed over.
+ */
 export function scheduleRules(
   template: ScheduleTemplate,
   choices: readonly ScheduleChoice[],
-  unit: DistanceUnit,
+  vehicle: VehicleBuild & { odometerUnit: DistanceUnit },
 ): ScheduleRule[] {
+  const unit = vehicle.odometerUnit;
   const rules = new Map<string, ScheduleRule>();
   for (const { serviceType, intervalMiles, intervalMonths } of template.items) {
     const interval = intervalIn(unit, intervalMiles, 'mi', intervalMonths);
     if (!interval) continue;
     rules.set(serviceKey(serviceType), { serviceType, interval, templateInterval: interval, enabled: true });
   }
-  const byName = [...choices].sort((a, b) => a.serviceType.localeCompare(b.serviceType));
+  const byName = choices
+    .filter(({ serviceType }) => mayNeed(vehicle, serviceType))
+    .sort((a, b) => a.serviceType.localeCompare(b.serviceType));
   for (const { serviceType, intervalDistance, intervalUnit, intervalMonths, enabled } of byName) {
-    const usual = rules.get(serviceKey(serviceType)) ?? { serviceType, templateInterval: null };
+    const usual = rules.get(serviceKey(serviceType)) ?? {
+      serviceType: fixedServiceOf(serviceType) ?? serviceType,
+      templateInterval: null,
+    };
     const interval = intervalIn(unit, intervalDistance, intervalUnit, intervalMonths) ?? usual.templateInterval;
     if (interval) rules.set(serviceKey(serviceType), { ...usual, interval, enabled });
   }

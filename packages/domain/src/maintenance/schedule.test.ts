@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { drivingPace, forecastDay } from './forecast.ts';
-import { GENERAL_SCHEDULE } from './general-schedule.ts';
+import { generalSchedule } from './general-schedule.ts';
 import { serviceReminders } from './reminders.ts';
 import { scheduleRules } from './schedule-rules.ts';
 import { groupSchedule, scheduleItem } from './schedule.ts';
@@ -17,7 +17,9 @@ function item({
   addedAt = at,
   modelYear = 2016,
 }) {
-  const rule = scheduleRules(GENERAL_SCHEDULE, choices, unit).find(({ serviceType }) => serviceType === type);
+  const rule = scheduleRules(generalSchedule({}), choices, { odometerUnit: unit }).find(
+    ({ serviceType }) => serviceType === type,
+  );
   return scheduleItem(rule, done, {
     odometer: { value: at, unit, date: today },
     modelYear,
@@ -131,7 +133,7 @@ describe('the schedule formula', () => {
 
 describe("the owner's choices", () => {
   const ruleFor = (type, choices, unit = 'mi') =>
-    scheduleRules(GENERAL_SCHEDULE, choices, unit).find(({ serviceType }) => serviceType === type);
+    scheduleRules(generalSchedule({}), choices, { odometerUnit: unit }).find(({ serviceType }) => serviceType === type);
 
   it('replace an interval, in whatever unit they were made', () => {
     const every10000km = choice('oil_change', { intervalDistance: 10_000, intervalUnit: 'km' });

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { textOfAtMost } from '../basics/fields.ts';
+import type { Drive, Powertrain, VehicleBuild } from '../vehicles/build.ts';
 
-/** The fixed ids. Any other service type is the owner's own name for it. */
+/**
+ * The fixed ids. Any other service type is the owner's own name for it. A service that joins this list takes its name
+ * as its id, so what owners already keep under that name counts as it, and older phones show it rightly.
+ */
 export const SERVICE_TYPE_LABELS = {
   oil_change: 'Oil change',
   tire_rotation: 'Tire rotation',
@@ -13,6 +17,11 @@ export const SERVICE_TYPE_LABELS = {
   coolant: 'Coolant',
   transmission_fluid: 'Transmission fluid',
   spark_plugs: 'Spark plugs',
+  'Fuel filter': 'Fuel filter',
+  'Drive belt': 'Drive belt',
+  'Axle fluid': 'Axle fluid',
+  'Transfer case fluid': 'Transfer case fluid',
+  'Battery coolant': 'Battery coolant',
   battery: 'Battery',
   wiper_blades: 'Wiper blades',
   tires: 'New tires',
@@ -33,10 +42,18 @@ export const serviceListSchema = z
   .min(1, 'Choose at least one service.')
   .max(30, 'Choose 30 or fewer.');
 
-const labels = new Map<string, string>(Object.entries(SERVICE_TYPE_LABELS));
+const fixedByKey = new Map(
+  Object.keys(SERVICE_TYPE_LABELS).map((type) => [serviceKey(type), type as FixedServiceType]),
+);
+
+/** The fixed service that a stored service type is, in whatever case it was typed. */
+export function fixedServiceOf(serviceType: string): FixedServiceType | undefined {
+  return fixedByKey.get(serviceKey(serviceType));
+}
 
 export function serviceTypeLabel(serviceType: string): string {
-  return labels.get(serviceType) ?? serviceType;
+  const fixed = fixedServiceOf(serviceType);
+  return fixed ? SERVICE_TYPE_LABELS[fixed] : serviceType;
 }
 
 export function formatServices(serviceTypes: readonly string[]): string {
@@ -52,5 +69,29 @@ export function serviceKey(serviceType: string): string {
 export function serviceTypeNamed(name: string, ownTypes: readonly string[]): string {
   const key = serviceKey(name);
   const isNamed = (type: string): boolean => serviceKey(type) === key || serviceKey(serviceTypeLabel(type)) === key;
-  return [...labels.keys(), ...ownTypes].find(isNamed) ?? name.trim();
+  return [...fixedByKey.values(), ...ownTypes].find(isNamed) ?? fixedServiceOf(key.replaceAll('_', ' ')) ?? name.trim();
+}
+
+/** The vehicles that lack the part. */
+const NEVER_FOR: Partial<Record<FixedServiceType, (Powertrain | Drive | null)[]>> = {
+  oil_change: ['electric'],
+  engine_air_filter: ['electric'],
+  spark_plugs: ['electric', 'diesel'],
+  'Fuel filter': ['electric'],
+  'Drive belt': ['electric'],
+  'Axle fluid': ['front'],
+  'Transfer case fluid': ['electric', 'front', 'rear'],
+  'Battery coolant': ['gasoline', 'diesel'],
+};
+
+/** False only where the vehicle is known to lack the part. */
+export function mayNeed({ powertrain, drive }: VehicleBuild, serviceType: string): boolean {
+  const fixed = fixedServiceOf(serviceTypeNamed(serviceType, []));
+  const lacking = (fixed && NEVER_FOR[fixed]) ?? [];
+  return !lacking.includes(powertrain) && !lacking.includes(drive);
+}
+
+/** Why a service that `mayNeed` rules out is refused, in the owner's words. */
+export function whyNotNeeded(serviceType: string): string {
+  return `${serviceTypeLabel(serviceType)} isn't a service that this vehicle needs. If it does, correct its Vehicle details.`;
 }

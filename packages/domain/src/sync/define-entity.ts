@@ -19,6 +19,8 @@ export interface EntityRules<Schema extends z.ZodObject = z.ZodObject, Field ext
   createdOnline?: true;
   /** The owner can neither edit nor delete such a row, except by deleting its parent. */
   isReadOnly?(fields: z.output<Schema>): boolean;
+  /** Why the owner may not turn one sound row into the other. */
+  faultInEdit?(before: z.output<Schema>, after: z.output<Schema>): string | undefined;
   /** What tells such a row from its siblings. Its id is derived from this, so two phones that make it end with one. */
   subjectOf?(fields: z.output<Schema>): string;
   maxPerParent: number;

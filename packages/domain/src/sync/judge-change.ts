@@ -82,6 +82,8 @@ function judgeEdit(rules: EntityRules, edit: FieldValues, stored: FieldValues): 
   const issue = error?.issues.find(({ code, path }) => code !== 'too_big' || touched.includes(String(path[0])));
   if (issue) return refuse('invalid', issue.message);
   const after = data ?? readFields(rules, edited) ?? edited;
+  const fault = rules.faultInEdit?.(before, after);
+  if (fault) return refuse('invalid', fault);
   const written = pickFields(after, paths);
   if (paths.some((path) => written[path] === null && edit[path] !== null)) return refuse('invalid', 'Not valid.');
   return { fields: withEdit(rules, filledIn(stored, before) as FieldValues, written) };

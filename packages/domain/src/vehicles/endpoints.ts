@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { calendarDaySchema } from '../basics/calendar-day.ts';
 import { rowIdSchema, textOfAtMost } from '../basics/fields.ts';
 import type { Endpoint } from '../contract/endpoint.ts';
+import { powertrainSchema } from './build.ts';
 import { vehicleEntity } from './entities.ts';
 import { odometerSchema } from './odometer.ts';
 import { vinSchema } from './vin.ts';
@@ -11,11 +12,29 @@ export const decodedVinSchema = z.object({
   make: z.string().nullable(),
   model: z.string().nullable(),
   trim: z.string().nullable(),
+  powertrain: powertrainSchema.nullable(),
+  /** Such as "3.6L 6-cylinder". */
+  engine: z.string().nullable(),
+  body: z.string().nullable(),
   supported: z.boolean(),
   /** With no make, the supported makes that this VIN's prefix has been used for. The owner picks one. */
   possibleMakes: z.array(z.string()),
 });
 export type DecodedVin = z.infer<typeof decodedVinSchema>;
+
+export const UNKNOWN_VIN: DecodedVin = {
+  year: null,
+  make: null,
+  model: null,
+  trim: null,
+  powertrain: null,
+  engine: null,
+  body: null,
+  supported: false,
+  possibleMakes: [],
+};
+
+const { powertrain, engine, body, drive } = vehicleEntity.schema.shape;
 
 export const newVehicleSchema = vehicleEntity.schema.pick({ nickname: true, odometerUnit: true }).extend({
   id: rowIdSchema,
@@ -26,6 +45,11 @@ export const newVehicleSchema = vehicleEntity.schema.pick({ nickname: true, odom
   /** Read only where decoding gave none. */
   make: textOfAtMost(60).trim().optional(),
   model: textOfAtMost(60).trim().optional(),
+  /** The owner's corrections. What is left out is as decoded. */
+  powertrain: powertrain.unwrap().optional(),
+  engine: engine.unwrap().optional(),
+  body: body.unwrap().optional(),
+  drive: drive.unwrap().optional(),
 });
 export type NewVehicle = z.infer<typeof newVehicleSchema>;
 
@@ -33,7 +57,7 @@ export const vehicleEndpoints = {
   decodeVin: {
     method: 'GET',
     path: '/vin/:vin/decode',
-    summary: 'The year, make, model and trim of a VIN',
+    summary: 'The year, make, model, trim, powertrain, engine and body of a VIN',
     params: z.object({ vin: vinSchema }),
     reply: decodedVinSchema,
   },

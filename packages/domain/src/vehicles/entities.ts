@@ -4,7 +4,8 @@ import { distanceUnitSchema, formatCount } from '../basics/distance.ts';
 import { rowIdSchema, textOfAtMost } from '../basics/fields.ts';
 import { dealerIdSchema } from '../dealers/dealer.ts';
 import { defineEntity } from '../sync/define-entity.ts';
-import { labelled, unshown } from '../sync/field-labels.ts';
+import { capitalized, labelled, unshown } from '../sync/field-labels.ts';
+import { DRIVE_LABELS, driveSchema, powertrainSchema } from './build.ts';
 import { odometerSchema } from './odometer.ts';
 
 export const vehicleEntity = defineEntity({
@@ -14,9 +15,15 @@ export const vehicleEntity = defineEntity({
     vin: labelled('VIN', z.string()),
     year: labelled('Year', z.int()),
     make: labelled('Make', z.string()),
-    model: labelled('Model', z.string()),
+    model: labelled('Model', z.string().trim().min(1, 'Enter the model.').max(100, 'Use a shorter name.')),
     /** The VIN data gave no model, so recalls cannot be matched with certainty. */
     modelFromOwner: unshown(z.boolean().default(false)),
+    /** The makes that the owner may choose among. Empty where the VIN data gave the make. */
+    possibleMakes: unshown(z.array(z.string()).default([])),
+    powertrain: labelled('Powertrain', powertrainSchema.nullable().default(null), capitalized),
+    engine: labelled('Engine', textOfAtMost(60).trim().nullable().default(null)),
+    body: labelled('Body', textOfAtMost(60).trim().nullable().default(null)),
+    drive: labelled('Drive', driveSchema.nullable().default(null), (drive) => DRIVE_LABELS[drive]),
     trim: labelled('Trim', textOfAtMost(100).nullable().default(null)),
     nickname: labelled('Nickname', textOfAtMost(60).trim().min(1, 'Enter a nickname.')),
     odometerUnit: labelled('Distance unit', distanceUnitSchema),
@@ -25,7 +32,12 @@ export const vehicleEntity = defineEntity({
     preferredDealerId: labelled('Preferred dealer', dealerIdSchema.nullable().default(null), () => 'Chosen'),
     createdAt: labelled('Added', instantSchema, formatInstant),
   }),
-  serverFields: ['vin', 'year', 'make', 'model', 'modelFromOwner', 'createdAt'],
+  serverFields: ['vin', 'year', 'modelFromOwner', 'possibleMakes', 'createdAt'],
+  faultInEdit(before, { make, model }) {
+    const isMakeSound = make === before.make || before.possibleMakes.includes(make);
+    const isModelSound = model === before.model || before.modelFromOwner;
+    return isMakeSound && isModelSound ? undefined : "A make or model that the VIN gives can't be changed.";
+  },
   createdOnline: true,
   maxPerParent: 100,
 });

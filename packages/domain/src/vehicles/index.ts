@@ -1,3 +1,4 @@
+export * from './build.ts';
 export * from './endpoints.ts';
 export * from './entities.ts';
 export * from './new-vehicle.ts';

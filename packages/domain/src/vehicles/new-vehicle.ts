@@ -7,7 +7,7 @@ import { whyNotSupported } from './support.ts';
 export type NewVehicleFields =
   { vehicle: Fields<'vehicle'>; reading: Fields<'reading'>; refusal?: undefined } | { refusal: string };
 
-/** A vehicle and its first reading: what decoding found, completed by the owner only where it found nothing. */
+/** A vehicle and its first reading: what decoding found, with the owner's corrections. A decoded make or model stands. */
 export function newVehicleFields(
   wanted: NewVehicle,
   decoded: DecodedVin,
@@ -24,9 +24,10 @@ export function newVehicleFields(
   const { odometer, odometerUnit, odometerDate = createdAt.slice(0, 10) } = wanted;
   // The data may give a long list of trims, which is of no use as a name.
   const trim = vehicleEntity.schema.shape.trim.catch(null).parse(decoded.trim);
-  const found = { year: decoded.year, make, model, trim, modelFromOwner: decoded.model === null, createdAt };
+  const { powertrain = decoded.powertrain, engine = decoded.engine, body = decoded.body } = wanted;
+  const found = { ...decoded, make, model, trim, powertrain, engine, body, modelFromOwner: decoded.model === null };
   return {
-    vehicle: vehicleEntity.schema.parse({ ...wanted, ...found }),
+    vehicle: vehicleEntity.schema.parse({ ...wanted, ...found, createdAt }),
     reading: { date: odometerDate, odometer, odometerUnit, overrides: [] },
   };
 }

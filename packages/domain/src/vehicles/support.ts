@@ -20,3 +20,8 @@ export function whyNotSupported(decoded: DecodedVin, profile: MakerProfile): str
     ? `${found}The app covers model years ${profile.firstModelYear} and newer.`
     : `${found}The app covers these makes only: ${profile.makes.join(', ')}.`;
 }
+
+/** A number alone names nothing, so it gets its make: "Ram 2500", but "Wrangler". */
+export function suggestedNickname({ make, model }: Pick<VehicleName, 'make' | 'model'>): string {
+  return model && !/^\d/.test(model) ? model : describeVehicle({ year: null, make, model });
+}

@@ -13,7 +13,7 @@ import {
   type VehicleSchedule,
   type YearTotal,
 } from '@companion/client';
-import { localDay, SERVICE_TYPE_LABELS, serviceKey, type ScheduleItem } from '@companion/domain';
+import { localDay, mayNeed, SERVICE_TYPE_LABELS, serviceKey, type ScheduleItem } from '@companion/domain';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -35,7 +35,7 @@ export const SCHEDULE_TOPICS: StoreTopic[] = ['reading', 'record', 'scheduleChoi
 export function useSchedule(vehicle: OwnedVehicle): UseQueryResult<VehicleSchedule | null> {
   const today = useToday();
   const query = useLocalQuery({
-    key: ['schedule', vehicle.id, vehicle.odometerUnit],
+    key: ['schedule', vehicle.id, vehicle.odometerUnit, vehicle.powertrain, vehicle.drive],
     watch: SCHEDULE_TOPICS,
     read: (store) => readSchedule(store, vehicle, localDay(new Date())),
   });
@@ -105,11 +105,13 @@ export function useRecordedServices(vehicleId: string): string[] | undefined {
   }).data;
 }
 
-/** Every service that a form can offer: the vehicle's usual ones first, then the scheduled, then the rest. */
+/** Every service that the vehicle may need: its usual ones first, then the scheduled, then the rest. */
 export function useKnownServices(vehicle: OwnedVehicle): string[] {
   const recorded = useRecordedServices(vehicle.id) ?? [];
   const scheduled = useSchedule(vehicle).data?.items.map(({ serviceType }) => serviceType) ?? [];
-  return distinctServices([...recorded, ...scheduled, ...Object.keys(SERVICE_TYPE_LABELS)]);
+  return distinctServices([...recorded, ...scheduled, ...Object.keys(SERVICE_TYPE_LABELS)]).filter((type) =>
+    mayNeed(vehicle, type),
+  );
 }
 
 export function distinctServices(serviceTypes: string[]): string[] {

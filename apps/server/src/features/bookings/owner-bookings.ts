@@ -54,6 +54,7 @@ export function requestBooking(
     const bookings = await writer.getMany('booking', [id, ...upcomingIds]);
     const around = {
       dealer,
+      vehicle,
       isIdUsed: (await writer.find(id)) !== undefined,
       vehicleBookings: bookings.filter(({ parentId }) => parentId === vehicleId),
       vehicleBookingCount: await writer.count('booking', vehicleId),

@@ -66,7 +66,7 @@ function modelsAtStart(name: Name, year: number, models: Model[]): Model[] {
     const exact = models.find((model) => model.key === key);
     const versions = models.filter((model) => isVersionOf(model, key));
     if (exact) {
-      // Until the VIN data tells a version apart, it decodes as the plain model: a 2015 500e is a 500.
+      // Until the VIN data tells a version apart, it decodes as the plain model.
       const isToldApart = exact.from <= year && year <= exact.to;
       return [...versions, ...(isToldApart ? [] : models.filter((model) => isVersionOf(exact, model.key)))];
     }

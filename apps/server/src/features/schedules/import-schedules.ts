@@ -1,4 +1,4 @@
-import { formatCount, SERVICE_TYPE_LABELS, serviceKey } from '@companion/domain';
+import { formatCount, SERVICE_TYPE_LABELS, serviceKey, type Powertrain } from '@companion/domain';
 import type { ServerContext } from '../../feature.ts';
 import { readCsv, replaceDataset, type ImportFile } from '../../imports/index.ts';
 import { OperatorError } from '../../operator-error.ts';
@@ -18,6 +18,7 @@ export interface ScheduleImport {
 
 interface Span {
   line: number;
+  powertrain: Powertrain | null;
   firstYear: number;
   lastYear: number;
 }
@@ -28,7 +29,10 @@ function conflictFinder(): (vehicle: string, serviceType: string, span: Span) =>
   return (vehicle, serviceType, span) => {
     const services = byVehicle.get(vehicle) ?? new Map<string, Span[]>();
     const spans = services.get(serviceKey(serviceType)) ?? [];
-    const earlier = spans.find((other) => other.firstYear <= span.lastYear && span.firstYear <= other.lastYear);
+    const earlier = spans.find(
+      (other) =>
+        other.powertrain === span.powertrain && other.firstYear <= span.lastYear && span.firstYear <= other.lastYear,
+    );
     if (earlier) return `Line ${earlier.line} already gives this service for one of these model years.`;
     if (spans.length === 0 && services.size === MAX_SERVICES_PER_MODEL) {
       return `A model may have at most ${MAX_SERVICES_PER_MODEL} services.`;
@@ -49,7 +53,11 @@ export async function importSchedules(context: ServerContext, file: ImportFile):
     for await (const { line, row } of readCsv(file, scheduleFile(context.profile.makes))) {
       const { make, years, ...item } = row;
       const model = exactModelKey(make, row.model);
-      const conflict = findConflict(`${make} ${model}`, row.serviceType, { line, ...years });
+      const conflict = findConflict(`${make} ${model}`, row.serviceType, {
+        line,
+        powertrain: row.powertrain,
+        ...years,
+      });
       if (conflict) {
         file.reject(line, conflict);
         continue;

@@ -1,3 +1,4 @@
+import type { Powertrain } from '@companion/domain';
 import type { Kysely } from 'kysely';
 import type { SchemaChanges } from '../../db/migrate.ts';
 import type { Dataset } from '../../imports/index.ts';
@@ -6,6 +7,8 @@ import type { ModelRow } from '../vin/index.ts';
 declare module '../../db/tables.ts' {
   interface Tables {
     schedule_items: ModelRow & {
+      /** Null is every powertrain. */
+      powertrain: Powertrain | null;
       serviceType: string;
       intervalMiles: number | null;
       intervalMonths: number | null;
@@ -31,4 +34,7 @@ async function createScheduleTable(db: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
-export const scheduleMigrations: SchemaChanges = { '0005-schedules': createScheduleTable };
+export const scheduleMigrations: SchemaChanges = {
+  '0005-schedules': createScheduleTable,
+  '0012-schedule-powertrains': (db) => db.schema.alterTable('schedule_items').addColumn('powertrain', 'text').execute(),
+};

@@ -5,6 +5,7 @@ import { rowRoutes } from './row-routes.ts';
 export { AccountRows } from './account-rows.ts';
 export { beforeErasing, writeAccount, type AccountWriter } from './account-writer.ts';
 export { currentEpoch, startEpoch } from './epochs.ts';
+export { undecidedDetails } from './take-offers.ts';
 
 export const syncFeature: ServerFeature = {
   routes(app, context): void {

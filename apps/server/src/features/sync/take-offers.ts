@@ -1,16 +1,21 @@
 import {
+  DECODED_DETAILS,
   editBetween,
   hasFile,
   judgeChange,
   judgeFields,
   limitRefusal,
   newVehicleFields,
+  pickFields,
   rulesOf,
   SYNC_PROTOCOL,
   vehicleEntity,
   vinSchema,
   writableFields,
+  type DecodedVin,
   type EntityName,
+  type Fields,
+  type FieldValues,
   type OfferedRow,
   type OfferOutcome,
   type RowChange,
@@ -21,7 +26,7 @@ import type { ServerContext } from '../../feature.ts';
 import { decodeVin } from '../vin/index.ts';
 import type { AccountWriter } from './account-writer.ts';
 import { mergeOffer, readOffer } from './merge-offer.ts';
-import { readStamps, writeStamps } from './stamps.ts';
+import { readStamps, stampAt, writeStamps } from './stamps.ts';
 import { needsLaterServer } from './timeline.ts';
 
 type Outcome = Omit<OfferOutcome, 'rowId'>;
@@ -53,6 +58,16 @@ async function addBack(writer: AccountWriter, offer: OfferedRow, verdict: Verdic
   return { refusal: (await writer.stageIfRoom({ ...offer, fields, stamps })) ?? undefined };
 }
 
+/** What decoding gives for the details that a vehicle lacks, except those that its owner has emptied. */
+export function undecidedDetails(
+  vehicle: Fields<'vehicle'>,
+  stamps: string | undefined,
+  decoded: DecodedVin,
+): FieldValues {
+  const undecided = DECODED_DETAILS.filter((field) => vehicle[field] === null && !stampAt(readStamps(stamps), field));
+  return pickFields(decoded, undecided);
+}
+
 /** The VIN is decoded again, so an offer gets in only what adding the vehicle would. */
 async function takeVehicle(context: ServerContext, writer: AccountWriter, offer: OfferedRow): Promise<Outcome> {
   const claimed = vehicleEntity.schema.safeParse(offer.fields).data;
@@ -66,9 +81,12 @@ async function takeVehicle(context: ServerContext, writer: AccountWriter, offer:
 
   const { profile, now } = context;
   const wanted = { ...claimed, id: offer.id, vin, odometer: 0 };
-  const made = newVehicleFields(wanted, decodeVin(vin, profile, now()), profile, new Date(claimed.createdAt));
+  const decoded = decodeVin(vin, profile, now());
+  const made = newVehicleFields(wanted, decoded, profile, new Date(claimed.createdAt));
   if (made.refusal !== undefined) return { refusal: { reason: 'invalid', detail: made.refusal } };
-  return addBack(writer, offer, judgeFields(vehicleEntity, writableFields(offer), made.vehicle));
+  const { make, model } = made.vehicle;
+  const edit = { ...writableFields(offer), ...undecidedDetails(claimed, offer.stamps, decoded), make, model };
+  return addBack(writer, offer, judgeFields(vehicleEntity, edit, made.vehicle));
 }
 
 async function takeOffer(context: ServerContext, writer: AccountWriter, offer: OfferedRow): Promise<Outcome> {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   currentOdometer,
+  DECODED_DETAILS,
   limitRefusal,
   newVehicleFields,
   vehicleEntity,
@@ -13,6 +14,8 @@ import { HttpProblem } from '../../http/problem.ts';
 import { currentEpoch, writeAccount } from '../sync/index.ts';
 import { decodeVin } from '../vin/index.ts';
 
+const OWNERS_WORD = ['make', 'model', 'drive', ...DECODED_DETAILS] as const;
+
 interface Added {
   vehicle: EndpointReply<Endpoints['addVehicle']>;
   isNew: boolean;
@@ -22,7 +25,8 @@ interface Added {
 export function addVehicle(context: ServerContext, accountId: string, wanted: NewVehicle): Promise<Added> {
   const { id, vin, odometer } = wanted;
   const now = context.now();
-  const made = newVehicleFields(wanted, decodeVin(vin, context.profile, now), context.profile, now);
+  const decoded = decodeVin(vin, context.profile, now);
+  const made = newVehicleFields(wanted, decoded, context.profile, now);
   return writeAccount(context, accountId, async (writer) => {
     const garage = await writer.list('vehicle', null);
     const existing = garage.find((vehicle) => vehicle.vin === vin);
@@ -38,7 +42,15 @@ export function addVehicle(context: ServerContext, accountId: string, wanted: Ne
     if ((await writer.byIds([id])).length > 0) {
       throw new HttpProblem(409, 'This vehicle was deleted or changed meanwhile. Start again to add it.');
     }
-    const stamps = writer.stamped(undefined, ['nickname', 'odometerUnit'], made.vehicle, await currentEpoch(writer.db));
+    // Only what the owner said gets a stamp, so what was merely decoded never outranks a correction after a restore.
+    const found = { ...decoded, drive: null };
+    const corrected = OWNERS_WORD.filter((field) => made.vehicle[field] !== found[field]);
+    const stamps = writer.stamped(
+      undefined,
+      ['nickname', 'odometerUnit', ...corrected],
+      made.vehicle,
+      await currentEpoch(writer.db),
+    );
     const noRoom = await writer.stageIfRoom({ id, entity: 'vehicle', parentId: null, fields: made.vehicle, stamps });
     if (noRoom) throw new HttpProblem(409, noRoom.detail);
     await writer.put({ id: randomUUID(), entity: 'reading', parentId: id, fields: made.reading });

@@ -5,6 +5,7 @@ import { HttpProblem } from '../../http/problem.ts';
 import { serveEndpoint } from '../../http/serve-endpoint.ts';
 import { AccountRows } from '../sync/index.ts';
 import { addVehicle } from './add-vehicle.ts';
+import { completeStoredVehicles } from './complete-stored.ts';
 
 /** Another account's vehicle answers 404, like one that does not exist. */
 export async function requireVehicle(db: Db, accountId: string, id: string): Promise<OwnerRow<'vehicle'>> {
@@ -14,7 +15,8 @@ export async function requireVehicle(db: Db, accountId: string, id: string): Pro
 }
 
 export const vehiclesFeature: ServerFeature = {
-  routes(app, context): void {
+  async routes(app, context): Promise<void> {
+    await completeStoredVehicles(context);
     serveEndpoint(app, endpoints.addVehicle, async ({ accountId, body, reply }) => {
       const { vehicle, isNew } = await addVehicle(context, accountId, body);
       reply.code(isNew ? 201 : 200);

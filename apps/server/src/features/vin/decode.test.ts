@@ -43,6 +43,30 @@ describe('a VIN that the data knows', () => {
     expect(decoded.supported).toBe(false);
   });
 
+  test.each([
+    ['3C3CFFGE4FT500100', '2015 Fiat 500e', 'electric', null, 'Hatchback'],
+    ['3C6UR5DL9JG200100', '2018 Ram 2500', 'diesel', '6.7L 6-cylinder', 'Pickup'],
+    ['1C4JJXP68MW700100', '2021 Jeep Wrangler', 'hybrid', '2.0L 4-cylinder', 'SUV'],
+    ['3C3CFFAR_DT500100', '2013 Fiat 500', 'gasoline', '1.4L 4-cylinder', 'Hatchback'],
+    ['2C4RC1N7_LR100100', '2020 Chrysler Pacifica', 'hybrid', '3.6L 6-cylinder', 'Minivan'],
+    // eTorque, EcoDiesel, flex fuel and natural gas
+    ['1C6SRFFT_LN100100', '2020 Ram 1500', 'gasoline', '5.7L 8-cylinder', 'Pickup'],
+    ['1C6RR7LM_FS100100', '2015 Ram 1500', 'diesel', '3.0L 6-cylinder', 'Pickup'],
+    ['2C4RDGBG_CR100100', '2012 Dodge Grand Caravan', 'gasoline', '3.6L 6-cylinder', 'Minivan'],
+    ['3C6UR5H2_EG100100', '2014 Ram 2500', 'gasoline', '5.7L 8-cylinder', 'Pickup'],
+    // Gaps and faults in the data
+    ['3C4NJCBBXHT629766', '2017 Jeep Compass', 'gasoline', '2.4L 4-cylinder', 'SUV'],
+    ['2C3CDBCK_SR100100', '2025 Dodge Charger', 'electric', null, 'Coupe'],
+    ['3C6UR5DL_DG200100', '2013 Ram 2500', 'diesel', '6.7L 6-cylinder', 'Pickup'],
+    ['1C4RJYB6_SC100100', '2025 Jeep Grand Cherokee', 'hybrid', '2.0L 4-cylinder', 'SUV'],
+    ['2C3CDZAG_LH100100', '2020 Dodge Challenger', 'gasoline', '3.6L 6-cylinder', 'Coupe'],
+    ['1C4RJFB0_GC300123', '2016 Jeep Grand Cherokee', null, null, 'SUV'],
+  ])('%s is a %s: %s, %s, %s', (vin, vehicle, powertrain, engine, body) => {
+    const decoded = decode(vin);
+    expect(describeVehicle(decoded)).toBe(vehicle);
+    expect(decoded).toMatchObject({ powertrain, engine, body });
+  });
+
   test("follows another maker's profile, and its spelling", () => {
     expect(decode('2C4RVABG9CR100200', ['VOLKSWAGEN'])).toMatchObject({ make: 'VOLKSWAGEN', supported: true });
     expect(decode('JF1ZNAA1_H9100100', ['Toyota'])).toMatchObject({ make: 'Toyota', model: '86', supported: true });
@@ -58,6 +82,9 @@ describe('a VIN that fits no pattern', () => {
       make: 'Alfa Romeo',
       model: null,
       trim: null,
+      powertrain: null,
+      engine: null,
+      body: null,
       supported: true,
       possibleMakes: [],
     });

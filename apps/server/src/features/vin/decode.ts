@@ -1,9 +1,8 @@
-import type { DecodedVin, MakerProfile } from '@companion/domain';
+import { UNKNOWN_VIN, type DecodedVin, type MakerProfile } from '@companion/domain';
+import { detailsOf } from './details.ts';
 import { looksOld, readModelYear } from './model-year.ts';
 import { asSold, findMake } from './names.ts';
 import { vpic, YEARS_TO_RETIRE, type Prefix } from './vpic.ts';
-
-const UNKNOWN: DecodedVin = { year: null, make: null, model: null, trim: null, supported: false, possibleMakes: [] };
 
 /** Makers file late, so the data is not yet complete for this many years before its own. */
 const UNSETTLED_YEARS = 2;
@@ -28,21 +27,21 @@ function withoutModel(vin: string, prefix: Prefix, year: number, profile: MakerP
   const ours = profile.makes.filter((make) => findMake(make, listed));
   const isOldEnoughToRefuse = year < profile.firstModelYear;
   const supported = !isOldEnoughToRefuse && ours.length > 0 && mayBeOurs(vin, prefix, year, profile);
-  if (ours.length > 0 && !supported && !isOldEnoughToRefuse) return UNKNOWN;
+  if (ours.length > 0 && !supported && !isOldEnoughToRefuse) return UNKNOWN_VIN;
   const make = listed.length === 1 ? (ours[0] ?? listed[0] ?? null) : null;
-  return { ...UNKNOWN, year, make, supported, possibleMakes: make ? [] : ours };
+  return { ...UNKNOWN_VIN, year, make, supported, possibleMakes: make ? [] : ours };
 }
 
 /** Takes a tidy, valid VIN. */
 export function decodeVin(vin: string, profile: MakerProfile, today: Date = new Date()): DecodedVin {
   const prefix = vpic().prefixOf(vin);
   const reading = prefix && readModelYear(vin, prefix, today.getUTCFullYear());
-  if (!reading) return UNKNOWN;
+  if (!reading) return UNKNOWN_VIN;
   const { year, description } = reading;
   if (!description) return withoutModel(vin, prefix, year, profile);
 
   const { make, model, trim } = asSold(description, year);
   const ourMake = findMake(make, profile.makes);
   const supported = ourMake !== undefined && year >= profile.firstModelYear;
-  return { year, make: ourMake ?? make, model, trim, supported, possibleMakes: [] };
+  return { year, make: ourMake ?? make, model, trim, ...detailsOf(description), supported, possibleMakes: [] };
 }

@@ -1,4 +1,4 @@
-// Run by set-up: keeps the part of NHTSA's vPIC database that names vehicles, laid out for look-up by VIN.
+// Run by set-up: keeps the part of NHTSA's vPIC database that describes vehicles, laid out for look-up by VIN.
 import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -21,12 +21,15 @@ const PATTERNS = `
     row_number() over (
       order by coalesce(p.UpdatedOn, p.CreatedOn) desc, length(replace(Keys, '*', '')), Keys, p.Id
     ),
-    replace(upper(Keys), '*', '?') || '*', trim(coalesce(Model.Name, AttributeId)), trim(Make.Name)
+    replace(upper(Keys), '*', '?') || '*', trim(coalesce(Model.Name, FuelType.Name, BodyStyle.Name, AttributeId)), trim(Make.Name)
   from vpic.Pattern p
     left join vpic.Model on ElementId = ${ELEMENT.model} and Model.Id = cast(AttributeId as integer)
     left join vpic.Make_Model on ModelId = Model.Id
     left join vpic.Make on Make.Id = Make_Model.MakeId
-  where Make.Name is not null or ElementId in (${ELEMENT.series}, ${ELEMENT.trim})
+    left join vpic.FuelType
+      on ElementId in (${ELEMENT.fuel}, ${ELEMENT.secondFuel}) and FuelType.Id = cast(AttributeId as integer)
+    left join vpic.BodyStyle on ElementId = ${ELEMENT.body} and BodyStyle.Id = cast(AttributeId as integer)
+  where ElementId in (${Object.values(ELEMENT).join()}) and (Make.Name is not null or ElementId <> ${ELEMENT.model})
   order by 1, 2, 3`;
 
 const PREFIX_SCHEMAS = `

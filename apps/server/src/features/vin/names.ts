@@ -3,6 +3,7 @@ import { remember } from '../../remember.ts';
 import { vpic, type Description, type ModelYears } from './vpic.ts';
 
 const FIRST_RAM_YEAR = 2011;
+const FIRST_500E_YEAR = 2013;
 const PLATFORM_CODES = /^D[A-Z]\d\b/;
 
 const makeKey = remember(nameKey);
@@ -18,11 +19,15 @@ function asRam(found: Description): Description {
   if (found.model === 'Dakota') return { ...found, make: 'Ram' };
   const trim = PLATFORM_CODES.test(found.trim ?? '') ? null : found.trim;
   // The Cargo Van has no series, and its name stands as the trim.
-  return { make: 'Ram', model: found.series ?? trim ?? 'Truck', series: null, trim: found.series && trim };
+  return { ...found, make: 'Ram', model: found.series ?? trim ?? 'Truck', series: null, trim: found.series && trim };
 }
 
 /** vPIC's description under the names that the vehicle was sold with. */
 export function asSold(found: Description, year: number): Description {
+  // vPIC has the 500e as a model only from 2024.
+  if (found.model === '500' && found.fuel === 'Electric' && makeKey(found.make) === 'FIAT') {
+    return { ...found, model: '500e' };
+  }
   const named = makeAsSold(found.make, found.model, year) === found.make ? found : asRam(found);
   return { ...named, model: BADGES[named.model] ?? named.model };
 }
@@ -36,6 +41,7 @@ export function makeAsSold(make: string, model: string, year: number): string {
 export function modelsOf(make: string): ModelYears[] {
   const models = vpic().modelsOf(nameKey(make));
   if (nameKey(make) === 'RAM') models.push({ model: 'Dakota', from: FIRST_RAM_YEAR, to: FIRST_RAM_YEAR + 1 });
+  for (const years of nameKey(make) === 'FIAT' ? models : []) if (years.model === '500e') years.from = FIRST_500E_YEAR;
   return models.map((years) => ({ ...years, model: BADGES[years.model] ?? years.model }));
 }
 

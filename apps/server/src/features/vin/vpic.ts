@@ -22,12 +22,12 @@ export interface PrefixUse {
   to: number;
 }
 
-export interface Description {
-  make: string;
-  model: string;
-  series: string | null;
-  trim: string | null;
-}
+type Detail = Exclude<keyof typeof ELEMENT, 'model'>;
+
+/** In vPIC's own words. */
+export type Description = { make: string; model: string } & Record<Detail, string | null>;
+
+const DETAILS = Object.entries(ELEMENT).filter(([name]) => name !== 'model');
 
 export interface ModelYears {
   model: string;
@@ -50,7 +50,7 @@ export interface Vpic {
 
 // SQLite plans a query again whenever a bare parameter of an index search is bound, which takes longer than the search.
 const PATTERNS_OF_YEAR = `
-  from prefix_schema link cross join pattern on pattern.schema = link.schema and pattern.element = :element + 0
+  from prefix_schema link cross join pattern on pattern.schema = link.schema
   where link.wmi = :wmi || '' and :year + 0 between link.year_from and link.year_to and :keys glob pattern.keys`;
 
 // The later schema wins, then the lower rank. With `max`, SQLite gives the winning row, or nulls, and sorts nothing.
@@ -61,15 +61,26 @@ function open(): Vpic {
   const prefix = db.prepare<[string], Prefix>('select wmi, position_seven as positionSeven from prefix where wmi = ?');
   const coverage = db.prepare('select 1 from prefix_schema where wmi = ? and ? between year_from and year_to + ?');
   const model = db.prepare<object, { make: string; model: string | null; schema: number }>(
-    `select make, value as model, link.schema, max(${PRECEDENCE}) ${PATTERNS_OF_YEAR}`,
+    `select make, value as model, link.schema, max(${PRECEDENCE}) ${PATTERNS_OF_YEAR}
+     and element = ${ELEMENT.model}`,
   );
   // A schema with other models' patterns says nothing about this model, however well its keys fit.
-  const detail = db
-    .prepare<object, string>(
-      `select value, max(((link.schema = :schema + 0) << 48) + ${PRECEDENCE}) ${PATTERNS_OF_YEAR}
-       and (link.schema = :schema + 0 or not link.names_models)`,
+  const details = db
+    .prepare<object, [element: number, value: string]>(
+      `select element, value, max(((link.schema = :schema + 0) << 48) + ${PRECEDENCE}) ${PATTERNS_OF_YEAR}
+       and (link.schema = :schema + 0 or not link.names_models) group by element`,
     )
-    .pluck();
+    .raw();
+  // A model's schema may name no fuel at all, and leave engines to the prefix's codes for position 8.
+  const sharedEngine = db
+    .prepare<object, [element: number, value: string]>(
+      `select element, value, max(${PRECEDENCE}) ${PATTERNS_OF_YEAR}
+       and element in (${ELEMENT.cylinders}, ${ELEMENT.liters}, ${ELEMENT.fuel}, ${ELEMENT.secondFuel})
+       and pattern.keys like '????%'
+       and not exists (select 1 from pattern own where own.schema = :schema + 0 and own.element = ${ELEMENT.fuel})
+       group by element`,
+    )
+    .raw();
   const makes = db.prepare<[string], string>('select make from prefix_make where wmi = ?').pluck();
   const uses = db.prepare<[string], PrefixUse>(
     `select distinct make, year_from as "from", iif(year_to = ${OPEN_ENDED}, year_from, year_to) as "to"
@@ -86,11 +97,14 @@ function open(): Vpic {
     isInUse: ({ wmi }, year) => coverage.get(wmi, year, YEARS_TO_RETIRE) !== undefined,
     describe(vin, { wmi }, year) {
       const query = { wmi, year, keys: `${vin.slice(3, 8)}|${vin.slice(9)}` };
-      const found = model.get({ ...query, element: ELEMENT.model });
+      const found = model.get(query);
       if (!found?.model) return undefined;
-      const detailOf = (element: number): string | null =>
-        detail.get({ ...query, element, schema: found.schema }) ?? null;
-      return { make: found.make, model: found.model, series: detailOf(ELEMENT.series), trim: detailOf(ELEMENT.trim) };
+      const ofModel = { ...query, schema: found.schema };
+      const own = new Map(details.all(ofModel));
+      const saysEngine = own.has(ELEMENT.fuel) || own.has(ELEMENT.liters);
+      const values = saysEngine ? own : new Map([...sharedEngine.all(ofModel), ...own]);
+      const described = DETAILS.map(([name, element]) => [name, values.get(element) ?? null]);
+      return { ...Object.fromEntries(described), make: found.make, model: found.model };
     },
     makesOf: ({ wmi }) => makes.all(wmi),
     usesOf: ({ wmi }) => uses.all(wmi),

@@ -47,6 +47,7 @@ export const bookingCalls: StandInCalls<typeof bookingEndpoints> = {
     const vehicleBookings = account.list('booking', vehicleId);
     const around = {
       isIdUsed: account.rows.has(id),
+      vehicle: account.vehicle(vehicleId),
       vehicleBookings,
       vehicleBookingCount: vehicleBookings.length,
       vehicleRecalls: recallCalls.checkRecalls({ world, account, params: { id: vehicleId } }).recalls,

@@ -1,9 +1,6 @@
-import { GENERAL_SCHEDULE, type maintenanceEndpoints } from '@companion/domain';
+import { generalSchedule, type maintenanceEndpoints } from '@companion/domain';
 import type { StandInCalls } from './calls.ts';
 
 export const maintenanceCalls: StandInCalls<typeof maintenanceEndpoints> = {
-  getScheduleTemplate({ account, params }) {
-    account.vehicle(params.id);
-    return GENERAL_SCHEDULE;
-  },
+  getScheduleTemplate: ({ account, params }) => generalSchedule(account.vehicle(params.id)),
 };

@@ -2,7 +2,9 @@ import {
   currentOdometer,
   newVehicleFields,
   sampleProfile,
+  UNKNOWN_VIN,
   type DecodedVin,
+  type Powertrain,
   type vehicleEndpoints,
 } from '@companion/domain';
 import type { StandInCalls } from './calls.ts';
@@ -11,20 +13,38 @@ import { refuse } from './world.ts';
 export const CANNED_VINS = {
   jeep2016: '1C4RJFBGXGC300123',
   ram2011: '1D7RB1GP5BS500100',
+  electricFiat: '3C3CFFGE4FT500100',
+  dieselRam: '3C6UR5DL9JG200100',
+  hybridJeep: '1C4JJXP68MW700100',
   dodge2009: '1B3LC56B99N561809',
   newerThanData: '1C4ZZZZZ1VC300123',
 };
 
-const UNKNOWN: DecodedVin = { year: null, make: null, model: null, trim: null, supported: false, possibleMakes: [] };
+function known(
+  year: number,
+  make: string,
+  model: string,
+  powertrain: Powertrain,
+  engine: string | null,
+  body: string,
+): DecodedVin {
+  return { ...UNKNOWN_VIN, year, make, model, powertrain, engine, body, supported: true };
+}
 
 const DECODED: Record<string, Partial<DecodedVin>> = {
-  [CANNED_VINS.jeep2016]: { year: 2016, make: 'Jeep', model: 'Grand Cherokee', trim: 'Limited', supported: true },
-  [CANNED_VINS.ram2011]: { year: 2011, make: 'Ram', model: '1500', supported: true },
+  [CANNED_VINS.jeep2016]: {
+    ...known(2016, 'Jeep', 'Grand Cherokee', 'gasoline', '3.6L 6-cylinder', 'SUV'),
+    trim: 'Limited',
+  },
+  [CANNED_VINS.ram2011]: known(2011, 'Ram', '1500', 'gasoline', '4.7L 8-cylinder', 'Pickup'),
+  [CANNED_VINS.electricFiat]: known(2015, 'Fiat', '500e', 'electric', null, 'Hatchback'),
+  [CANNED_VINS.dieselRam]: known(2018, 'Ram', '2500', 'diesel', '6.7L 6-cylinder', 'Pickup'),
+  [CANNED_VINS.hybridJeep]: known(2021, 'Jeep', 'Wrangler', 'hybrid', '2.0L 4-cylinder', 'SUV'),
   [CANNED_VINS.dodge2009]: { year: 2009, make: 'Dodge', model: 'Avenger' },
   [CANNED_VINS.newerThanData]: { year: 2027, supported: true, possibleMakes: ['Chrysler', 'Dodge', 'Jeep'] },
 };
 
-const decode = (vin: string): DecodedVin => ({ ...UNKNOWN, ...DECODED[vin] });
+const decode = (vin: string): DecodedVin => ({ ...UNKNOWN_VIN, ...DECODED[vin] });
 
 export const vehicleCalls: StandInCalls<typeof vehicleEndpoints> = {
   decodeVin: ({ params }) => decode(params.vin),
