@@ -26,7 +26,7 @@ import type { ServerContext } from '../../feature.ts';
 import { decodeVin } from '../vin/index.ts';
 import type { AccountWriter } from './account-writer.ts';
 import { mergeOffer, readOffer } from './merge-offer.ts';
-import { readStamps, stampAt, writeStamps } from './stamps.ts';
+import { readStamps, writeStamps } from './stamps.ts';
 import { needsLaterServer } from './timeline.ts';
 
 type Outcome = Omit<OfferOutcome, 'rowId'>;
@@ -64,7 +64,7 @@ export function undecidedDetails(
   stamps: string | undefined,
   decoded: DecodedVin,
 ): FieldValues {
-  const undecided = DECODED_DETAILS.filter((field) => vehicle[field] === null && !stampAt(readStamps(stamps), field));
+  const undecided = DECODED_DETAILS.filter((field) => vehicle[field] === null && !readStamps(stamps).byPath[field]);
   return pickFields(decoded, undecided);
 }
 
