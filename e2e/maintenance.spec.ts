@@ -169,11 +169,11 @@ test('the owner changes an interval, adds an item and switches one off, with no 
   await field(page, 'Service').fill('Wax');
   await button(page, 'Save').click();
   await expect(shown(page, 'Schedule saved')).toBeVisible();
-  await expect(button(page, /^Wax, Due on/)).toBeVisible();
+  await expect(button(page, 'Wax, When was this last done?')).toBeVisible();
 
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Switched off' })).toBeVisible();
-  await button(page, /^Wax, Due on/).click();
+  await button(page, 'Wax, When was this last done?').click();
   await button(page, 'Remove from schedule').click();
   await expect(shown(page, 'Remove Wax from the schedule?')).toBeVisible();
   const waxPage = page.url();

@@ -28,4 +28,5 @@ export { Sheet } from './overlays/Sheet.tsx';
 export { showToast } from './overlays/toast.tsx';
 export { useColors, useCramped, useReducedMotion } from './theme/appearance.tsx';
 export { classes } from './theme/classes.ts';
+export { useTextScale } from './theme/text-width';
 export type { InkTone, Tone } from './theme/tones.ts';
