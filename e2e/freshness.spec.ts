@@ -19,13 +19,16 @@ test('a page left open pulls each minute, when a screen opens on old data, and w
   await expect(shown(page, '30,100 mi')).toBeVisible();
 
   await addRecordElsewhere(page, id, 30_200);
-  await page.clock.fastForward('00:16');
-  await button(page, /^Maintenance/).click();
+  await button(page, 'Synced, Sync now').click();
   await expect(shown(page, '30,200 mi')).toBeVisible();
+  // A pull shows its rows before it ends, and the data's age counts from its end.
+  await expect(button(page, 'Synced, Sync now')).toBeEnabled();
 
   await addRecordElsewhere(page, id, 30_300);
-  await button(page, 'Synced, Sync now').click();
+  await page.clock.fastForward('00:16');
+  await button(page, /^Maintenance/).click();
   await expect(shown(page, '30,300 mi')).toBeVisible();
+
   await page.getByRole('tab', { name: 'History' }).click();
   await addRecordElsewhere(page, id, 30_400);
   await button(page, 'Synced, Sync now').click();
