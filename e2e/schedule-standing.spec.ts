@@ -3,11 +3,11 @@ import { button, field, seedRow, seedVehicle, shown, signInAsGuest } from './sup
 
 test.beforeEach(({ page }) => signInAsGuest(page));
 
-async function updateOdometer(page, figure) {
+async function updateOdometer(page, figure, isLeap = false) {
   await button(page, /^Update odometer/).click();
   await field(page, 'Odometer').fill(figure);
   await button(page, 'Save').click();
-  await button(page, `Yes, use ${figure} mi`).click();
+  if (isLeap) await button(page, `Yes, use ${figure} mi`).click();
   await expect(field(page, 'Odometer')).toBeHidden();
 }
 
@@ -19,7 +19,7 @@ test('the Hub and the Garage count what is not known, and an item that comes due
   await expect(button(page, 'Brake fluid, When was this last done?')).toBeVisible();
   await screenshot(page, 'upcoming-not-known');
 
-  await updateOdometer(page, '4,700');
+  await updateOdometer(page, '4,700', true);
   await expect(button(page, /^Oil change, Due soon/)).toBeVisible();
   await updateOdometer(page, '5,100');
   await expect(button(page, /^Oil change, Overdue/)).toBeVisible();

@@ -13,7 +13,7 @@ import { ItemCard } from './ItemCard';
 import { OdometerCard } from './OdometerCard';
 import { ReminderOffer } from './ReminderOffer';
 
-const NOT_KNOWN = 'When these are due is not known. Each is worth having checked, unless you can add its last service.';
+const NOT_KNOWN = "It's not known when these are due, so each is worth having checked.";
 
 function rowDetail(item: ScheduleItem): string {
   return item.enabled ? WHEN_LAST_DONE : describeInterval(item.interval, item.unit);
