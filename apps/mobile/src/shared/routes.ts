@@ -22,6 +22,7 @@ export const routes = {
   notSynced: '/not-synced',
   hub: (id: string): Href => ofVehicle('', id),
   editVehicle: (id: string): Href => ofVehicle('/edit', id),
+  vehicleDetails: (id: string): Href => ofVehicle('/details', id),
   recalls: (id: string): Href => ofVehicle('/recalls', id),
   maintenance: (id: string, params?: { tab?: 'upcoming' | 'history' }): Href => ofVehicle('/maintenance', id, params),
   record: (id: string, params?: { recordId?: string; serviceType?: string }): Href => ofVehicle('/record', id, params),

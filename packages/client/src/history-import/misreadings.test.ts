@@ -21,6 +21,11 @@ it.each([
   ['Oil change (next due 48000)', ['oil_change']],
   ['Oil change w/ multi-point inspection', ['oil_change', 'inspection']],
   ['Oil change/tire rotation/brake check', ['oil_change', 'tire_rotation', 'brake_inspection']],
+  ['Oil change and both fuel filters', ['oil_change', 'Fuel filter']],
+  ['Serpentine belt, rear differential oil, transfer case fluid', ['Drive belt', 'Axle fluid', 'Transfer case fluid']],
+  ['HV battery coolant flush', ['Battery coolant']],
+  ['Fuel filter housing, drive belt tensioner, timing belt, gear oil, axle seal, battery coolant pump', []],
+  ['Checked drive belt and differential fluid', []],
   ['Engine and cabin air filters', ['engine_air_filter', 'cabin_air_filter']],
 ])('takes %j to mean %j', (text, types) => expect(servicesIn(text)).toEqual(types));
 

@@ -4,7 +4,7 @@ import type { VehicleBuild } from '../vehicles/build.ts';
 import type { ScheduleTemplate } from './endpoints.ts';
 import type { scheduleChoiceEntity } from './entities.ts';
 import { generalSchedule } from './general-schedule.ts';
-import { fixedServiceOf, mayNeed, serviceKey } from './service-types.ts';
+import { fixedServiceOf, mayNeed, serviceKey, type FixedServiceType } from './service-types.ts';
 
 export type ScheduleChoice = z.output<typeof scheduleChoiceEntity.schema>;
 
@@ -21,6 +21,12 @@ export interface ScheduleRule {
   templateInterval: ServiceInterval | null;
   enabled: boolean;
 }
+
+/** An item that the owner tracks under one of these names takes the place of the template's. */
+const OTHER_NAMES = new Map<string, FixedServiceType>([
+  ['differential fluid', 'Axle fluid'],
+  ['serpentine belt', 'Drive belt'],
+]);
 
 function intervalIn(
   unit: DistanceUnit,
@@ -66,6 +72,9 @@ export function scheduleRules(
     };
     const interval = intervalIn(unit, intervalDistance, intervalUnit, intervalMonths) ?? usual.templateInterval;
     if (interval) rules.set(serviceKey(serviceType), { ...usual, interval, enabled });
+  }
+  for (const [name, fixed] of OTHER_NAMES) {
+    if (rules.get(name)?.enabled && rules.get(serviceKey(fixed))?.templateInterval) rules.delete(serviceKey(fixed));
   }
   return [...rules.values()];
 }

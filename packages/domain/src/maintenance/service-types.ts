@@ -93,5 +93,5 @@ export function mayNeed({ powertrain, drive }: VehicleBuild, serviceType: string
 
 /** Why a service that `mayNeed` rules out is refused, in the owner's words. */
 export function whyNotNeeded(serviceType: string): string {
-  return `${serviceTypeLabel(serviceType)} isn't a service that this vehicle needs. If it does, correct its Vehicle details.`;
+  return `${serviceTypeLabel(serviceType)} isn't a service that this vehicle needs. If that is wrong, correct Vehicle details.`;
 }

@@ -22,3 +22,6 @@ export interface VehicleBuild {
 
 /** What decoding fills in, and the owner may correct. */
 export const DECODED_DETAILS = ['powertrain', 'engine', 'body'] as const;
+
+/** The longest make, model, engine or body that an owner may type. */
+export const MAX_DETAIL = 60;

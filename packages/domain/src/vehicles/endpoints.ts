@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDaySchema } from '../basics/calendar-day.ts';
 import { rowIdSchema, textOfAtMost } from '../basics/fields.ts';
 import type { Endpoint } from '../contract/endpoint.ts';
-import { powertrainSchema } from './build.ts';
+import { MAX_DETAIL, powertrainSchema } from './build.ts';
 import { vehicleEntity } from './entities.ts';
 import { odometerSchema } from './odometer.ts';
 import { vinSchema } from './vin.ts';
@@ -36,6 +36,12 @@ export const UNKNOWN_VIN: DecodedVin = {
 
 const { powertrain, engine, body, drive } = vehicleEntity.schema.shape;
 
+/** The owner's corrections to what was decoded. What is left out stands. */
+export const correctionsSchema = z
+  .object({ powertrain: powertrain.unwrap(), engine: engine.unwrap(), body: body.unwrap(), drive: drive.unwrap() })
+  .partial();
+export type Corrections = z.infer<typeof correctionsSchema>;
+
 export const newVehicleSchema = vehicleEntity.schema.pick({ nickname: true, odometerUnit: true }).extend({
   id: rowIdSchema,
   vin: vinSchema,
@@ -43,13 +49,9 @@ export const newVehicleSchema = vehicleEntity.schema.pick({ nickname: true, odom
   /** The owner's calendar day. The server's UTC day stands in without it. */
   odometerDate: calendarDaySchema.optional(),
   /** Read only where decoding gave none. */
-  make: textOfAtMost(60).trim().optional(),
-  model: textOfAtMost(60).trim().optional(),
-  /** The owner's corrections. What is left out is as decoded. */
-  powertrain: powertrain.unwrap().optional(),
-  engine: engine.unwrap().optional(),
-  body: body.unwrap().optional(),
-  drive: drive.unwrap().optional(),
+  make: textOfAtMost(MAX_DETAIL).trim().optional(),
+  model: textOfAtMost(MAX_DETAIL).trim().optional(),
+  ...correctionsSchema.shape,
 });
 export type NewVehicle = z.infer<typeof newVehicleSchema>;
 

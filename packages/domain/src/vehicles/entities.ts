@@ -5,7 +5,7 @@ import { rowIdSchema, textOfAtMost } from '../basics/fields.ts';
 import { dealerIdSchema } from '../dealers/dealer.ts';
 import { defineEntity } from '../sync/define-entity.ts';
 import { capitalized, labelled, unshown } from '../sync/field-labels.ts';
-import { DRIVE_LABELS, driveSchema, powertrainSchema } from './build.ts';
+import { DRIVE_LABELS, driveSchema, MAX_DETAIL, powertrainSchema } from './build.ts';
 import { odometerSchema } from './odometer.ts';
 
 export const vehicleEntity = defineEntity({
@@ -21,8 +21,8 @@ export const vehicleEntity = defineEntity({
     /** The makes that the owner may choose among. Empty where the VIN data gave the make. */
     possibleMakes: unshown(z.array(z.string()).default([])),
     powertrain: labelled('Powertrain', powertrainSchema.nullable().default(null), capitalized),
-    engine: labelled('Engine', textOfAtMost(60).trim().nullable().default(null)),
-    body: labelled('Body', textOfAtMost(60).trim().nullable().default(null)),
+    engine: labelled('Engine', textOfAtMost(MAX_DETAIL).trim().nullable().default(null)),
+    body: labelled('Body', textOfAtMost(MAX_DETAIL).trim().nullable().default(null)),
     drive: labelled('Drive', driveSchema.nullable().default(null), (drive) => DRIVE_LABELS[drive]),
     trim: labelled('Trim', textOfAtMost(100).nullable().default(null)),
     nickname: labelled('Nickname', textOfAtMost(60).trim().min(1, 'Enter a nickname.')),

@@ -1,6 +1,7 @@
 import { readOdometer, type LocalStore } from '@companion/client';
-import { changedFields, describeVehicle, formatMileage } from '@companion/domain';
+import { changedFields, describeVehicle, formatMileage, type Fields } from '@companion/domain';
 import { askToChoose, showToast } from '@companion/ui';
+import { describeDetails } from '@/features/vehicle-details';
 import { saveVehicleEdit } from '@/features/vehicles';
 import type { OwnedVehicle } from '@/shared/queries';
 import type { VehicleDetails } from './details-form';
@@ -20,9 +21,13 @@ interface Arrival {
   suggestedNickname: string;
 }
 
-function hasOtherModel({ vehicle, typed }: Arrival): boolean {
-  const { make = vehicle.make, model } = typed;
-  return vehicle.modelFromOwner && (make !== vehicle.make || (Boolean(model) && model !== vehicle.model));
+/** What the owner said of the vehicle itself that it lacks. */
+function unsavedDetails({ vehicle, typed: { make, model, corrections } }: Arrival): Partial<Fields<'vehicle'>> {
+  return changedFields(vehicle, {
+    ...corrections,
+    ...(make && vehicle.possibleMakes.includes(make) && { make }),
+    ...(model && vehicle.modelFromOwner && { model }),
+  });
 }
 
 /** The vehicle is in the garage. Offers whatever was typed that it lacks, and gives false to go back to the form. */
@@ -34,12 +39,13 @@ export async function settleTypedDetails(store: LocalStore, arrival: Arrival): P
   const saved = formatMileage((await readOdometer(store, vehicle)).value, vehicle.odometerUnit);
   const reading = formatMileage(odometer, odometerUnit);
   const [isRenamed, isReread] = [nickname !== vehicle.nickname, reading !== saved];
-  const keepsModel = hasOtherModel(arrival);
+  const details = unsavedDetails(arrival);
+  const isCorrected = Object.keys(details).length > 0;
   const keep = (): true => {
     showToast(isFromThisForm ? 'Added to your garage' : ALREADY_ADDED);
     return true;
   };
-  if (!isRenamed && !isReread && !keepsModel) return keep();
+  if (!isRenamed && !isReread && !isCorrected) return keep();
 
   const both = {
     value: 'typed',
@@ -53,16 +59,17 @@ export async function settleTypedDetails(store: LocalStore, arrival: Arrival): P
     detail: `${vehicle.nickname} · ${reading}`,
   } as const;
   const neither = { value: 'saved', label: 'Keep what is saved', detail: `${vehicle.nickname} · ${saved}` } as const;
-  const modelNote = ` It is saved as a ${describeVehicle(vehicle)}. To change that, delete it and add it again.`;
+  const savedAs = ` It is saved as a ${[describeVehicle(vehicle), describeDetails(vehicle)].filter(Boolean).join(' · ')}.`;
+  const isDescribedAnew = isRenamed || isCorrected;
   const answer = await askToChoose({
     title: 'Already in your garage',
-    text: `${howItWasAdded(isFromThisForm)}, with other details.${keepsModel ? modelNote : ''}`,
-    options: [...(isRenamed || isReread ? [both] : []), ...(isRenamed && isReread ? [onlyReading] : []), neither],
+    text: `${howItWasAdded(isFromThisForm)}, with other details.${isCorrected ? savedAs : ''}`,
+    options: [both, ...(isDescribedAnew && isReread ? [onlyReading] : []), neither],
     cancelLabel: 'Back to the form',
   });
   if (!answer) return false;
   if (answer === 'saved') return keep();
-  const changed = changedFields(vehicle, { odometerUnit, ...(answer === 'typed' && { nickname }) });
+  const changed = changedFields(vehicle, { odometerUnit, ...(answer === 'typed' && { nickname, ...details }) });
   const before = await readOdometer(store, { id: vehicle.id, odometerUnit });
   return saveVehicleEdit(store, vehicle, { changed, relabel: false, before, odometer });
 }

@@ -1,9 +1,9 @@
-import { newVehicleSchema, typedOdometerSchema, type DecodedVin } from '@companion/domain';
+import { correctionsSchema, newVehicleSchema, typedOdometerSchema, type DecodedVin } from '@companion/domain';
 import type { z } from 'zod';
 
 const detailsSchema = newVehicleSchema
   .pick({ nickname: true, odometerUnit: true, make: true, model: true })
-  .extend({ odometer: typedOdometerSchema });
+  .extend({ odometer: typedOdometerSchema, corrections: correctionsSchema });
 
 export type TypedDetails = z.input<typeof detailsSchema>;
 export type VehicleDetails = z.output<typeof detailsSchema>;
@@ -16,8 +16,4 @@ export function detailsSchemaFor(decoded: DecodedVin | undefined): z.ZodType<Veh
       message: 'Choose the make.',
     })
     .refine(({ model }) => decoded?.model || model, { path: ['model'], message: 'Enter the model.' });
-}
-
-export function suggestedNickname({ make, model }: Pick<DecodedVin, 'make' | 'model'>): string {
-  return model ?? make ?? '';
 }

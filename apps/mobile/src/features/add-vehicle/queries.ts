@@ -1,5 +1,6 @@
 import {
   localDay,
+  suggestedNickname,
   odometerDoubt,
   type DecodedVin,
   type EndpointReply,
@@ -13,7 +14,7 @@ import { useAccount, useMakerProfile } from '@/shared/app-state';
 import { confirmDespite } from '@/shared/confirm-odometer';
 import type { OwnedVehicle } from '@/shared/queries';
 import { settleTypedDetails } from './already-added';
-import { suggestedNickname, type VehicleDetails } from './details-form';
+import type { VehicleDetails } from './details-form';
 
 export function useDecodedVin(vin: string | undefined): UseQueryResult<DecodedVin> {
   const { id, api } = useAccount();
@@ -61,7 +62,8 @@ export function useSaveNewVehicle(): VehicleSaving {
       const first = { ...typed, date: today };
       const doubt = modelYear ? odometerDoubt(first, { known: [], unit: typed.odometerUnit, modelYear, today }) : null;
       if (!saved && !(await confirmDespite(doubt))) return false;
-      const vehicle = saved ?? (await add({ ...typed, vin, id, odometerDate: today }));
+      const { corrections, ...given } = typed;
+      const vehicle = saved ?? (await add({ ...given, ...corrections, vin, id, odometerDate: today }));
       const arrival = {
         vehicle,
         typed,

@@ -1,5 +1,5 @@
 import { isFailure } from '@companion/client';
-import { bookingFormSchema, type Dealer, type FreeSlots } from '@companion/domain';
+import { bookingFormSchema, mayNeed, type Dealer, type FreeSlots } from '@companion/domain';
 import { showToast } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -43,7 +43,7 @@ export function useBookingForm(vehicle: OwnedVehicle, { recallId, serviceType, a
     defaultValues: {
       dealerId,
       slotStart: '',
-      serviceTypes: firstService ? [firstService] : [],
+      serviceTypes: firstService && mayNeed(vehicle, firstService) ? [firstService] : [],
       recallId: recallId ?? null,
       comment: '',
     },
@@ -62,9 +62,10 @@ export function useBookingForm(vehicle: OwnedVehicle, { recallId, serviceType, a
   const earlier = useSavedBookings(vehicle.id).data?.find((booking) => booking.id === againId);
   useEffect(() => {
     if (!earlier) return;
-    if (!form.getFieldState('serviceTypes').isDirty) form.setValue('serviceTypes', earlier.serviceTypes);
+    const stillNeeded = earlier.serviceTypes.filter((type) => mayNeed(vehicle, type));
+    if (!form.getFieldState('serviceTypes').isDirty) form.setValue('serviceTypes', stillNeeded);
     if (!form.getFieldState('comment').isDirty) form.setValue('comment', earlier.comment);
-  }, [form, earlier]);
+  }, [form, earlier, vehicle]);
 
   function leave(): void {
     releaseGuard();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@companion/client';
-import { guestToken, testVehicle } from '@companion/client/testing';
+import { CANNED_VINS, guestToken, testVehicle } from '@companion/client/testing';
 import { MAX_UPCOMING_BOOKINGS, ONE_HOUR_RULE } from '@companion/domain';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { contractBackends } from '../../testing/contract-backends.ts';
@@ -37,6 +37,14 @@ describe.each(contractBackends(now))('%s', (_name, start) => {
     slots = await freeSlots();
   });
   afterEach(() => backend.close?.());
+
+  it('refuses a service that the vehicle cannot need', async () => {
+    const { id: vehicleId } = await owner.api.addVehicle({ body: testVehicle({ vin: CANNED_VINS.electricFiat }) });
+    const book = (...serviceTypes) => owner.book({ vehicleId, serviceTypes });
+    await expect(book('tire_rotation', 'oil_change')).rejects.toThrow("Oil change isn't a service that this vehicle");
+    await expect(book('spark plugs')).rejects.toThrow("isn't a service that this vehicle needs");
+    expect(await book('Battery coolant')).toMatchObject({ status: 'requested' });
+  });
 
   it('books a slot exactly 2 hours ahead, and no nearer', async () => {
     expect(slots[0]).toBe('2027-01-06T17:00:00.000Z');

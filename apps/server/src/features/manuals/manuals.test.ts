@@ -129,3 +129,12 @@ it('names every bad row, and keeps the manuals that were loaded', async () => {
   );
   expect(await titlesOf('Jeep', 'Wrangler', 2016)).toEqual(['Kept']);
 });
+
+it("gives the electric Fiat the 500e's manual, and not the 500's", async () => {
+  await load(HEADER, 'Fiat,500,2015,Gasoline,a.pdf', 'Fiat,500e,2015,Electric,b.pdf');
+  const vehicle = { id: randomUUID(), vin: '3C3CFFGE4FT500100', nickname: 'E', odometer: 1, odometerUnit: 'mi' };
+  await owner.call('POST', '/vehicles', vehicle);
+  expect((await owner.call('GET', `/vehicles/${vehicle.id}/manuals`)).json().manuals).toMatchObject([
+    { title: 'Electric' },
+  ]);
+});

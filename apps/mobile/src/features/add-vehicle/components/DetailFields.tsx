@@ -1,5 +1,6 @@
-import { describeVehicle, vinGroups, type DecodedVin } from '@companion/domain';
+import { describeVehicle, vinGroups, type Corrections, type DecodedVin } from '@companion/domain';
 import {
+  Button,
   Card,
   ChoiceChips,
   FormTextField,
@@ -11,9 +12,10 @@ import {
   useCramped,
 } from '@companion/ui';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
+import { describeDetails, DetailChoices, PowertrainChoice } from '@/features/vehicle-details';
 import { OdometerField, UNIT_CHOICES } from '@/shared/OdometerField';
 import type { TypedDetails, VehicleDetails } from '../details-form';
 
@@ -27,6 +29,11 @@ interface Props {
 export function DetailFields({ vin, decoded, control, onSubmit }: Props): ReactNode {
   const unit = useController({ control, name: 'odometerUnit' }).field;
   const make = useController({ control, name: 'make' });
+  const corrections = useController({ control, name: 'corrections' }).field;
+  const [isCorrecting, setCorrecting] = useState(false);
+  const details = { ...decoded, ...corrections.value };
+  const onCorrect = (correction: Corrections): void => corrections.onChange({ ...corrections.value, ...correction });
+  const summary = [decoded.trim, describeDetails(details)].filter(Boolean);
   const cramped = useCramped();
   const name = describeVehicle(decoded);
   useAnnouncement(`Found a ${name}`);
@@ -36,14 +43,22 @@ export function DetailFields({ vin, decoded, control, onSubmit }: Props): ReactN
         {!cramped && <IconCircle icon={Check} tone="good" size={48} />}
         <View className="flex-1">
           <Text variant="heading">{name}</Text>
-          {decoded.trim ? (
-            <Text variant="small" tone="secondary">
-              {decoded.trim}
+          {summary.map((line) => (
+            <Text key={line} variant="small" tone="secondary">
+              {line}
             </Text>
-          ) : null}
+          ))}
           <Text tabular variant="small" tone="secondary">
             {vinGroups(vin).join(' ')}
           </Text>
+          {!isCorrecting && decoded.model ? (
+            <Button
+              variant="quiet"
+              label="Correct details"
+              className="-mb-3 -ml-4 self-start"
+              onPress={() => setCorrecting(true)}
+            />
+          ) : null}
         </View>
       </Card>
       {!decoded.model && <Notice text="Our vehicle data doesn't list this VIN yet, so please fill in the rest." />}
@@ -57,6 +72,11 @@ export function DetailFields({ vin, decoded, control, onSubmit }: Props): ReactN
         />
       )}
       {!decoded.model && <FormTextField control={control} name="model" label="Model" autoCapitalize="words" />}
+      {isCorrecting ? (
+        <DetailChoices details={details} onCorrect={onCorrect} />
+      ) : (
+        !decoded.powertrain && <PowertrainChoice details={details} onCorrect={onCorrect} />
+      )}
       <FormTextField selectTextOnFocus control={control} name="nickname" label="Nickname" autoCapitalize="words" />
       <OdometerField
         control={control}

@@ -1,9 +1,9 @@
 import { CallFailure } from '@companion/client';
-import { readTypedVin, whyNotSupported } from '@companion/domain';
+import { readTypedVin, suggestedNickname, whyNotSupported } from '@companion/domain';
 import { Button, FlowShell, LoadingState, Notice, showToast } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useMakerProfile } from '@/shared/app-state';
 import { FailureNotice } from '@/shared/failures';
@@ -16,7 +16,7 @@ import { SampleVins } from '../components/SampleVins';
 import { VinField } from '../components/VinField';
 import { VinScanner } from '../components/VinScanner';
 import { WhereToLook } from '../components/WhereToLook';
-import { detailsSchemaFor, suggestedNickname } from '../details-form';
+import { detailsSchemaFor } from '../details-form';
 import { useDecodedVin, useSaveNewVehicle } from '../queries';
 
 export function AddVehicleScreen(): ReactNode {
@@ -27,16 +27,19 @@ export function AddVehicleScreen(): ReactNode {
   const { saving, isFromThisForm } = useSaveNewVehicle();
   const owned = useOwnedVehicles().data?.find((vehicle) => vehicle.vin === vin);
   const found = decoding.data?.supported ? decoding.data : undefined;
-  const { control, formState, getFieldState, handleSubmit, setValue } = useForm({
+  const { control, formState, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(detailsSchemaFor(found)),
-    defaultValues: { nickname: '', odometer: '', odometerUnit: 'mi', model: '' },
+    defaultValues: { nickname: '', odometer: '', odometerUnit: 'mi', model: '', corrections: {} },
   });
   const isUnsupported = decoding.data?.supported === false;
   const release = useLeaveGuard(formState.isDirty || (text !== '' && !isUnsupported));
 
+  const lastSuggested = useRef('');
   useEffect(() => {
-    if (found && !getFieldState('nickname').isDirty) setValue('nickname', suggestedNickname(found));
-  }, [found, getFieldState, setValue]);
+    if (!found || getValues('nickname') !== lastSuggested.current) return;
+    lastSuggested.current = suggestedNickname(found);
+    setValue('nickname', lastSuggested.current);
+  }, [found, getValues, setValue]);
 
   // A duplicate opens its Hub at once, unless that would drop something typed.
   const isPlainDuplicate = saving.isIdle && !(found && formState.isDirty);
@@ -54,6 +57,8 @@ export function AddVehicleScreen(): ReactNode {
   const startOver = (): void => {
     saving.reset();
     setText('');
+    // They were said of the vehicle that was found.
+    setValue('corrections', {});
   };
   const isBusy = saving.isPending || saving.data;
   const arrived = isBusy || finishedId ? undefined : owned;

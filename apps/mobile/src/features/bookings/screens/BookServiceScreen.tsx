@@ -92,7 +92,12 @@ function BookService({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
         error={errors.dealerId?.message}
         onChange={chooseDealer}
       />
-      <ServiceChoice value={services.value} error={errors.serviceTypes?.message} onChange={services.onChange} />
+      <ServiceChoice
+        vehicle={vehicle}
+        value={services.value}
+        error={errors.serviceTypes?.message}
+        onChange={services.onChange}
+      />
       {dealer && (
         <SlotField
           key={dealer.id}

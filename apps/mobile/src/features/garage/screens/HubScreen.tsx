@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { readBookingNoteOnDelete } from '@/features/bookings';
 import { SafetyWarning } from '@/features/recalls';
 import { SyncSign } from '@/features/sync-status';
+import { DetailsRow } from '@/features/vehicle-details';
 import { useDeleteVehicle } from '@/features/vehicles';
 import { CopyButton } from '@/shared/CopyButton';
 import { FailureNotice } from '@/shared/failures';
@@ -54,6 +55,7 @@ function Hub({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
       </Card>
       <DealerSuggestion vehicle={vehicle} />
       <HubTiles vehicle={vehicle} />
+      <DetailsRow vehicle={vehicle} />
       <SyncSign />
       <FailureNotice title="Couldn't delete" error={deletion.error} />
       <Button

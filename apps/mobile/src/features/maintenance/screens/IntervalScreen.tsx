@@ -1,8 +1,10 @@
 import type { VehicleSchedule } from '@companion/client';
 import {
   intervalFormSchema,
+  mayNeed,
   serviceTypeLabel,
   serviceTypeNamed,
+  whyNotNeeded,
   type ScheduleItem,
   type ServiceInterval,
 } from '@companion/domain';
@@ -57,7 +59,8 @@ function IntervalForm({ vehicle, schedule, onClose, ...props }: Props): ReactNod
 
   const submit = handleSubmit(({ name, ...interval }) => {
     const serviceType = item?.serviceType ?? serviceTypeNamed(name, known);
-    if (item || !findItem(schedule, serviceType)) save(serviceType, interval);
+    if (!mayNeed(vehicle, serviceType)) setError('name', { message: whyNotNeeded(serviceType) });
+    else if (item || !findItem(schedule, serviceType)) save(serviceType, interval);
     else setError('name', { message: 'This is on the schedule already. Open it there to change it.' });
   });
 
@@ -73,7 +76,7 @@ function IntervalForm({ vehicle, schedule, onClose, ...props }: Props): ReactNod
     >
       {!item && (
         <>
-          <FormTextField control={control} name="name" label="Service" placeholder="Such as differential fluid" />
+          <FormTextField control={control} name="name" label="Service" placeholder="Such as undercoating" />
           <View role="group" aria-label="Suggestions" className="flex-row flex-wrap gap-2">
             {suggestions
               .slice(0, MOST_SUGGESTIONS)

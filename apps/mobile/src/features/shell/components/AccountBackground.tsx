@@ -6,6 +6,7 @@ import { MaintenanceBackground } from '@/features/maintenance';
 import { RecallsBackground } from '@/features/recalls';
 import { RoadsideBackground } from '@/features/roadside';
 import { MoveOffer } from '@/features/settings';
+import { DetailsBackground } from '@/features/vehicle-details';
 import { AccountDetailsBackground } from '@/shared/account-details';
 import { useAppState } from '@/shared/app-state';
 import { FreshScreens } from '@/shared/freshness';
@@ -19,6 +20,7 @@ export function AccountBackground(): ReactNode {
     <>
       <FreshScreens />
       <MaintenanceBackground />
+      <DetailsBackground />
       <DealersBackground />
       <AccidentBackground />
       <BookingsBackground />
