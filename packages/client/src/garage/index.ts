@@ -1,1 +1,2 @@
+export * from './odometer-log.ts';
 export * from './odometer.ts';

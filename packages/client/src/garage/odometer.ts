@@ -12,6 +12,7 @@ import {
   type DoubtContext,
   type CurrentOdometer,
   type OdometerEntry,
+  type OdometerOverride,
   type OwnerRow,
 } from '@companion/domain';
 import { sql, type RawBuilder } from 'kysely';
@@ -54,13 +55,21 @@ export async function readOdometer(store: LocalStore, vehicle: VehicleKey, witho
   return currentOdometer(rows, vehicle.odometerUnit);
 }
 
-export type StoredEntry = OdometerEntry & { entity: 'reading' | 'record' };
+export async function isOverridden(db: LocalDb, { id, odometer }: OdometerOverride): Promise<boolean> {
+  const { rows } = await sql`select 1 from overriddenEntries where entryId = ${id} and odometer = ${odometer}`.execute(
+    db,
+  );
+  return rows.length > 0;
+}
+
+export type StoredEntry = OdometerEntry & { entity: 'reading' | 'record'; source: string | null };
 
 /** The entries above a figure in the vehicle's unit, overridden or not, highest first. */
 export async function entriesAbove(db: LocalDb, vehicle: VehicleKey, figure: number): Promise<StoredEntry[]> {
   // The index finds them to within rounding, and the rule's own conversion decides.
   const near = UNITS.map(
-    (unit) => sql`select entity, ${ENTRY_COLUMNS} from rows indexed by entriesByFigure
+    (unit) => sql`select entity, ${fieldOf('record', 'source')} as source, ${ENTRY_COLUMNS}
+      from rows indexed by entriesByFigure
       where parentId = ${vehicle.id} and ${IS_ENTRY} and ${UNIT} = ${unit}
         and ${FIGURE} >= ${convertDistance(figure, vehicle.odometerUnit, unit)}`,
   );

@@ -59,6 +59,7 @@ export async function refreshScheduleTemplate({ api, store }: OpenAccount, vehic
 
 interface LatestRecord extends OdometerEntry, EstimateMarks {
   position: number;
+  source: string | null;
   /** The lowest reading that overrides its figure, in km. */
   overriddenAtKm: number | null;
 }
@@ -75,12 +76,11 @@ async function doneAt(db: LocalDb, vehicle: ScheduledVehicle, record: LatestReco
   const later = entries.filter(({ date }) => date > record.date).map((entry) => odometerIn(unit, entry));
   if (record.overriddenAtKm === null && figure <= Math.min(odometer, ...later)) return figure;
   const overriddenAt = odometerIn(unit, { odometer: record.overriddenAtKm ?? Infinity, odometerUnit: 'km' });
-  return Math.min(
-    figure,
-    odometer,
-    Math.round(overriddenAt),
-    estimateOdometer(record.date, { entries, unit, modelYear }),
-  );
+  // A dealer's figure that is set aside may be too low, and the reading that carries it may be an old one.
+  const earlier = record.source === 'dealer' ? entries.filter(({ date }) => date < record.date) : [];
+  const bounds = [Math.round(overriddenAt), ...earlier.map((entry) => odometerIn(unit, entry))];
+  const most = record.overriddenAtKm === null ? figure : Math.max(...bounds);
+  return Math.min(most, odometer, estimateOdometer(record.date, { entries, unit, modelYear }));
 }
 
 /** For each rule, by its position, the matching record with the newest date and then the highest odometer. */
@@ -90,7 +90,7 @@ async function lastDone(
   rules: ScheduleRule[],
   odometer: number,
 ): Promise<Map<number, LastDone>> {
-  const marks = (['estimatedOdometer', 'estimatedDate', 'monthOnlyDate'] as const).map(
+  const marks = (['estimatedOdometer', 'estimatedDate', 'monthOnlyDate', 'source'] as const).map(
     (name) => sql`${fieldOf('record', name)} as ${sql.ref(name)}`,
   );
   const readingKm = sql`${fieldOf('reading', 'odometer', 'reading')}
@@ -146,6 +146,6 @@ export async function readSchedule(
     odometer,
     items: rules.map((rule, position) => scheduleItem(rule, records.get(position) ?? null, moment)),
     pace: drivingPace(recent, odometer, today),
-    recordsAboveOdometer: above.filter(({ entity }) => entity === 'record'),
+    recordsAboveOdometer: above.filter(({ entity, source }) => entity === 'record' && source !== 'dealer'),
   };
 }

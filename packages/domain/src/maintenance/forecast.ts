@@ -1,5 +1,5 @@
 import { addDays, daysBetween, type CalendarDay } from '../basics/calendar-day.ts';
-import { odometerIn, type CurrentOdometer, type OdometerEntry } from '../vehicles/odometer.ts';
+import { MAX_ODOMETER, odometerIn, type CurrentOdometer, type OdometerEntry } from '../vehicles/odometer.ts';
 import type { ScheduleItem } from './schedule.ts';
 
 /** How many of the newest entries the pace needs at most. */
@@ -38,6 +38,12 @@ export function drivingPace(
     .sort((a, b) => a - b);
   const perDay = paces[Math.floor(paces.length / 2)] ?? 0;
   return perDay > 0 ? { perDay, from: { date, odometer: value } } : null;
+}
+
+/** What the odometer should show on a day, to the hundred below. */
+export function forecastOdometer({ perDay, from }: DrivingPace, day: CalendarDay): number {
+  const figure = Math.floor((from.odometer + perDay * daysBetween(from.date, day)) / 100) * 100;
+  return Math.min(MAX_ODOMETER, Math.max(from.odometer, figure));
 }
 
 /** Null when that is too far off to tell. */

@@ -13,7 +13,7 @@ it('raises SYNC_PROTOCOL when a schema changes, or an older server would refuse 
   const fingerprint = createHash('sha256').update(JSON.stringify(schemas)).digest('hex').slice(0, 12);
   expect({ [SYNC_PROTOCOL]: fingerprint }).toMatchInlineSnapshot(`
     {
-      "2": "4f8f4a81c18f",
+      "2": "efe546721dc1",
     }
   `);
 });

@@ -27,6 +27,8 @@ export const vehicleEntity = defineEntity({
     trim: labelled('Trim', textOfAtMost(100).nullable().default(null)),
     nickname: labelled('Nickname', textOfAtMost(60).trim().min(1, 'Enter a nickname.')),
     odometerUnit: labelled('Distance unit', distanceUnitSchema),
+    /** The unit that was corrected as a wrong label. A figure that arrives in it afterwards is asked about. */
+    relabelledFrom: unshown(distanceUnitSchema.nullable().default(null)),
     plate: labelled('License plate', textOfAtMost(15).default('')),
     color: labelled('Color', textOfAtMost(30).default('')),
     preferredDealerId: labelled('Preferred dealer', dealerIdSchema.nullable().default(null), () => 'Chosen'),
@@ -55,6 +57,8 @@ export const readingEntity = defineEntity({
         .max(20_000)
         .default([]),
     ),
+    /** Those of the overridden records that the owner set aside, which stay so when this reading changes or goes. */
+    setAsideIds: unshown(z.array(rowIdSchema).max(10_000).default([])),
   }),
   together: [['odometer', 'odometerUnit'], ['overrides']],
   maxPerParent: 10_000,

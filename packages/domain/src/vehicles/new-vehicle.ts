@@ -28,6 +28,6 @@ export function newVehicleFields(
   const found = { ...decoded, make, model, trim, powertrain, engine, body, modelFromOwner: decoded.model === null };
   return {
     vehicle: vehicleEntity.schema.parse({ ...wanted, ...found, createdAt }),
-    reading: { date: odometerDate, odometer, odometerUnit, overrides: [] },
+    reading: { date: odometerDate, odometer, odometerUnit, overrides: [], setAsideIds: [] },
   };
 }

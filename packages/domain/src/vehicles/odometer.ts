@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CalendarDay } from '../basics/calendar-day.ts';
+import { addMonths, type CalendarDay } from '../basics/calendar-day.ts';
 import { convertDistance, formatCount, type DistanceUnit } from '../basics/distance.ts';
 import { readWholeDistance } from '../basics/typed-number.ts';
 
@@ -65,6 +65,10 @@ export function currentOdometer(entries: readonly OdometerEntry[], unit: Distanc
     if (leads) current = { value, unit, date: entry.date };
   }
   return current;
+}
+
+export function isReadingStale({ date }: CurrentOdometer, today: CalendarDay): boolean {
+  return date === null || addMonths(date, 1) < today;
 }
 
 /** What a reading must override to become the odometer. */

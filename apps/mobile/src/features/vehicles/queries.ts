@@ -1,35 +1,15 @@
-import {
-  countVehicleContents,
-  readDoubtContext,
-  relabelDistances,
-  saveReading,
-  type LocalStore,
-} from '@companion/client';
-import { formatMileage, localDay, readingDoubt, type CurrentOdometer, type Fields } from '@companion/domain';
+import { countVehicleContents, relabelled, relabelDistances, saveReading, type LocalStore } from '@companion/client';
+import { localDay, readingDoubt, type CurrentOdometer, type Fields } from '@companion/domain';
 import { askToChoose, showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useAccount } from '@/shared/app-state';
-import { confirmDespite, confirmReading } from '@/shared/confirm-odometer';
+import { confirmDespite } from '@/shared/confirm-odometer';
 import { UNCOUNTED_NOTE, usePullBeforeAsking } from '@/shared/freshness';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
 import { deleteQuestion } from './copy';
-
-/** Gives false when the owner goes back to fix the figure. */
-export function useSaveOdometer(vehicle: OwnedVehicle): UseMutationResult<boolean, Error, number> {
-  const { store } = useAccount();
-  return useMutation({
-    async mutationFn(odometer) {
-      const now = new Date();
-      const reading = { date: localDay(now), odometer, odometerUnit: vehicle.odometerUnit };
-      if (!(await confirmReading(store, vehicle, reading))) return false;
-      await store.edit((editor) => saveReading(editor, vehicle, odometer, now));
-      showToast(`Odometer saved: ${formatMileage(odometer, vehicle.odometerUnit)}`);
-      return true;
-    },
-  });
-}
+import { logOf } from './odometer-queries';
 
 export interface VehicleEdit {
   changed: Partial<Fields<'vehicle'>>;
@@ -43,19 +23,23 @@ export interface VehicleEdit {
 /** Gives false when the owner goes back to fix the odometer. */
 export async function saveVehicleEdit(
   store: LocalStore,
-  { id, year }: OwnedVehicle,
+  vehicle: OwnedVehicle,
   { changed, relabel, before, odometer }: VehicleEdit,
 ): Promise<boolean> {
-  const now = new Date();
+  const [{ id }, now] = [vehicle, new Date()];
   const reading = { date: localDay(now), odometer, odometerUnit: before.unit };
   if (odometer !== before.value) {
-    const context = await readDoubtContext(store, { id, year, odometerUnit: before.unit }, [reading], reading.date);
-    const known = relabel ? context.known.map((entry) => ({ ...entry, odometerUnit: before.unit })) : context.known;
-    if (!(await confirmDespite(readingDoubt(reading, before, { ...context, known })))) return false;
+    const log = await logOf(store, vehicle);
+    const { readings, records } = relabel ? relabelled(log, vehicle, before.unit) : log;
+    const known = [...readings, ...records];
+    const context = { known, unit: before.unit, modelYear: vehicle.year, today: reading.date };
+    if (!(await confirmDespite(readingDoubt(reading, before, context)))) return false;
   }
   await store.edit(async (editor) => {
-    await editor.update('vehicle', id, changed);
     if (relabel) await relabelDistances(editor, id, before.unit);
+    // Once the figures are converted, both units are meant.
+    else if (changed.odometerUnit) await editor.update('vehicle', id, { relabelledFrom: null });
+    await editor.update('vehicle', id, changed);
     if (odometer !== before.value) await saveReading(editor, { id, odometerUnit: before.unit }, odometer, now);
   });
   showToast('Vehicle saved');

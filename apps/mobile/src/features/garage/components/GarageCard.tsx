@@ -5,10 +5,10 @@ import Car from 'lucide-react-native/icons/car';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { OdometerLine } from '@/features/vehicles';
 import { HelpButtons } from '@/shared/HelpButtons';
 import type { OwnedVehicle } from '@/shared/queries';
 import { routes } from '@/shared/routes';
-import { OdometerLine } from './OdometerLine';
 import { StatusRow } from './StatusRow';
 
 export function GarageCard({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {

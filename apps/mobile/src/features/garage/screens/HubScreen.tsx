@@ -9,7 +9,7 @@ import { readBookingNoteOnDelete } from '@/features/bookings';
 import { SafetyWarning } from '@/features/recalls';
 import { SyncSign } from '@/features/sync-status';
 import { DetailsRow } from '@/features/vehicle-details';
-import { useDeleteVehicle } from '@/features/vehicles';
+import { OdometerLine, ReadingsLink, useDeleteVehicle } from '@/features/vehicles';
 import { CopyButton } from '@/shared/CopyButton';
 import { FailureNotice } from '@/shared/failures';
 import { pullToRefresh } from '@/shared/pull-to-refresh';
@@ -19,7 +19,6 @@ import { SignedOutNotice } from '@/shared/SignedOutNotice';
 import { VehicleRoute } from '@/shared/VehicleRoute';
 import { DealerSuggestion } from '../components/DealerSuggestion';
 import { HubTiles } from '../components/HubTiles';
-import { OdometerLine } from '../components/OdometerLine';
 
 function Hub({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const deletion = useDeleteVehicle(vehicle, readBookingNoteOnDelete);
@@ -45,6 +44,8 @@ function Hub({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
           ) : null}
         </View>
         <OdometerLine vehicle={vehicle} />
+        <Divider />
+        <ReadingsLink vehicle={vehicle} />
         <Divider />
         <ValueRow
           tabular

@@ -1,11 +1,12 @@
-import { Sheet } from '@companion/ui';
+import { formatMileage } from '@companion/domain';
+import { Button, Sheet } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { latestReadingHint, OdometerField, odometerFormSchema } from '@/shared/OdometerField';
 import { useOdometer, type OwnedVehicle } from '@/shared/queries';
 import { SaveFooter } from '@/shared/SaveFooter';
-import { useSaveOdometer } from '../queries';
+import { useReadingRequest, useSaveOdometer } from '../odometer-queries';
 
 interface Props {
   vehicle: OwnedVehicle;
@@ -16,6 +17,7 @@ interface Props {
 
 function ReadingSheet({ vehicle, ...sheet }: Props): ReactNode {
   const latest = useOdometer(vehicle).data;
+  const { forecast } = useReadingRequest(vehicle);
   const save = useSaveOdometer(vehicle);
   const form = useForm({ resolver: zodResolver(odometerFormSchema), defaultValues: { odometer: '' } });
   const submit = form.handleSubmit(({ odometer }) =>
@@ -36,6 +38,14 @@ function ReadingSheet({ vehicle, ...sheet }: Props): ReactNode {
         hint={hint}
         onSubmitEditing={() => submit()}
       />
+      {forecast !== null && (
+        <Button
+          variant="secondary"
+          label={`Fill in ${formatMileage(forecast, vehicle.odometerUnit)}`}
+          detail="A forecast from your usual pace"
+          onPress={() => form.setValue('odometer', String(forecast), { shouldValidate: true })}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
+import { odometerOf, relabelled } from '@companion/client';
 import {
   changedFields,
-  convertDistance,
   describeVehicle,
   typedOdometerSchema,
   vehicleEntity,
@@ -11,6 +11,7 @@ import { askToChoose, FlowShell, FormTextField, Segments } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { useAccount } from '@/shared/app-state';
 import { FormOpener } from '@/shared/FormOpener';
 import { OdometerField, UNIT_CHOICES } from '@/shared/OdometerField';
 import { useOdometer, type OwnedVehicle } from '@/shared/queries';
@@ -19,6 +20,7 @@ import { SaveFooter } from '@/shared/SaveFooter';
 import { useLeaveGuard } from '@/shared/use-leave-guard';
 import { VehicleRoute } from '@/shared/VehicleRoute';
 import { unitQuestion } from '../copy';
+import { logOf } from '../odometer-queries';
 import { useSaveVehicle } from '../queries';
 
 const TITLE = 'Edit vehicle';
@@ -34,17 +36,25 @@ function EditForm({ vehicle, opened }: { vehicle: OwnedVehicle; opened: CurrentO
     resolver: zodResolver(editFormSchema),
     defaultValues: { nickname, trim: trim ?? '', plate, color, odometer: String(opened.value) },
   });
+  const { store } = useAccount();
   const save = useSaveVehicle(vehicle);
   const unit = shown.before.unit;
   const release = useLeaveGuard(formState.isDirty || unit !== opened.unit);
   const close = (): void => goBack(routes.hub(vehicle.id));
 
+  async function askHowToSwitch(next: DistanceUnit): Promise<typeof shown | null> {
+    const log = await logOf(store, vehicle);
+    const results = { convert: odometerOf(log, next), relabel: odometerOf(relabelled(log, vehicle, next), next) };
+    const way = await askToChoose(unitQuestion(odometerOf(log, opened.unit), results));
+    return way && { before: results[way], relabel: way === 'relabel' };
+  }
+
   async function switchUnit(next: DistanceUnit): Promise<void> {
     if (next === unit) return;
-    const way = next === opened.unit ? 'convert' : await askToChoose(unitQuestion(opened.value, opened.unit, next));
-    if (!way) return;
-    const value = way === 'convert' ? convertDistance(opened.value, opened.unit, next) : opened.value;
-    setShown({ before: { ...opened, value, unit: next }, relabel: way === 'relabel' });
+    const answer = next === opened.unit ? { before: opened, relabel: false } : await askHowToSwitch(next);
+    if (!answer) return;
+    setShown(answer);
+    const { value } = answer.before;
     // A figure that the owner typed is already what they mean.
     if (getValues('odometer') === String(shown.before.value))
       setValue('odometer', String(value), { shouldDirty: true });
