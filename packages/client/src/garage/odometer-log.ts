@@ -15,7 +15,9 @@ import {
   type OdometerOverride,
   type OwnerRow,
 } from '@companion/domain';
-import { ROW_COLUMNS, toLocalRow } from '../store/local-rows.ts';
+import { sql } from 'kysely';
+import { fieldOf, ROW_COLUMNS, toLocalRow } from '../store/local-rows.ts';
+import { IS_ODOMETER_ENTRY } from '../store/maintenance-tables.ts';
 import type { RowEditor } from '../store/row-editor.ts';
 import type { LocalDb } from '../store/tables.ts';
 import type { VehicleKey } from './odometer.ts';
@@ -28,13 +30,14 @@ export interface OdometerLog {
   records: OwnerRow<'record'>[];
 }
 
-export async function readOdometerLog(db: LocalDb, vehicleId: string): Promise<OdometerLog> {
-  const live = db
+export async function readOdometerLog(db: LocalDb, vehicleId: string, onlyIn?: DistanceUnit): Promise<OdometerLog> {
+  const all = db
     .selectFrom('rows')
     .select(ROW_COLUMNS)
     .where('parentId', '=', vehicleId)
-    .where('fields', 'is not', null);
-  const rows = (await live.where('entity', 'in', ['reading', 'record']).execute()).map(toLocalRow);
+    .where(sql.raw<boolean>(IS_ODOMETER_ENTRY));
+  const wanted = onlyIn ? all.where(fieldOf('reading', 'odometerUnit'), '=', onlyIn) : all;
+  const rows = (await wanted.execute()).map(toLocalRow);
   return { readings: toOwnerRows('reading', rows), records: toOwnerRows('record', rows) };
 }
 

@@ -1,5 +1,6 @@
 import { expect, it, vi } from 'vitest';
-import { readOdometer, saveReading } from '../garage/odometer.ts';
+import { readOdometerLog } from '../garage/odometer-log.ts';
+import { isOverridden, readDoubtContext, readOdometer, saveReading } from '../garage/odometer.ts';
 import { readHistoryPage, readRecentShops, readRecordedServices, readYearTotals } from '../maintenance/history.ts';
 import { readSchedule } from '../maintenance/schedule.ts';
 import { readSyncProgress } from '../sync/sync-progress.ts';
@@ -32,6 +33,10 @@ it("no statement of a phone's ordinary life walks a large table", async () => {
     store.list('vehicle'),
     store.list('record', vehicle.id),
     readOdometer(store, vehicle, recordId),
+    readOdometerLog(await store.db(), vehicle.id),
+    readOdometerLog(await store.db(), vehicle.id, 'km'),
+    readDoubtContext(store, vehicle, [RECORD, RECORD], RECORD.date),
+    isOverridden(await store.db(), { ...RECORD, id: recordId }),
     readSchedule(store, vehicle, RECORD.date),
     readHistoryPage(store, vehicle.id, { search: 'synthetic' }),
     readYearTotals(store, vehicle.id, { search: 'synthetic' }),

@@ -147,7 +147,10 @@ export function useUnderOldLabel(vehicle: OwnedVehicle): OdometerEntry[] {
     key: ['under old label', vehicle.id, vehicle.odometerUnit, vehicle.relabelledFrom],
     watch: ['reading', 'record'],
     enabled: vehicle.relabelledFrom !== null,
-    read: async (store) => underOldLabel(await logOf(store, vehicle), vehicle).sort((a, b) => b.odometer - a.odometer),
+    async read(store) {
+      const log = await readOdometerLog(await store.db(), vehicle.id, vehicle.relabelledFrom ?? undefined);
+      return underOldLabel(log, vehicle).sort((a, b) => b.odometer - a.odometer);
+    },
   });
   return data ?? [];
 }
