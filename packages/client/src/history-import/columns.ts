@@ -35,6 +35,7 @@ const HEADINGS = {
     'where|location|place',
   ],
   vehicle: ['vin', '(vehicle|car)(name)?|nickname', '(licen[sc]e)?plate|vehicleid', 'model', 'make'],
+  estimates: ['estimatedvalues'],
 };
 
 export type Column = keyof typeof HEADINGS;

@@ -15,6 +15,8 @@ export interface Entry {
   notes: string;
   shop: string;
   vehicle: string;
+  /** Names the values that are not exact. */
+  estimates?: string;
 }
 
 export interface Problem {

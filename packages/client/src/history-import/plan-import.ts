@@ -1,4 +1,5 @@
 import {
+  datePrecision,
   odometerIn,
   serviceKey,
   type CalendarDay,
@@ -42,15 +43,19 @@ function withoutExisting(
     record.costCents || record.notes
       ? JSON.stringify([record.date, odometerIn(unit, record), record.costCents, record.notes])
       : wholeOf(record);
+  const butForDate = (record: Fields<'record'>): string =>
+    JSON.stringify([odometerIn(unit, record), record.serviceTypes.map(serviceKey).sort(), record.costCents]);
   let [fresh, unclaimed] = [found, existing];
   // Exact copies pair off first. What is left may be the same visit, edited since.
-  for (const keyOf of [wholeOf, visitOf, butForOdometer, butForServices]) {
+  for (const keyOf of [wholeOf, visitOf, butForOdometer, butForServices, butForDate]) {
     const byKey = new Map<string, Fields<'record'>[]>();
     for (const record of unclaimed) {
       const key = keyOf(record);
       if (!byKey.get(key)?.push(record)) byKey.set(key, [record]);
     }
-    fresh = fresh.filter((record) => !byKey.get(keyOf(record))?.pop());
+    // Only a date that was not exact can have been replaced by the real one.
+    const isExempt = (record: PlannedRecord): boolean => keyOf === butForDate && datePrecision(record) === 'day';
+    fresh = fresh.filter((record) => isExempt(record) || !byKey.get(keyOf(record))?.pop());
     unclaimed = [...byKey.values()].flat();
   }
   return fresh;

@@ -9,6 +9,7 @@ import {
 import { unitNamedIn } from './columns.ts';
 import { dependsOnOrder, possibleOrders, readDate, withFavoredOrder } from './dates.ts';
 import { quoted, Unreadable, type Entry, type HistorySheet, type Problem } from './entries.ts';
+import { marksNamedIn } from './estimates-column.ts';
 import { costReader, readOdometerCell } from './figures.ts';
 import { dateOrderQuestion, odometerQuestion, vehicleQuestion, type Answers, type Question } from './questions.ts';
 import { serviceMatcher, servicesIn, type MatchedServices } from './services.ts';
@@ -37,6 +38,7 @@ const LONGEST_SERVICE_TEXT = 4_000;
 const GENERAL_VISIT = /^([\d,.]+ ?k?( ?(mi|miles?|km))? |routine |scheduled |annual |dealer )?(service|maintenance)$/i;
 const FIELD_NAMES: Record<string, string> = {
   odometer: 'The odometer is out of range.',
+  estimatedOdometer: 'The odometer is out of range.',
   costCents: 'The cost is too high.',
   notes: 'The description and notes are too long.',
   performedBy: "The shop's name is too long.",
@@ -121,6 +123,7 @@ export function previewHistory(sheet: HistorySheet, context: ReadingContext, ans
       ...readWork(entry, sheet.isOwnExport ?? false, matchServices),
       costCents: readCost(entry),
       performedBy: entry.shop,
+      ...marksNamedIn(entry.estimates ?? '', date, written),
     });
     if (error) {
       const { path, message } = error.issues[0]!;

@@ -1,4 +1,4 @@
-import { addDays, recordEntity, SERVICE_TYPE_LABELS, type Fields } from '@companion/domain';
+import { addDays, formatRecordMileage, recordEntity, SERVICE_TYPE_LABELS, type Fields } from '@companion/domain';
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
@@ -28,7 +28,7 @@ const awkward = fc
   .array(fc.constantFrom(...'=+-@\'",;| \t\né🚗', ', ', 'oil', 'Total', '\n## Service\n', '\u00a0'), { maxLength: 4 })
   .map((parts) => parts.join(''));
 const ownService = awkward.map((name) => `${name}x`.trim());
-const anyRecord = fc.record({
+const exactRecord = fc.record({
   date: fc.integer({ min: -5_000, max: 0 }).map((days) => addDays(TEST_DAY, days)),
   odometer: fc.integer({ min: 0, max: 999_999 }),
   odometerUnit: fc.constantFrom('mi', 'km'),
@@ -41,6 +41,13 @@ const anyRecord = fc.record({
   performedBy: awkward,
   source: fc.constant('user'),
 }) as fc.Arbitrary<Fields<'record'>>;
+const anyRecord = fc
+  .tuple(exactRecord, fc.constantFrom('', 'estimatedDate', 'monthOnlyDate'), fc.boolean())
+  .map(([record, dateMark, isGuessed]) => ({
+    ...record,
+    ...(dateMark && { [dateMark]: record.date }),
+    estimatedOdometer: isGuessed ? record.odometer : null,
+  }));
 
 it.each([
   ['Pacific/Honolulu', 10],
@@ -99,4 +106,47 @@ it("prints the owner's text as text, and costs and notes only on request", async
   expect(full).not.toMatch(/<(i|u|script)>/);
   for (const text of ['10,000 mi', '$64.99', 'script', garage.vehicle.vin]) expect(full).toContain(text);
   expect(historyHtml({ ...history, withCosts: false, withNotes: false })).not.toMatch(/\$|script|Cost|Daily/);
+});
+
+const guessed = { date: '2025-03-01', estimatedDate: '2025-03-01', estimatedOdometer: 20_000 };
+const exported = async () => new TextDecoder().decode(historyCsv(garage.vehicle.vin, await saved()));
+
+it('marks estimates in the CSV and the PDF', async () => {
+  await garage.addRecord(20_000, guessed);
+  await garage.addRecord(25_040, { date: '2025-09-01', monthOnlyDate: '2025-09-01' });
+  await garage.addRecord(29_000);
+  const lastCells = (await exported()).trim().split('\r\n');
+  expect(lastCells.map((line) => line.split(',').at(-1))).toEqual(['Estimated values', 'date and odometer', 'day', '']);
+  const odometer = { value: 29_700, unit: 'mi', date: TEST_DAY } as const;
+  const history = { vehicle: garage.vehicle, odometer, records: await saved(), today: TEST_DAY };
+  const page = historyHtml({ ...history, withCosts: false, withNotes: false });
+  for (const text of ['about Mar 2025 to ', 'about 20,000 mi', '>Sep 2025<', '>25,040 mi<', 'is an estimate'])
+    expect(page).toContain(text);
+});
+
+it.each([[{ date: '2025-02-11' }], [{ odometer: 20_412 }]])(
+  'does not import an estimate again after %o replaced it',
+  async (real) => {
+    await garage.addRecord(20_000, guessed);
+    const [file, [record]] = [await exported(), await saved()];
+    await garage.phone.store.edit((editor) => editor.update('record', record!.id, real));
+    expect(await plan(file)).toMatchObject({ records: [], alreadyThere: 1 });
+  },
+);
+
+it('reads an export with no column of estimates, and leaves other columns about estimates alone', async () => {
+  const own = 'Date,Odometer,Odometer unit,Service types,Cost,Performed by,Notes,Source,VIN';
+  const files = [`${own}\n2025-03-01,0,mi,Wax,,,,user,`, 'Date,Miles,Service,Estimated\n2025-03-01,100,Wax,odometer'];
+  for (const file of files) {
+    expect(await plan(file)).toMatchObject({ records: [{ estimatedOdometer: null }], questions: [], problems: [] });
+  }
+});
+
+it('takes a figure corrected in the preview as exact, and refuses a mark that it cannot read', async () => {
+  const file = 'Date,Miles,Service,Estimated values\n2025-03-01,100,Wax,Odometer\n2025-04-01,200,Wax,yes';
+  const { records, problems } = await plan(file, { odometers: { 2: 140 } });
+  expect(records.map((record) => formatRecordMileage(record, 'mi'))).toEqual(['140 mi']);
+  expect(problems).toEqual([
+    { line: 3, message: '"Estimated values" holds "yes". Write date, day or odometer, or leave it empty.' },
+  ]);
 });

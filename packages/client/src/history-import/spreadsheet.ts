@@ -82,6 +82,7 @@ export function readSpreadsheet(table: Table): HistorySheet {
       notes: [...(isOverruled ? all('category') : []), ...all('notes')].join('\n'),
       shop: one('shop'),
       vehicle: one('vehicle'),
+      estimates: one('estimates'),
     });
   }
 

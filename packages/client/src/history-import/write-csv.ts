@@ -1,6 +1,8 @@
 import { serviceTypeLabel, serviceTypeNamed, type Fields } from '@companion/domain';
 import Papa from 'papaparse';
+import { ESTIMATES_HEADING, estimatesCell } from './estimates-column.ts';
 
+/** Every export has had these, so they tell this app's files from others. */
 const HEADINGS = [
   'Date',
   'Odometer',
@@ -50,6 +52,8 @@ export function historyCsv(vin: string, records: readonly Fields<'record'>[]): U
     record.notes,
     record.source,
     vin,
+    estimatesCell(record),
   ]);
-  return new TextEncoder().encode(`\ufeff${Papa.unparse([HEADINGS, ...rows], { escapeFormulae: NEEDS_GUARD })}\r\n`);
+  const table = [[...HEADINGS, ESTIMATES_HEADING], ...rows];
+  return new TextEncoder().encode(`\ufeff${Papa.unparse(table, { escapeFormulae: NEEDS_GUARD })}\r\n`);
 }

@@ -1,10 +1,13 @@
 import {
+  datePrecision,
   describeVehicle,
   formatCents,
   formatCount,
   formatDay,
   formatMileage,
-  odometerIn,
+  formatRecordDate,
+  formatRecordMileage,
+  isEstimated,
   printedDocument,
   printFacts,
   printHeading,
@@ -29,7 +32,7 @@ export interface PrintedHistory {
   withNotes: boolean;
 }
 
-const WIDTHS = { date: 76, odometer: 72, cost: 72 };
+const WIDTHS = { date: 84, odometer: 92, cost: 72 };
 const NOTE_LINES_PER_ROW = 10;
 
 function recordRows({ records, odometer: { unit }, withCosts, withNotes }: PrintedHistory): PrintBlock[] {
@@ -47,7 +50,7 @@ function recordRows({ records, odometer: { unit }, withCosts, withNotes }: Print
     const note = [by, lines.join(lines.length > NOTE_LINES_PER_ROW ? ' · ' : '\n')].filter(Boolean).join('\n');
     const work: PrintCell = { text: record.serviceTypes.map(serviceTypeLabel).join(', '), look: 'strong', note };
     const cost = record.costCents === null ? '–' : formatCents(record.costCents);
-    return printRow(cells(formatDay(record.date), formatMileage(odometerIn(unit, record), unit), work, cost), header);
+    return printRow(cells(formatRecordDate(record), formatRecordMileage(record, unit), work, cost), header);
   });
   return [header, ...rows];
 }
@@ -61,19 +64,21 @@ export function historyHtml(history: PrintedHistory): string {
   const costs = records.flatMap(({ costCents }) => costCents ?? []);
   const total = formatCents(costs.reduce((sum, cents) => sum + cents, 0));
   const uncosted = records.length - costs.length;
+  const hasEstimates = records.some((record) => isEstimated(record) || datePrecision(record) === 'estimate');
   return printedDocument(`Service history · ${name} · ${vehicle.vin}`, [
     printTitle('Service history', `${name} · Prepared on ${formatDay(today)}`),
     ...printFacts('Summary', {
       VIN: vehicle.vin,
       Odometer: odometer.date && `${formatMileage(odometer.value, odometer.unit)} on ${formatDay(odometer.date)}`,
       Records: formatCount(records.length),
-      Period: newest && oldest && [...new Set([oldest.date, newest.date])].map(formatDay).join(' to '),
+      Period: newest && oldest && [...new Set([oldest, newest].map(formatRecordDate))].join(' to '),
       'Total cost':
         withCosts && costs.length > 0
           ? `${total}${uncosted > 0 ? ` (${formatCount(uncosted)} with no cost given)` : ''}`
           : null,
     }),
     printParagraph('The owner kept these records, except for any marked "Recorded by the dealer".'),
+    ...(hasEstimates ? [printParagraph('A date or odometer marked "about" is an estimate.')] : []),
     printHeading('Records, newest first'),
     ...recordRows({ ...history, records }),
   ]);

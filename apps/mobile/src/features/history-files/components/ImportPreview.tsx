@@ -1,5 +1,5 @@
 import type { ImportPlan, PlannedRecord, Problem } from '@companion/client/history-import';
-import { formatCents, formatDay, formatMileage, serviceTypeLabel } from '@companion/domain';
+import { formatCents, formatRecordDate, formatRecordMileage, serviceTypeLabel } from '@companion/domain';
 import { Card, ListRow, Notice, Pill, SectionHeading, Text, useAnnouncement } from '@companion/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -63,7 +63,7 @@ export function RecordList({ records, onOpen }: RecordsProps): ReactNode {
           <ListRow
             key={record.line}
             title={record.serviceTypes.map(serviceTypeLabel).join(', ')}
-            detail={[formatDay(record.date), formatMileage(record.odometer, record.odometerUnit), record.performedBy]
+            detail={[formatRecordDate(record), formatRecordMileage(record, record.odometerUnit), record.performedBy]
               .filter(Boolean)
               .join(' · ')}
             value={record.costCents === null ? undefined : formatCents(record.costCents)}

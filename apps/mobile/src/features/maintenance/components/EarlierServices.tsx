@@ -1,5 +1,5 @@
 import { readHistoryPage } from '@companion/client';
-import { formatDay, formatMileage, odometerIn, type ScheduleItem } from '@companion/domain';
+import { capitalized, formatRecordDate, formatRecordMileage, type ScheduleItem } from '@companion/domain';
 import { ListRow, RowGroup, SectionHeading } from '@companion/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -26,8 +26,8 @@ export function EarlierServices({ vehicleId, item }: { vehicleId: string; item: 
         {earlier.map((record) => (
           <ListRow
             key={record.id}
-            title={formatDay(record.date)}
-            detail={[formatMileage(odometerIn(unit, record), unit), record.performedBy].filter(Boolean).join(' · ')}
+            title={capitalized(formatRecordDate(record))}
+            detail={[formatRecordMileage(record, unit), record.performedBy].filter(Boolean).join(' · ')}
             value={describeCost(record.costCents)}
             onPress={() => router.push(routes.record(vehicleId, { recordId: record.id }))}
           />

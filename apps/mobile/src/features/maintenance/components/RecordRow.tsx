@@ -1,5 +1,5 @@
 import type { HistoryRecord } from '@companion/client';
-import { formatDay, formatMileage, odometerIn, serviceTypeLabel } from '@companion/domain';
+import { capitalized, formatRecordDate, formatRecordMileage, serviceTypeLabel } from '@companion/domain';
 import { Card, IconCircle, Pill, spoken, Text } from '@companion/ui';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -18,7 +18,7 @@ function Row({ vehicle, record }: { vehicle: OwnedVehicle; record: HistoryRecord
   const unit = vehicle.odometerUnit;
   const services = record.serviceTypes.map(serviceTypeLabel).join(', ');
   const cost = describeCost(record.costCents);
-  const when = `${formatDay(record.date)} · ${formatMileage(odometerIn(unit, record), unit)}`;
+  const when = capitalized(`${formatRecordDate(record)} · ${formatRecordMileage(record, unit)}`);
   const details = [record.performedBy, record.notes].filter(Boolean).join(' · ');
   const source = record.source === 'dealer' ? FROM_DEALER : undefined;
   const receipts = record.receipts > 0 ? counted(record.receipts, 'receipt') : undefined;
