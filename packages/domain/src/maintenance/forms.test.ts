@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { intervalFormSchema, recordFormSchema } from './forms.ts';
 import { serviceTypeNamed } from './service-types.ts';
 
-const typed = { date: '2026-03-01', odometer: '30,100', serviceTypes: ['oil_change'], performedBy: '', notes: '' };
+const when = { dateKind: 'day', date: '2026-03-01', month: '2025-06-01', odometer: '30,100' };
+const typed = { ...when, serviceTypes: ['oil_change'], performedBy: '', notes: '' };
 const parseRecord = (more) => recordFormSchema('2026-03-01').safeParse({ ...typed, costCents: '', ...more });
 const complaints = ({ error }) => error.issues.map(({ path, message }) => `${path}: ${message}`);
 
@@ -18,7 +19,10 @@ describe('the record form', () => {
   ])('reads the cost "%s" as %s', (costCents, cents) => expect(parseRecord({ costCents }).data.costCents).toBe(cents));
 
   it.each([
-    [{ date: '' }, 'date: Choose the date.'],
+    [{ date: '', odometer: ' ' }, 'odometer: Give the odometer or a date. One is enough.'],
+    [{ dateKind: 'unknown', odometer: '' }, 'odometer: Give the odometer or a date. One is enough.'],
+    [{ date: '', odometer: 'many' }, 'odometer: Enter a number from 0 to 999,999.'],
+    [{ dateKind: 'month', month: '2026-04-01' }, 'month: Choose today or an earlier date.'],
     [{ date: '2026-03-02' }, 'date: Choose today or an earlier date.'],
     [{ costCents: 'free' }, 'costCents: Enter an amount, such as 64.99.'],
     [{ costCents: '-5' }, 'costCents: Enter an amount, such as 64.99.'],
@@ -26,6 +30,25 @@ describe('the record form', () => {
     [{ serviceTypes: [] }, 'serviceTypes: Choose at least one service.'],
     [{ notes: 'x'.repeat(1001) }, 'notes: Use 1,000 characters or fewer.'],
   ])('refuses bad input %#', (more, complaint) => expect(complaints(parseRecord(more))).toEqual([complaint]));
+
+  it('names every bad field at once', () => {
+    expect(complaints(parseRecord({ date: '', odometer: '', serviceTypes: [] }))).toHaveLength(2);
+  });
+
+  it.each([
+    [{ odometer: '' }, { date: '2026-03-01', isMonthOnly: false, odometer: null }],
+    [{ dateKind: 'month' }, { date: '2025-06-01', isMonthOnly: true, odometer: 30_100 }],
+    [
+      { dateKind: 'month', month: '' },
+      { date: null, isMonthOnly: false, odometer: 30_100 },
+    ],
+    [
+      { dateKind: 'unknown', date: '2099-01-01' },
+      { date: null, isMonthOnly: false, odometer: 30_100 },
+    ],
+  ])('takes only what is in view %#', (more, remembered) => {
+    expect(parseRecord(more).data.remembered).toEqual(remembered);
+  });
 });
 
 describe('the interval form', () => {

@@ -1,3 +1,4 @@
+export * from './catch-up.ts';
 export * from './endpoints.ts';
 export * from './entities.ts';
 export * from './estimates.ts';
@@ -7,4 +8,5 @@ export * from './general-schedule.ts';
 export * from './reminders.ts';
 export * from './schedule-rules.ts';
 export * from './schedule.ts';
+export * from './service-moment.ts';
 export * from './service-types.ts';

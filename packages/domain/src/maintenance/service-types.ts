@@ -37,10 +37,12 @@ export const MAX_SERVICE_NAME = 60;
 
 export const serviceTypeSchema = textOfAtMost(MAX_SERVICE_NAME).trim().min(1, 'Name the service.');
 
+export const MAX_RECORD_SERVICES = 30;
+
 export const serviceListSchema = z
   .array(serviceTypeSchema)
   .min(1, 'Choose at least one service.')
-  .max(30, 'Choose 30 or fewer.');
+  .max(MAX_RECORD_SERVICES, `Choose ${MAX_RECORD_SERVICES} or fewer.`);
 
 const fixedByKey = new Map(
   Object.keys(SERVICE_TYPE_LABELS).map((type) => [serviceKey(type), type as FixedServiceType]),

@@ -1,5 +1,15 @@
-import { readOdometer } from '@companion/client';
-import { changedFields, type CurrentOdometer, type OwnerRow, type RecordFormValues } from '@companion/domain';
+import { readKnownPast, readOdometer } from '@companion/client';
+import {
+  changedFields,
+  completeMoment,
+  revisedMoment,
+  type CurrentOdometer,
+  type KnownPast,
+  type Remembered,
+  type ServiceMoment,
+  type OwnerRow,
+  type RecordFormValues,
+} from '@companion/domain';
 import { askToConfirm, showToast } from '@companion/ui';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { haptics } from '@/device/haptics';
@@ -18,6 +28,7 @@ export interface OpenedRecord {
   receipts: OwnerRow<'receiptPhoto'>[];
   /** As it would be without this record. */
   odometer: CurrentOdometer;
+  past: KnownPast;
 }
 
 export function useOpenedRecord(vehicle: OwnedVehicle, recordId = ''): UseQueryResult<OpenedRecord> {
@@ -25,21 +36,33 @@ export function useOpenedRecord(vehicle: OwnedVehicle, recordId = ''): UseQueryR
     key: ['record', vehicle.id, vehicle.odometerUnit, recordId],
     watch: ['record', 'reading', 'receiptPhoto'],
     async read(store) {
-      const [record, receipts, odometer] = await Promise.all([
+      const [record, receipts, odometer, past] = await Promise.all([
         store.get('record', recordId),
         store.list('receiptPhoto', recordId),
         readOdometer(store, vehicle, recordId),
+        readKnownPast(store, vehicle, recordId),
       ]);
       receipts.sort((a, b) => a.takenAt.localeCompare(b.takenAt));
-      return { record: record?.parentId === vehicle.id ? record : null, receipts, odometer };
+      return { record: record?.parentId === vehicle.id ? record : null, receipts, odometer, past };
     },
   });
 }
 
+/** The date and the odometer that the form would save, estimates included. */
+export function momentToSave({ record, past }: OpenedRecord, given: Remembered): ServiceMoment | null {
+  return record ? revisedMoment(record, given, past) : completeMoment(given, past);
+}
+
+/** A value goes with its mark and its unit, whatever another phone has made of those meanwhile. */
+function momentChanges(before: ServiceMoment, after: ServiceMoment): Partial<ServiceMoment> {
+  const { date, estimatedDate, monthOnlyDate, ...figure } = after;
+  const halves = [{ date, estimatedDate, monthOnlyDate }, figure];
+  return Object.assign({}, ...halves.filter((half) => Object.keys(changedFields(before, half)).length > 0));
+}
+
 interface RecordEdit {
   id: string;
-  /** What the form opened with; null for a new record. */
-  before: RecordFormValues | null;
+  opened: OpenedRecord;
   values: RecordFormValues;
   receipts: ReceiptChanges;
 }
@@ -49,16 +72,18 @@ export function useSaveRecord(vehicle: OwnedVehicle): UseMutationResult<boolean,
   const { store } = useAccount();
   const untilHistoryIsRead = useHistoryCatchUp(vehicle.id);
   return useMutation({
-    async mutationFn({ id, before, values, receipts }) {
-      const changed = changedFields(before ?? {}, values);
-      const hasNewFigure = 'odometer' in changed;
-      const { odometerUnit } = vehicle;
-      const checked = { ...values, odometerUnit, id };
-      if ((hasNewFigure || 'date' in changed) && !(await confirmRecord(store, vehicle, checked))) return false;
+    async mutationFn({ id, opened, values: { remembered, ...work }, receipts }) {
+      const { record } = opened;
+      const moment = momentToSave(opened, remembered);
+      if (!moment) throw new Error('Give the odometer or a date.');
+      const changes = record ? momentChanges(record, moment) : moment;
+      const isMoved = Object.keys(changes).length > 0;
+      if (isMoved && !(await confirmRecord(store, vehicle, { ...moment, id }))) return false;
 
       await store.withNewFiles(new Map(receipts.added.map((photo) => [photo.id, photo.bytes])), async (editor) => {
-        if (before) await editor.update('record', id, hasNewFigure ? { ...changed, odometerUnit } : changed);
-        else await editor.create('record', vehicle.id, { ...values, odometerUnit }, id);
+        if (record)
+          await editor.update('record', id, { ...changedFields(record, work), ...changes });
+        else await editor.create('record', vehicle.id, { ...work, ...moment }, id);
         for (const photoId of receipts.removedIds) await editor.remove(photoId);
         for (const photo of receipts.added) await editor.create('receiptPhoto', id, photo.fields, photo.id);
       });

@@ -100,3 +100,74 @@ test("a dealer's record can be read and not changed", async () => {
   await screen.findByText('Kept by the dealer');
   expect(screen.queryByRole('button', { name: /^(Save|Delete)$/ })).toBeNull();
 });
+
+const LAST_YEAR = new Date().getFullYear() - 1;
+
+test('a month alone is enough, and its estimate stays one until the real figure is typed', async () => {
+  const id = await ownerWithVehicle();
+  await launchApp(`/vehicle/${id}/maintenance?tab=history`);
+  await press('Add first record');
+  await press('Oil change', 'checkbox');
+  await press('Month', 'radio');
+  await press('Save');
+  await screen.findByText('Give the odometer or a date. One is enough.');
+  await press('Month, Choose a month');
+  await press('Earlier year');
+  await press(`Jun ${LAST_YEAR}`, 'radio');
+  const [guess] = /about [\d,]+ mi/.exec((await screen.findByText(/saved as an estimate: about/)).props.children);
+  await press('Save');
+
+  await press(`Oil change, Jun ${LAST_YEAR} · ${guess}`);
+  expect(await screen.findByLabelText('Odometer')).toHaveDisplayValue('');
+  await fillIn('Cost', '40');
+  await press('Save');
+  await press(`Oil change, $40.00, Jun ${LAST_YEAR} · ${guess}`);
+  await fillIn('Odometer', guess.replace(/\D/g, ''));
+  await press('Save');
+  await findButton(`Oil change, $40.00, Jun ${LAST_YEAR} · ${guess.replace('about ', '')}`);
+  await waitFor(() =>
+    expect(onServer(id)).toMatchObject([{ estimatedOdometer: null, monthOnlyDate: `${LAST_YEAR}-06-01` }]),
+  );
+});
+
+test('an odometer alone gets an estimated date, which follows it and gives way to the real one', async () => {
+  const id = await ownerWithVehicle();
+  await addElsewhere(id, { date: '2020-01-01', odometer: 10_000, serviceTypes: ['tires'] });
+  await addElsewhere(id, { date: '2022-01-01', odometer: 20_000, serviceTypes: ['tires'] });
+  await launchApp(`/vehicle/${id}/maintenance?tab=history`);
+  await press('Add record');
+  await press("Don't know", 'radio');
+  await fillIn('Odometer', '15200');
+  await screen.findByText('About Jan 2021, as an estimate');
+  await press('Oil change', 'checkbox');
+  await press('Save');
+  await press('Oil change, About Jan 2021 · 15,200 mi');
+  await fillIn('Odometer', '17700');
+  await press('Save');
+  await press('Oil change, About Jul 2021 · 17,700 mi');
+  await press('Exact day', 'radio');
+  await press('Date, Not set');
+  await phone.datePicker.choose('2021-08-09');
+  await press('Save');
+  await findButton('Oil change, Aug 9, 2021 · 17,700 mi');
+});
+
+test('"Save and add another" gives an empty form that knows the record before it', async () => {
+  const id = await ownerWithVehicle();
+  await launchApp(`/vehicle/${id}/maintenance?tab=history`);
+  await press('Add first record');
+  await fillIn('Odometer', '29900');
+  await fillIn('Cost', '40');
+  await press('Oil change', 'checkbox');
+  await press('Save and add another');
+  await screen.findByText(/^Latest: 29,900 mi/);
+  expect(screen.getByLabelText('Cost')).toHaveDisplayValue('');
+  await press('Date, Not set');
+  await phone.datePicker.choose('2024-09-08');
+  await press('Tire rotation', 'checkbox');
+  await press('Save and add another');
+  await findButton('Date, Not set');
+  await press('Close');
+  await findButton(/^Tire rotation, Sep 8, 2024 · about [\d,]+ mi$/);
+  await waitFor(() => expect(onServer(id)).toHaveLength(2));
+});

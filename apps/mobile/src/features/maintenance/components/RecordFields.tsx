@@ -1,18 +1,9 @@
-import {
-  formatMileage,
-  readWholeDistance,
-  type CalendarDay,
-  type CurrentOdometer,
-  type RecordFormValues,
-  type TypedRecord,
-} from '@companion/domain';
+import type { RecordFormValues, TypedRecord } from '@companion/domain';
 import { Chip, FormTextField } from '@companion/ui';
 import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import type { ReactNode } from 'react';
-import { Controller, useController, useWatch, type Control } from 'react-hook-form';
+import { Controller, useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-import { DayPicker } from '@/device/date-picker';
-import { latestReadingHint, OdometerField } from '@/shared/OdometerField';
 import type { OwnedVehicle } from '@/shared/queries';
 import { useKnownServices, useRecentShops } from '../queries';
 import { ServicesField } from './ServicesField';
@@ -20,21 +11,6 @@ import { ServicesField } from './ServicesField';
 const MOST_SHOPS = 3;
 
 type FieldProps = { control: Control<TypedRecord, unknown, RecordFormValues> };
-
-/** A figure under the latest is allowed without a question, but says that the odometer will stay. */
-function RecordOdometerField({ control, latest }: FieldProps & { latest: CurrentOdometer }): ReactNode {
-  const typed = readWholeDistance(useWatch({ control, name: 'odometer' }));
-  const figure = formatMileage(latest.value, latest.unit);
-  const isLower = typed !== null && typed < latest.value;
-  return (
-    <OdometerField
-      selectTextOnFocus
-      control={control}
-      unit={latest.unit}
-      hint={isLower ? `Lower than the latest reading, so the odometer stays at ${figure}.` : latestReadingHint(latest)}
-    />
-  );
-}
 
 /** Offers the shops of earlier records, narrowed by what is typed. */
 function ShopField({ control }: FieldProps): ReactNode {
@@ -64,30 +40,14 @@ function ShopField({ control }: FieldProps): ReactNode {
 
 interface Props extends FieldProps {
   vehicle: OwnedVehicle;
-  latestDay: CalendarDay;
-  latest: CurrentOdometer;
   typedService: string;
   onTypedService: (name: string) => void;
 }
 
-export function RecordFields({ control, vehicle, latestDay, latest, typedService, onTypedService }: Props): ReactNode {
+export function RecordFields({ control, vehicle, typedService, onTypedService }: Props): ReactNode {
   const known = useKnownServices(vehicle);
   return (
     <>
-      <Controller
-        control={control}
-        name="date"
-        render={({ field, fieldState }) => (
-          <DayPicker
-            label="Date"
-            max={latestDay}
-            value={field.value || null}
-            error={fieldState.error?.message}
-            onChange={(day) => field.onChange(day ?? '')}
-          />
-        )}
-      />
-      <RecordOdometerField control={control} latest={latest} />
       <Controller
         control={control}
         name="serviceTypes"

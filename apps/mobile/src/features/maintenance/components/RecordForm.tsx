@@ -1,10 +1,10 @@
 import {
   daysBetween,
-  odometerIn,
   receiptPhotoEntity,
   recordFormSchema,
+  rememberedOf,
+  roughDayOf,
   type CalendarDay,
-  type RecordFormValues,
   type TypedRecord,
 } from '@companion/domain';
 import { Button, FlowShell, Text } from '@companion/ui';
@@ -12,6 +12,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { newId } from '@/device/ids';
 import { FailureNotice } from '@/shared/failures';
 import { PhotoField } from '@/shared/photos/PhotoField';
@@ -19,8 +20,9 @@ import type { OwnedVehicle } from '@/shared/queries';
 import { useLeaveGuard } from '@/shared/use-leave-guard';
 import { useToday } from '@/shared/use-today';
 import { useKnownServices } from '../queries';
-import { useDeleteRecord, useSaveRecord, type OpenedRecord } from '../record-edits';
+import { momentToSave, useDeleteRecord, useSaveRecord, type OpenedRecord } from '../record-edits';
 import { useReceiptDrafts } from '../use-receipt-drafts';
+import { MomentFields, typedMomentOf } from './MomentFields';
 import { RecordFields } from './RecordFields';
 import { withTypedService } from './ServicesField';
 
@@ -34,27 +36,28 @@ interface Props {
   opened: OpenedRecord;
   start: RecordStart;
   onClose: () => void;
+  /** Asks for an empty form in place of this one, whose record is saved. */
+  onAnother: () => void;
 }
 
 // An older reading is not today's, and saving it as such would put the next service too early.
 const FRESH_READING_DAYS = 7;
 
-function valuesOf({ record, odometer }: OpenedRecord): RecordFormValues | null {
-  return record && { ...record, odometer: odometerIn(odometer.unit, record) };
-}
-
 function firstTexts(opened: OpenedRecord, { serviceType, when }: RecordStart, today: CalendarDay): TypedRecord {
-  const values = valuesOf(opened);
-  if (values) {
-    const { date, odometer, serviceTypes, costCents, performedBy, notes } = values;
+  const { record } = opened;
+  if (record) {
+    const { serviceTypes, costCents, performedBy, notes } = record;
     const cost = costCents === null ? '' : (costCents / 100).toFixed(2);
-    return { date, odometer: String(odometer), serviceTypes, costCents: cost, performedBy, notes };
+    const moment = typedMomentOf(rememberedOf(record, opened.odometer.unit));
+    return { ...moment, serviceTypes, costCents: cost, performedBy, notes };
   }
   const { value, date: readOn } = opened.odometer;
   const isFresh = readOn !== null && daysBetween(readOn, today) <= FRESH_READING_DAYS;
   const isJustDone = serviceType !== undefined && when !== 'past';
   return {
+    dateKind: 'day',
     date: when === 'past' ? '' : today,
+    month: '',
     odometer: isJustDone && isFresh ? String(value) : '',
     serviceTypes: serviceType ? [serviceType] : [],
     costCents: '',
@@ -63,13 +66,13 @@ function firstTexts(opened: OpenedRecord, { serviceType, when }: RecordStart, to
   };
 }
 
-export function RecordForm({ vehicle, opened, start, onClose }: Props): ReactNode {
+export function RecordForm({ vehicle, opened, start, onClose, onAnother }: Props): ReactNode {
   const { record } = opened;
   const today = useToday();
   // After a flight west, a record may already be dated tomorrow.
   const latestDay = record && record.date > today ? record.date : today;
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(recordFormSchema(latestDay)),
+    resolver: zodResolver(recordFormSchema(latestDay, Boolean(record && roughDayOf(record)))),
     defaultValues: firstTexts(opened, start, today),
   });
   // One id for every try, so that a second press of Save cannot make a second record.
@@ -88,14 +91,16 @@ export function RecordForm({ vehicle, opened, start, onClose }: Props): ReactNod
     onClose();
   }
 
-  function submit(): Promise<void> {
+  function submit(next: 'close' | 'another'): Promise<void> {
     if (typedService) {
       setValue('serviceTypes', withTypedService(getValues('serviceTypes'), typedService, known), { shouldDirty: true });
       setTypedService('');
     }
-    return handleSubmit((values) => save.mutate({ id, before: valuesOf(opened), values, receipts }, { onSuccess }))();
+    const onSaved = next === 'close' ? onSuccess : (done: boolean): void => (done ? onAnother() : undefined);
+    return handleSubmit((values) => save.mutate({ id, opened, values, receipts }, { onSuccess: onSaved }))();
   }
 
+  const isSaving = save.isPending || save.data;
   const footer = (
     <>
       <FailureNotice title="Couldn't save" error={save.error} />
@@ -104,7 +109,19 @@ export function RecordForm({ vehicle, opened, start, onClose }: Props): ReactNod
           Not saved yet. Check the marked fields.
         </Text>
       )}
-      <Button size="large" label="Save" busy={save.isPending || save.data} onPress={submit} />
+      <View className="flex-row flex-wrap gap-2">
+        {!record && (
+          <Button
+            size="large"
+            variant="secondary"
+            label="Save and add another"
+            className="grow"
+            disabled={isSaving}
+            onPress={() => submit('another')}
+          />
+        )}
+        <Button size="large" label="Save" className="grow" busy={isSaving} onPress={() => submit('close')} />
+      </View>
     </>
   );
   return (
@@ -114,14 +131,14 @@ export function RecordForm({ vehicle, opened, start, onClose }: Props): ReactNod
       onClose={onClose}
       footer={footer}
     >
-      <RecordFields
+      <MomentFields
         control={control}
-        vehicle={vehicle}
+        modelYear={vehicle.year}
         latestDay={latestDay}
         latest={opened.odometer}
-        typedService={typedService}
-        onTypedService={setTypedService}
+        complete={(given) => momentToSave(opened, given)}
       />
+      <RecordFields control={control} vehicle={vehicle} typedService={typedService} onTypedService={setTypedService} />
       <PhotoField
         label="Receipts"
         photos={receipts.shown}

@@ -16,10 +16,26 @@ function RecordOf({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const query = useOpenedRecord(vehicle, recordId);
   const [opened, setOpened] = useState(query.data);
   if (!opened && query.data) setOpened(query.data);
+  const [savedHere, setSavedHere] = useState(0);
   const close = (): void => goBack(routes.maintenance(vehicle.id, { tab: 'history' }));
 
+  async function startAnother(): Promise<void> {
+    // The record just saved counts for the next one's estimates and questions.
+    setOpened((await query.refetch()).data);
+    setSavedHere(savedHere + 1);
+  }
+
   if (opened && (!recordId || opened.record?.source === 'user')) {
-    return <RecordForm vehicle={vehicle} opened={opened} start={start} onClose={close} />;
+    return (
+      <RecordForm
+        key={savedHere}
+        vehicle={vehicle}
+        opened={opened}
+        start={savedHere > 0 ? { when: 'past' } : start}
+        onClose={close}
+        onAnother={() => void startAnother()}
+      />
+    );
   }
   return (
     <FlowShell title="Record" subtitle={vehicle.nickname} onClose={close}>
