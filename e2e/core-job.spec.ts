@@ -21,6 +21,7 @@ test('a new owner adds a vehicle, keeps it up with no signal, and finds it all o
   await expect(shown(page, '2016 Jeep Grand Cherokee')).toBeVisible();
   await field(page, 'Odometer').fill('29700');
   await button(page, 'Save').click();
+  await button(page, 'Skip for now').click();
   await button(page, /^Maintenance/).click();
   await addRecord(page, 'Oil change', '30100');
   await expect(button(page, /^Oil change/)).toContainText('Due at 35,100 mi');

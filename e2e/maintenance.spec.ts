@@ -99,7 +99,7 @@ test('a used car is asked for its records, and is never thousands of miles overd
   await screenshot(page, 'maintenance-item-no-record');
   await button(page, 'Add its last service').click();
   await button(page, 'Save').click();
-  await expect(shown(page, 'Choose the date.')).toBeVisible();
+  await expect(shown(page, 'Give the odometer or a date. One is enough.')).toBeVisible();
   await dateField(page).fill(daysAgo(-2));
   await field(page, 'Odometer').fill('94,000');
   await expect(shown(page, 'Choose today or an earlier date.')).toBeVisible();

@@ -1,7 +1,16 @@
 import type { CalendarDay } from '../basics/calendar-day.ts';
 import type { DistanceUnit } from '../basics/distance.ts';
+import { capitalized } from '../sync/field-labels.ts';
 import { isEstimated, odometerIn } from '../vehicles/odometer.ts';
-import { datePrecision, estimateDay, estimateOdometer, type EstimateMarks, type KnownPast } from './estimates.ts';
+import {
+  datePrecision,
+  estimateDay,
+  estimateOdometer,
+  formatRecordDate,
+  formatRecordMileage,
+  type EstimateMarks,
+  type KnownPast,
+} from './estimates.ts';
 
 /** When a service was done, as a record stores it. */
 export interface ServiceMoment extends Required<EstimateMarks> {
@@ -16,6 +25,11 @@ export interface Remembered {
   date: CalendarDay | null;
   isMonthOnly: boolean;
   odometer: number | null;
+}
+
+/** "Mar 3, 2026 · 93,040 mi" or "About Mar 2026 · about 93,000 mi". */
+export function describeMoment(moment: ServiceMoment, unit: DistanceUnit): string {
+  return `${capitalized(formatRecordDate(moment))} · ${formatRecordMileage(moment, unit)}`;
 }
 
 /** A record without its estimates. */

@@ -26,6 +26,7 @@ test('the scanner passes over other barcodes, takes the VIN once, and saving ope
   await fillIn('Odometer', '48,000');
   await press('Kilometers', 'radio');
   await press('Save');
+  await press('Skip for now');
   await screen.findByText('48,000 km');
   expect(vehicles()).toMatchObject([{ nickname: 'Grand Cherokee', odometerUnit: 'km' }]);
 });
@@ -56,6 +57,7 @@ test('a timeout offers Retry and keeps the form, and is never "Not supported"', 
 
   phone.backend.behave('answer');
   await press('Retry');
+  await press('Skip for now');
   await screen.findByText('96,000 mi');
   expect(vehicles()).toHaveLength(1);
 });
@@ -149,6 +151,7 @@ test('Retry after a lost reply offers the corrected form, unit included', async 
   await screen.findByText('Your earlier try reached the server, with other details.');
   await press('Use what I typed, Weekend · 48,000 km');
   await press('Yes, use 48,000 km');
+  await press('Skip for now');
   await expectHub('Weekend', '48,000 km');
 });
 
@@ -157,6 +160,7 @@ test('Retry after a lost reply asks nothing when the form is as it was', async (
   await saveAndLoseReply();
   await press('Retry');
   await screen.findByText('Added to your garage');
+  await press('Skip for now');
   await expectHub('Grand Cherokee', '48,000 mi');
 });
 

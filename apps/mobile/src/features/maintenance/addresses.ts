@@ -5,6 +5,7 @@ export const addresses = {
     pathname: '/vehicle/[id]/service',
     params: { id, serviceType },
   }),
+  catchUp: (id: string): Href => ({ pathname: '/vehicle/[id]/catch-up', params: { id } }),
   /** Without a service type it adds an item. */
   interval: (id: string, serviceType?: string): Href => ({
     pathname: '/vehicle/[id]/interval',

@@ -1,4 +1,6 @@
+export { openAddedVehicle } from './catch-up';
 export { MaintenanceBackground } from './components/MaintenanceBackground';
+export { CatchUpScreen } from './screens/CatchUpScreen';
 export { IntervalScreen } from './screens/IntervalScreen';
 export { MaintenanceScreen } from './screens/MaintenanceScreen';
 export { RecordScreen } from './screens/RecordScreen';

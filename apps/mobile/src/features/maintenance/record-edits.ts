@@ -81,8 +81,7 @@ export function useSaveRecord(vehicle: OwnedVehicle): UseMutationResult<boolean,
       if (isMoved && !(await confirmRecord(store, vehicle, { ...moment, id }))) return false;
 
       await store.withNewFiles(new Map(receipts.added.map((photo) => [photo.id, photo.bytes])), async (editor) => {
-        if (record)
-          await editor.update('record', id, { ...changedFields(record, work), ...changes });
+        if (record) await editor.update('record', id, { ...changedFields(record, work), ...changes });
         else await editor.create('record', vehicle.id, { ...work, ...moment }, id);
         for (const photoId of receipts.removedIds) await editor.remove(photoId);
         for (const photo of receipts.added) await editor.create('receiptPhoto', id, photo.fields, photo.id);

@@ -77,6 +77,7 @@ test('a form that needs the server keeps its text through a 401 and the sign-in'
   await screen.findByText("You're signed in now. Try again.");
   expect(screen.getByLabelText(/^Nickname/)).toHaveDisplayValue('Truck');
   await press(/^(Save|Retry)$/);
+  await press('Skip for now');
   await screen.findByRole('heading', { name: 'Truck' });
 });
 

@@ -5,7 +5,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useMakerProfile } from '@/shared/app-state';
+import { openAddedVehicle } from '@/features/maintenance';
+import { useAccount, useMakerProfile } from '@/shared/app-state';
 import { FailureNotice } from '@/shared/failures';
 import { useOwnedVehicles } from '@/shared/queries';
 import { goBack, routes } from '@/shared/routes';
@@ -21,6 +22,7 @@ import { useDecodedVin, useSaveNewVehicle } from '../queries';
 
 export function AddVehicleScreen(): ReactNode {
   const profile = useMakerProfile();
+  const { store } = useAccount();
   const [text, setText] = useState('');
   const { vin } = readTypedVin(text);
   const decoding = useDecodedVin(vin);
@@ -47,7 +49,8 @@ export function AddVehicleScreen(): ReactNode {
   const openHub = useEffectEvent((id: string) => {
     if (isPlainDuplicate) showToast(ALREADY_ADDED);
     release();
-    router.replace(routes.hub(id));
+    if (owned && isFromThisForm(owned)) void openAddedVehicle(store, owned);
+    else router.replace(routes.hub(id));
   });
   useEffect(() => {
     if (finishedId) openHub(finishedId);

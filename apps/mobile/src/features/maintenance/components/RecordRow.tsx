@@ -1,5 +1,5 @@
 import type { HistoryRecord } from '@companion/client';
-import { capitalized, formatRecordDate, formatRecordMileage, serviceTypeLabel } from '@companion/domain';
+import { describeMoment, serviceTypeLabel } from '@companion/domain';
 import { Card, IconCircle, Pill, spoken, Text } from '@companion/ui';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -15,10 +15,9 @@ import { serviceIcon } from '../service-icons';
 const FROM_DEALER = 'From the dealer';
 
 function Row({ vehicle, record }: { vehicle: OwnedVehicle; record: HistoryRecord }): ReactNode {
-  const unit = vehicle.odometerUnit;
   const services = record.serviceTypes.map(serviceTypeLabel).join(', ');
   const cost = describeCost(record.costCents);
-  const when = capitalized(`${formatRecordDate(record)} · ${formatRecordMileage(record, unit)}`);
+  const when = describeMoment(record, vehicle.odometerUnit);
   const details = [record.performedBy, record.notes].filter(Boolean).join(' · ');
   const source = record.source === 'dealer' ? FROM_DEALER : undefined;
   const receipts = record.receipts > 0 ? counted(record.receipts, 'receipt') : undefined;

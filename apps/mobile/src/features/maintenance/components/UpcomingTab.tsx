@@ -48,6 +48,11 @@ export function UpcomingTab({ vehicle, schedule }: { vehicle: OwnedVehicle; sche
       {unknown.length > 0 && (
         <>
           <SectionHeading title="No record yet" detail={NOT_KNOWN} />
+          <Button
+            variant="tinted"
+            label="Catch up in a minute"
+            onPress={() => router.push(addresses.catchUp(vehicle.id))}
+          />
           {rows(unknown)}
         </>
       )}
