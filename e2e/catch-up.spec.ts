@@ -30,7 +30,7 @@ test('a used car is caught up with no signal, and its estimates read "about"', a
   await chooseLastMarch(page);
   await expect(shown(page, /saved as an estimate: about [\d,]+ mi/)).toBeVisible();
   await screenshot(page, 'catch-up-typed');
-  await button(page, 'Done').click();
+  await button(page, 'Use this').click();
   await radio(page, 'Brake fluid: Date or mileage').click();
   await expect(button(page, new RegExp(`^${LAST_MARCH} · about`))).toBeVisible();
   await screenshot(page, 'catch-up-same-visit');

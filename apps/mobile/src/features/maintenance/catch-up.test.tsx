@@ -29,7 +29,8 @@ test('a used vehicle is asked about once added, with no signal, and then opens o
   await answer('Brake fluid: About a year ago');
   await answer("Coolant: Don't know");
   const save = await findButton('Save 3 services');
-  await Promise.all([fireEvent.press(save), fireEvent.press(save)]);
+  await fireEvent.press(save);
+  await fireEvent.press(save);
 
   await findButton('Edit vehicle');
   expect(screen.getByText('96,000 mi')).toBeOnTheScreen();
@@ -50,12 +51,12 @@ test('a typed mileage is checked, can be given to another service, and is not dr
   const id = await openCatchUp();
   await answer('Oil change: Date or mileage');
   await fillIn('Odometer', '945000');
-  await press('Done');
+  await press('Use this');
   await press('No, let me fix it');
   await fillIn('Odometer', '94500');
   await press('Close');
   await press('Keep editing');
-  await press('Done');
+  await press('Use this');
   await waitFor(() => expect(screen.queryByLabelText('Odometer')).toBeNull());
   await answer('Wiper blades: Date or mileage');
   await press(/^About \w+ \d+ · 94,500 mi$/);
@@ -69,7 +70,7 @@ test('a date before the vehicle was built is asked about', async () => {
   await answer('Coolant: Date or mileage');
   await press('Date, Not set');
   await phone.datePicker.choose('2006-05-04');
-  await press('Done');
+  await press('Use this');
   expect(await screen.findByText('Is May 4, 2006 right?')).toBeOnTheScreen();
 });
 

@@ -77,7 +77,7 @@ export function LastDoneSheet({
       subtitle="A month, a day or the mileage is enough."
       onClose={() => void close()}
       onClosed={onClosed}
-      footer={<Button size="large" label="Done" busy={checking.isPending} onPress={done} />}
+      footer={<Button size="large" label="Use this" busy={checking.isPending} onPress={done} />}
     >
       {others.size > 0 && (
         <Labelled label="At the same visit as another service">
