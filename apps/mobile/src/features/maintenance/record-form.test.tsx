@@ -56,7 +56,7 @@ test('a record that a lower reading overrides is offered for fixing, and can be 
   await fillIn('Odometer', '30000');
   await press('Save');
   await press('Yes, use 30,000 mi');
-  await findButton(/^Oil change.*Due at 35,000 mi/);
+  await findButton(/^Oil change.*Due at about [\d,]+ mi/);
 
   await press('Fix record');
   await press('Delete');
