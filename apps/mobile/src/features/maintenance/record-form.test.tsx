@@ -167,7 +167,9 @@ test('"Save and add another" gives an empty form that knows the record before it
   await press('Tire rotation', 'checkbox');
   await press('Save and add another');
   await findButton('Date, Not set');
-  await press('Close');
+  await press('Save and add another');
+  expect(screen.queryByText(/^Not saved yet/)).toBeNull();
+  await press('Save');
   await findButton(/^Tire rotation, Sep 8, 2024 · about [\d,]+ mi$/);
   await waitFor(() => expect(onServer(id)).toHaveLength(2));
 });

@@ -29,6 +29,8 @@ import { withTypedService } from './ServicesField';
 export interface RecordStart {
   serviceType?: string;
   when?: 'past';
+  /** The form before this one was just saved. */
+  isAnother?: boolean;
 }
 
 interface Props {
@@ -83,7 +85,8 @@ export function RecordForm({ vehicle, opened, start, onClose, onAnother }: Props
   const save = useSaveRecord(vehicle);
   const deletion = useDeleteRecord();
   const receiptEdits = receipts.added.length + receipts.removedIds.length;
-  const release = useLeaveGuard(formState.isDirty || typedService.trim() !== '' || receiptEdits > 0);
+  const isTouched = formState.isDirty || typedService.trim() !== '' || receiptEdits > 0;
+  const release = useLeaveGuard(isTouched);
 
   function onSuccess(done: boolean): void {
     if (!done) return;
@@ -91,7 +94,9 @@ export function RecordForm({ vehicle, opened, start, onClose, onAnother }: Props
     onClose();
   }
 
-  function submit(next: 'close' | 'another'): Promise<void> {
+  async function submit(next: 'close' | 'another'): Promise<void> {
+    // A second tap, or a Save with no more to add, must not look as if the last record had failed.
+    if (start.isAnother && !isTouched) return next === 'close' ? onClose() : undefined;
     if (typedService) {
       setValue('serviceTypes', withTypedService(getValues('serviceTypes'), typedService, known), { shouldDirty: true });
       setTypedService('');

@@ -31,7 +31,7 @@ function RecordOf({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
         key={savedHere}
         vehicle={vehicle}
         opened={opened}
-        start={savedHere > 0 ? { when: 'past' } : start}
+        start={savedHere > 0 ? { when: 'past', isAnother: true } : start}
         onClose={close}
         onAnother={() => void startAnother()}
       />
