@@ -104,7 +104,7 @@ export default function appConfig(): ExpoConfig {
   const config: ExpoConfig = {
     name: profile.brandName,
     slug: 'vehicle-companion',
-    version: '0.2.0',
+    version: '0.3.0',
     scheme: 'vehiclecompanion',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
