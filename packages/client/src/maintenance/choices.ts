@@ -1,4 +1,4 @@
-import type { ServiceInterval } from '@companion/domain';
+import { serviceKey, type ServiceInterval } from '@companion/domain';
 import type { VehicleKey } from '../garage/odometer.ts';
 import type { LocalStore } from '../store/local-store.ts';
 import { subjectRowId } from '../vehicles/index.ts';
@@ -16,12 +16,18 @@ export async function adjustScheduleItem(
   serviceType: string,
   { interval, enabled }: ScheduleAdjustment,
 ): Promise<void> {
-  const id = await subjectRowId(store.device, 'scheduleChoice', vehicle.id, { serviceType });
+  // Two vehicles that a restore merged bring their own rows, under other ids.
+  const choices = await store.list('scheduleChoice', vehicle.id);
+  const ids = choices
+    .filter((choice) => serviceKey(choice.serviceType) === serviceKey(serviceType))
+    .map(({ id }) => id);
+  if (ids.length === 0) ids.push(await subjectRowId(store.device, 'scheduleChoice', vehicle.id, { serviceType }));
   const intervalFields = interval !== undefined && {
     intervalDistance: interval?.distance ?? null,
     intervalUnit: vehicle.odometerUnit,
     intervalMonths: interval?.months ?? null,
   };
   const fields = { serviceType, enabled, ...intervalFields };
-  await store.edit((editor) => editor.create('scheduleChoice', vehicle.id, fields, id));
+  const rows = ids.map((id) => ({ id, fields }));
+  await store.edit((editor) => editor.createMany('scheduleChoice', vehicle.id, rows));
 }

@@ -121,6 +121,13 @@ describe('the schedule', () => {
 });
 
 describe('an adjusted item', () => {
+  it('follows an edit when its row has another id, as after a restore merged two vehicles', async () => {
+    const choice = { serviceType: 'oil_change', intervalDistance: 3_000 };
+    await store.edit((editor) => editor.create('scheduleChoice', vehicle.id, choice));
+    await adjustScheduleItem(store, vehicle, 'oil_change', { interval: { distance: 8_000, months: null } });
+    expect(await store.list('scheduleChoice')).toMatchObject([{ intervalDistance: 8_000 }]);
+  });
+
   it('is one row after two offline phones change it, and keeps both changes', async () => {
     const second = testPhone(garage.backend.transport, garage.token);
     garage.backend.behave('answer');
