@@ -29,7 +29,7 @@ test('an old reading is asked for with a forecast, and the list marks what does 
   await seedRow(page, 'reading', id, { ...entry(150, 26_200), overrides: [{ id: typo, odometer: 251_000 }] });
   await seedRow(page, 'reading', id, entry(45, 29_700));
   await page.goto('/');
-  await expect(shown(page, /Time for a new reading\. About 3\d,\d00 mi by now\?/)).toBeVisible();
+  await expect(shown(page, /Time for a new reading\.\sAbout 3\d,\d00 mi by now\?/)).toBeVisible();
   await screenshot(page, 'odometer-asked-for');
   await page.goto(`/vehicle/${id}/maintenance`);
   await expect(shown(page, /Time for a new reading/)).toBeVisible();

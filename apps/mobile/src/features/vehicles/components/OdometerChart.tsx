@@ -105,8 +105,8 @@ export function OdometerChart({ lines, unit }: { lines: LogLine[]; unit: Distanc
       {layout.strays.length > 0 && (
         <View className="flex-row items-center gap-2">
           <View className="size-2.5 rounded-full border-2 border-caution" />
-          <Text variant="caption" tone="secondary">
-            Not counted
+          <Text variant="caption" tone="secondary" className="shrink">
+            Not counted. Off the scale, it sits at the edge.
           </Text>
         </View>
       )}

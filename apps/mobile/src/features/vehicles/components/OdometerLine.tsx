@@ -16,7 +16,7 @@ function ReadingRequest({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const { isDue, forecast } = useReadingRequest(vehicle);
   const cramped = useCramped();
   if (!isDue) return null;
-  const guess = forecast === null ? '' : ` About ${formatMileage(forecast, vehicle.odometerUnit)} by now?`;
+  const guess = forecast === null ? '' : `\nAbout ${formatMileage(forecast, vehicle.odometerUnit)} by now?`;
   return (
     <View className="mb-2 flex-row items-center gap-2 rounded-control bg-caution-tint px-3 py-2">
       {!cramped && <Icon icon={Clock} tone="caution" size={16} />}
