@@ -28,7 +28,7 @@ test('a used car is caught up with no signal, and its estimates read "about"', a
   await radio(page, "Tire rotation: Don't know").click();
   await radio(page, 'Brake inspection: Date or mileage').click();
   await chooseLastMarch(page);
-  await expect(shown(page, /saved as an estimate: about [\d,]+ mi/)).toBeVisible();
+  await expect(shown(page, /saved as about [\d,]+ mi/)).toBeVisible();
   await screenshot(page, 'catch-up-typed');
   await button(page, 'Use this').click();
   await radio(page, 'Brake fluid: Date or mileage').click();

@@ -11,7 +11,11 @@ export function estimatesCell(record: Fields<'record'>): string {
 }
 
 export function marksNamedIn(cell: string, date: CalendarDay, odometer: number | null): EstimateMarks {
-  const words: string[] = cell.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
+  const words: string[] =
+    cell
+      .normalize('NFKC')
+      .toLowerCase()
+      .match(/[\p{L}\d]+/gu) ?? [];
   if (words.some((word) => !['date', 'day', 'odometer', 'and'].includes(word))) {
     throw new Unreadable(
       `${quoted(ESTIMATES_HEADING)} holds ${quoted(cell)}. Write date, day or odometer, or leave it empty.`,

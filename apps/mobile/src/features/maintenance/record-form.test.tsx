@@ -114,7 +114,7 @@ test('a month alone is enough, and its estimate stays one until the real figure 
   await press('Month, Choose a month');
   await press('Earlier year');
   await press(`Jun ${LAST_YEAR}`, 'radio');
-  const [guess] = /about [\d,]+ mi/.exec((await screen.findByText(/saved as an estimate: about/)).props.children);
+  const [guess] = /about [\d,]+ mi/.exec((await screen.findByText(/saved as about/)).props.children);
   await press('Save');
 
   await press(`Oil change, Jun ${LAST_YEAR} · ${guess}`);

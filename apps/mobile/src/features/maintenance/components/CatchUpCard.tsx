@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { serviceIcon } from '../service-icons';
 
 const ANSWERS = [
-  { value: 'lately', label: 'In the last 3 months' },
-  { value: 'yearAgo', label: 'About a year ago' },
-  { value: 'typed', label: 'Date or mileage' },
-  { value: 'unknown', label: "Don't know" },
+  { value: 'lately', lines: ['In the last', '3 months'] },
+  { value: 'yearAgo', lines: ['About a', 'year ago'] },
+  { value: 'typed', lines: ['Date or', 'mileage'] },
+  { value: 'unknown', lines: ["Don't", 'know'] },
 ] as const;
 
 export type AnswerKind = (typeof ANSWERS)[number]['value'];
@@ -45,15 +45,15 @@ export function CatchUpCard({ serviceType, answer, detail, onChoose }: Props): R
         aria-label={`${name} was last done`}
         className={classes('gap-1.5', !cramped && 'flex-row')}
       >
-        {ANSWERS.map(({ value, label }) => (
+        {ANSWERS.map(({ value, lines }) => (
           <Touchable
             key={value}
             role="radio"
-            label={`${name}: ${label}`}
+            label={`${name}: ${lines.join(' ')}`}
             aria-checked={value === chosen}
             onPress={() => onChoose(value)}
             className={classes(
-              'min-h-13 justify-center rounded-xl px-2 py-1.5',
+              'min-h-13 justify-center rounded-xl px-0.5 py-1.5',
               !cramped && 'flex-1',
               value === chosen ? 'bg-action' : 'bg-inset',
             )}
@@ -64,7 +64,7 @@ export function CatchUpCard({ serviceType, answer, detail, onChoose }: Props): R
               tone={value === chosen ? 'on-action' : 'ink'}
               className="text-center"
             >
-              {label}
+              {lines.join(cramped ? ' ' : '\n')}
             </Text>
           </Touchable>
         ))}

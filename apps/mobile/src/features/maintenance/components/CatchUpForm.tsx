@@ -76,7 +76,7 @@ export function CatchUpForm({ vehicle, schedule, past, onClose }: Props): ReactN
         </Text>
         <Text tone="secondary">
           {services.length > 0
-            ? 'A rough answer is enough, and you can leave any out. Estimates lean toward the earlier due date.'
+            ? 'A rough answer is enough. Estimates lean toward the earlier due date.'
             : 'The schedule knows when each service is due.'}
         </Text>
       </View>

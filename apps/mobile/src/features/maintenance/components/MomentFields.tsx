@@ -37,7 +37,7 @@ export function typedMomentOf({ date, isMonthOnly, odometer }: Remembered): Type
 /** A figure under the latest is allowed without a question, but says that the odometer will stay. */
 function odometerHint(moment: ServiceMoment | null, latest: CurrentOdometer): string | undefined {
   if (moment && isEstimated(moment)) {
-    return `Left empty, it is saved as an estimate: ${formatRecordMileage(moment, latest.unit)}.`;
+    return `If left empty, it is saved as ${formatRecordMileage(moment, latest.unit)}.`;
   }
   if (!moment || odometerIn(latest.unit, moment) >= latest.value) return latestReadingHint(latest);
   return `Lower than the latest reading, so the odometer stays at ${formatMileage(latest.value, latest.unit)}.`;
@@ -68,7 +68,7 @@ export function MomentFields<Values extends TypedMoment, Parsed>(props: Props<Va
   const given = momentFormSchema(latestDay, true).safeParse(typed).data?.remembered;
   const moment = given ? complete(given) : null;
   const guessedDate = moment && datePrecision(moment) === 'estimate' ? formatRecordDate(moment) : undefined;
-  const dateHint = guessedDate && `Left empty, it is saved as an estimate: ${guessedDate}.`;
+  const dateHint = guessedDate && `If left empty, it is saved as ${guessedDate}.`;
 
   return (
     <>

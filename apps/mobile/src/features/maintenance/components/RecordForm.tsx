@@ -7,7 +7,7 @@ import {
   type CalendarDay,
   type TypedRecord,
 } from '@companion/domain';
-import { Button, FlowShell, Text } from '@companion/ui';
+import { Button, FlowShell, Text, useCramped } from '@companion/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -71,6 +71,7 @@ function firstTexts(opened: OpenedRecord, { serviceType, when }: RecordStart, to
 export function RecordForm({ vehicle, opened, start, onClose, onAnother }: Props): ReactNode {
   const { record } = opened;
   const today = useToday();
+  const cramped = useCramped();
   // After a flight west, a record may already be dated tomorrow.
   const latestDay = record && record.date > today ? record.date : today;
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
@@ -106,6 +107,16 @@ export function RecordForm({ vehicle, opened, start, onClose, onAnother }: Props
   }
 
   const isSaving = save.isPending || save.data;
+  const saveAndAdd = !record && (
+    <Button
+      size="large"
+      variant="secondary"
+      label="Save and add another"
+      className={cramped ? undefined : 'grow'}
+      disabled={isSaving}
+      onPress={() => submit('another')}
+    />
+  );
   const footer = (
     <>
       <FailureNotice title="Couldn't save" error={save.error} />
@@ -115,16 +126,7 @@ export function RecordForm({ vehicle, opened, start, onClose, onAnother }: Props
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2">
-        {!record && (
-          <Button
-            size="large"
-            variant="secondary"
-            label="Save and add another"
-            className="grow"
-            disabled={isSaving}
-            onPress={() => submit('another')}
-          />
-        )}
+        {!cramped && saveAndAdd}
         <Button size="large" label="Save" className="grow" busy={isSaving} onPress={() => submit('close')} />
       </View>
     </>
@@ -151,6 +153,8 @@ export function RecordForm({ vehicle, opened, start, onClose, onAnother }: Props
         onAdd={receipts.add}
         onDelete={receipts.remove}
       />
+      {/* In large text, two buttons in the footer would leave the fields no room. */}
+      {cramped && saveAndAdd}
       <FailureNotice title="Couldn't delete" error={deletion.error} />
       {record && (
         <Button
