@@ -17,6 +17,7 @@ import { z } from 'zod';
 import {
   liveFamilies,
   putRows,
+  queueChanges,
   queueFiles,
   ROW_COLUMNS,
   toLocalRow,
@@ -151,6 +152,18 @@ async function addRows(editor: RowEditor, rows: LiveRow[]): Promise<void> {
   await queueFiles(editor.db, photoIds, 'upload');
 }
 
+/**
+ * Another phone may delete a parent that the target already had, and the server then drops the offers under it. An empty
+ * edit marks those rows as unsent work, which waits in "Not synced" instead.
+ */
+function markAsUnsent(editor: RowEditor, target: LocalStore, rows: LiveRow[]): Promise<void> {
+  const edits = rows.map(({ id, entity, parentId }) => ({ id: target.device.newId(), entity, rowId: id, parentId }));
+  return queueChanges(
+    editor.db,
+    edits.map((edit) => ({ ...edit, action: 'update', fields: {} })),
+  );
+}
+
 const receiptKey = (sourceId: string): string => `moved from ${sourceId}`;
 
 /** True from the moment that the target holds everything, so that a restart before the wipe copies nothing twice. */
@@ -192,6 +205,8 @@ export async function copyGarage(sourceId: string, source: LocalStore, target: L
       touched.add(row.entity);
     }
     await addRows(editor, added);
+    const adopted = added.filter(({ parentId }) => theirs.get(parentId ?? '')?.version);
+    await markAsUnsent(editor, target, adopted);
     for (const batch of inBatches(held)) await db.insertInto('notSynced').orIgnore().values(batch).execute();
     for (const batch of inBatches(values)) await db.insertInto('deviceValues').orIgnore().values(batch).execute();
     for (const topic of ['files', 'scheduleTemplate', ...values.map(({ ownerId }) => keptBy(ownerId))])

@@ -285,6 +285,21 @@ it.each([
   expect([await keeper.otherAccounts(), device.databases.has(oldId)]).toEqual([[], false]);
 });
 
+it('holds moved records whose vehicle another phone deleted before they were sent', async () => {
+  await addRecord(jeepId, 'Only copy');
+  await loseAccount();
+  await signUp();
+  const twinId = await addTestVehicle(view.account, { nickname: 'Twin' });
+  blocked = (name) => name === 'offerRows';
+  await keeper.moveOtherAccount(oldId);
+  const twin = { id: twinId, entity: 'vehicle', parentId: null };
+  await writeAccount(server.context, view.account.id, (writer) => writer.erase(twin));
+  blocked = () => false;
+  await settle();
+  const held = (await listNotSynced(view.account.store)).flatMap(({ rows }) => rows);
+  expect(held.map(({ fields }) => fields.notes)).toContain('Only copy');
+});
+
 it('offers a moved vehicle before an edit to it, though a slow sync was already under way', async () => {
   await addReceipt(await addRecord(jeepId, 'Moved'), 1);
   await loseAccount();
