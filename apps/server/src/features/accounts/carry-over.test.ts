@@ -122,6 +122,16 @@ describe('a restore', () => {
     expect((await owner.call('POST', '/sync', {})).json().rows[0]).toMatchObject({ entity: 'vehicle' });
   });
 
+  it('knows the tokens of accounts that were made or deleted on an empty database', async () => {
+    const [lost, fresh] = [await realServer(), await realServer()];
+    const [owner, leaver] = [await fresh.signUp(newTestAccount()), await fresh.signUp(newTestAccount())];
+    await leaver.call('DELETE', '/account');
+    await restoreBackup(fresh.context, await backUp(lost));
+    const after = await restarted(fresh);
+    const answers = await Promise.all([owner, leaver].map(({ token }) => detailsOf(after.withToken(token))));
+    expect(answers).toMatchObject([{ status: 401, type: 'about:blank' }, { status: 410 }]);
+  });
+
   it('goes ahead on an empty database, and takes nothing from one that is older than the backup', async () => {
     const [lost, fresh] = [await realServer(), await realServer()];
     const [account, deleted] = [newTestAccount(), newTestAccount()];

@@ -129,6 +129,6 @@ export async function carryAccounts({ db: replaced, settings, now }: ServerConte
     }
     for await (const credentials of inBatches(replaced, 'credentials')) await carryPasswords(trx, credentials, counts);
   });
-  if (await selectGuests(replaced).select('id').limit(1).executeTakeFirst()) await keepSigningKeys(replaced, restored);
+  await keepSigningKeys(replaced, restored);
   return { hadAccounts, counts: { ...counts, lostEmails: losers.size } };
 }
