@@ -82,15 +82,17 @@ export function createPasswords(context: ServerContext, mailer: Mailer): Passwor
       .executeTakeFirst();
   }
 
-  /** Success clears no count, or it would buy more guesses at the account that has the address now. */
-  async function signInByLostEmail(email: string, password: string): Promise<Owner | undefined> {
-    const candidates = await db
+  function earlierHolders(email: string): Promise<{ accountId: string; hash: string | null }[]> {
+    return db
       .selectFrom('users')
       .innerJoin('credentials', 'credentials.userId', 'users.id')
       .select(['users.id as accountId', 'password as hash'])
       .where('lostEmail', '=', email)
       .execute();
-    for (const { accountId, hash } of candidates) {
+  }
+
+  async function signInByLostEmail(email: string, password: string): Promise<Owner | undefined> {
+    for (const { accountId, hash } of await earlierHolders(email)) {
       if (!hash || !(await verifyPassword({ hash, password }))) continue;
       return { accountId, sessionId: await openSession(db, accountId, context.now()) };
     }
@@ -108,7 +110,8 @@ export function createPasswords(context: ServerContext, mailer: Mailer): Passwor
       // A reset that finished during the slow check of the old password could not end this session.
       if ((await storedHash(body.email)) !== checkedHash)
         return closeSession(db, owner.sessionId).then(() => undefined);
-      await forgetCounts(db, [body.email], 'passwordsPerEmail');
+      // Where accounts share the address, one's password must not buy more guesses at another's.
+      if ((await earlierHolders(body.email)).length === 0) await forgetCounts(db, [body.email], 'passwordsPerEmail');
       return owner;
     },
     async requestReset(email) {

@@ -314,3 +314,14 @@ describe('an account whose address was never confirmed', () => {
     expect(await askForReset(RIGHT)).toBeDefined();
   });
 });
+
+test("signing in to the account that took an address buys no more guesses at the earlier one's password", async () => {
+  const { server, account, unconfirmedOwner } = await setUp();
+  await unconfirmedOwner();
+  const taker = { ...account, password: 'the mailbox holder' };
+  await server.signUp(taker);
+  const guess = () => server.signIn({ ...account, password: 'a wrong guess' });
+  for (let count = 0; count < 8; count++) await expect(guess()).rejects.toThrow('400');
+  await server.signIn(taker);
+  await expect(guess()).rejects.toThrow('429');
+});
