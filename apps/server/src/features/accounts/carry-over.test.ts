@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { createApi } from '@companion/client';
 import { memoryDevice, steppedPhone, testVehicle } from '@companion/client/testing';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { newTestAccount, postForm } from '../../testing/index.ts';
+import { beginSignIn, newTestAccount, postForm } from '../../testing/index.ts';
 import { realProfile, serverForTest } from '../../testing/server-for-test.ts';
 import { restoreBackup, takeBackup } from '../backup/backups.ts';
 import { COMMAND } from '../sync/testing/server-process.ts';
@@ -120,6 +120,30 @@ describe('a restore', () => {
     const owner = await fresh.signIn(account);
     expect(await detailsOf(owner)).toEqual({ ...(await detailsOf(original)), emailConfirmed: false });
     expect((await owner.call('POST', '/sync', {})).json().rows[0]).toMatchObject({ entity: 'vehicle' });
+  });
+
+  it('asks which account, when the same email and password open the earlier one too', async () => {
+    const [lost, fresh] = [await realServer(), await realServer()];
+    const account = newTestAccount();
+    const original = await lost.signUp(account);
+    await original.call('POST', '/vehicles', testVehicle());
+    const successor = await fresh.signUp(account);
+    const ids = [(await detailsOf(successor)).id, (await detailsOf(original)).id];
+    await restoreBackup(fresh.context, await backUp(lost));
+
+    const { query, codeVerifier } = beginSignIn();
+    const { body: page } = await postForm(fresh.app, `/auth/sign-in${query}`, account);
+    expect(page).toMatch(/0 vehicles.*1 vehicle/s);
+    fresh.skipMinutes(10);
+    const opened = [];
+    for (const [, action] of page.replaceAll('&amp;', '&').matchAll(/action="([^"]+)"/g)) {
+      const readdressing = await postForm(fresh.app, action.replace('confirm-later', 'confirm-email'), account);
+      expect(readdressing.body).toContain('This page has expired');
+      const code = new URL((await postForm(fresh.app, action)).headers.location).searchParams.get('code');
+      const reply = await fresh.app.inject({ method: 'POST', url: '/api/auth/session', body: { code, codeVerifier } });
+      opened.push((await detailsOf(fresh.withToken(reply.json().token))).id);
+    }
+    expect(opened).toEqual(ids);
   });
 
   it('knows the tokens of accounts that were made or deleted on an empty database', async () => {

@@ -105,6 +105,12 @@ export function finishProof(db: Db, secret: string, sessionId: string, now: Date
   return changeProof(db, secret, { finished: 1, sessionId, name: null, passwordHash: null, tries: 0, expiresAt });
 }
 
+/** Keeps a session for the secret's holder to take, with no way to change its account's address. */
+export async function holdSession(context: ServerContext, secret: string, sessionId: string): Promise<void> {
+  await beginProof(context, secret, { sessionId, email: '' });
+  await changeProof(context.db, secret, { finished: 1 });
+}
+
 /** Gives the address to the proof's account, which a sign-up only now gets. */
 async function grantAddress(trx: Db, secret: string, proof: EmailProof, now: Date): Promise<string | undefined> {
   const { email, name, passwordHash } = proof;

@@ -13,6 +13,8 @@ import { closeSession, openSession, UNCLAIMED_SESSION_SECONDS } from './sessions
 export interface Passwords {
   hash(password: string): Promise<string>;
   signIn(details: { email: string; password: string }): Promise<Owner | undefined>;
+  /** After a sign-in: a session for each other account that once had the email, and has the same password. */
+  signInToOthers(details: { email: string; password: string }, accountId: string): Promise<Owner[]>;
   requestReset(email: string): Promise<void>;
   emailToReset(token: string): Promise<string | undefined>;
   reset(token: string, newPassword: string): Promise<boolean>;
@@ -91,12 +93,11 @@ export function createPasswords(context: ServerContext, mailer: Mailer): Passwor
       .execute();
   }
 
-  async function signInByLostEmail(email: string, password: string): Promise<Owner | undefined> {
+  async function* signInsByLostEmail(email: string, password: string, exceptId?: string): AsyncGenerator<Owner, void> {
     for (const { accountId, hash } of await earlierHolders(email)) {
-      if (!hash || !(await verifyPassword({ hash, password }))) continue;
-      return { accountId, sessionId: await openSession(db, accountId, context.now()) };
+      if (accountId === exceptId || !hash || !(await verifyPassword({ hash, password }))) continue;
+      yield { accountId, sessionId: await openSession(db, accountId, context.now()) };
     }
-    return undefined;
   }
 
   return {
@@ -106,13 +107,18 @@ export function createPasswords(context: ServerContext, mailer: Mailer): Passwor
       const checkedHash = await storedHash(body.email);
       const signedIn = await unless('INVALID_EMAIL_OR_PASSWORD', auth.api.signInEmail({ body }));
       const owner = signedIn && (await ownerOf(signedIn.token));
-      if (!owner) return signInByLostEmail(body.email, body.password);
+      if (!owner) return (await signInsByLostEmail(body.email, body.password).next()).value ?? undefined;
       // A reset that finished during the slow check of the old password could not end this session.
       if ((await storedHash(body.email)) !== checkedHash)
         return closeSession(db, owner.sessionId).then(() => undefined);
       // Where accounts share the address, one's password must not buy more guesses at another's.
       if ((await earlierHolders(body.email)).length === 0) await forgetCounts(db, [body.email], 'passwordsPerEmail');
       return owner;
+    },
+    async signInToOthers({ email, password }, accountId) {
+      const owners = [];
+      for await (const owner of signInsByLostEmail(email, password, accountId)) owners.push(owner);
+      return owners;
     },
     async requestReset(email) {
       await countTry(context, 'resetMailsPerEmail', email);

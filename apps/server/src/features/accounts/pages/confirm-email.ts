@@ -22,7 +22,7 @@ import { serveForm, type Outcome, type PageTools } from './form.ts';
 import { DeadEnd, WEB_APP_LINK } from './layout.ts';
 
 const CODE_PAGE_PATH = '/auth/email-code';
-const LATER_PATH = '/auth/confirm-later';
+export const LATER_PATH = '/auth/confirm-later';
 
 export const ticketRule = z.string().regex(/^[\w-]{43}$/);
 

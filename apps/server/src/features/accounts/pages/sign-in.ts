@@ -1,15 +1,17 @@
-import { html, SIGN_IN_PAGE_PATH, type Html } from '@companion/domain';
+import { formatDay, html, SIGN_IN_PAGE_PATH, type Html } from '@companion/domain';
 import type { ServerContext } from '../../../feature.ts';
 import type { Owner } from '../../../http/serve-endpoint.ts';
+import { AccountRows } from '../../sync/index.ts';
 import { confirmationOf, createAccount, describeAccount, holderOf, type NewAccount } from '../addresses.ts';
-import { beginProof, CONFIRM_PAGE_PATH, newTicket } from '../email-proofs.ts';
+import { beginProof, CONFIRM_PAGE_PATH, holdSession, newTicket } from '../email-proofs.ts';
 import { admitGuest } from '../guests.ts';
 import { countTryFrom } from '../rate-limits.ts';
 import { openSession } from '../sessions.ts';
 import { addressWith, addressWithCode, requireAppReturn, type AppReturn } from './app-return.ts';
-import { sendCode, ticketRule, visitWith } from './confirm-email.ts';
+import { LATER_PATH, sendCode, ticketRule, visitWith } from './confirm-email.ts';
 import { emailField, nameField, newPasswordField, passwordField, type Field } from './fields.ts';
 import { serveForm, type PageTools } from './form.ts';
+import type { Page } from './layout.ts';
 import { forgotPasswordLink } from './reset-password.ts';
 
 const CREATE_ACCOUNT_PATH = '/auth/create-account';
@@ -32,6 +34,28 @@ async function addressAfterSignIn(context: ServerContext, appReturn: AppReturn, 
   const visit = visitWith(newTicket(), appReturn);
   await beginProof(context, visit.secret, { sessionId: owner.sessionId, email });
   return visit.addressOf(CONFIRM_PAGE_PATH);
+}
+
+/** After a restore, an owner who made the account again with the same password has two. */
+async function choicePage(context: ServerContext, appReturn: AppReturn, owners: Owner[]): Promise<Page> {
+  const choices = [];
+  for (const { accountId, sessionId } of owners) {
+    const { createdAt } = await describeAccount(context, accountId);
+    const { length } = await new AccountRows(context.db, accountId).list('vehicle', null);
+    const label = `Made ${formatDay(createdAt.slice(0, 10))}, with ${length} ${length === 1 ? 'vehicle' : 'vehicles'}`;
+    const visit = visitWith(newTicket(), appReturn);
+    await holdSession(context, visit.secret, sessionId);
+    choices.push(
+      html`<form method="post" action="${visit.addressOf(LATER_PATH)}">
+        <button class="outlined">${label}</button>
+      </form>`,
+    );
+  }
+  return {
+    title: 'Choose an account',
+    lead: 'This email and password open more than one. You can sign in again to open another.',
+    body: html`<section>${choices}</section>`,
+  };
 }
 
 function guestOffer(appReturn: AppReturn): Html {
@@ -58,8 +82,11 @@ export function serveSignInPages(tools: PageTools): void {
       </section>`,
       async submit(details) {
         await countTryFrom(context, 'passwordsPerAddress', request);
-        const owner = await (await passwords()).signIn(details);
+        const { signIn, signInToOthers } = await passwords();
+        const owner = await signIn(details);
         if (!owner) return { errors: { password: 'The email or password is not right. Check both and try again.' } };
+        const others = await signInToOthers(details, owner.accountId);
+        if (others.length > 0) return { page: await choicePage(context, appReturn, [owner, ...others]) };
         return { redirect: await addressAfterSignIn(context, appReturn, owner) };
       },
     };
