@@ -7,7 +7,7 @@ test('a diesel is added as decoded, and its schedule follows a correction with n
   await field(page, 'VIN').fill('3C6UR5DL9JG200100');
   await expect(shown(page, 'Diesel · 6.7L 6-cylinder · Pickup')).toBeVisible();
   await screenshot(page, 'details-found');
-  await button(page, 'Correct details').click();
+  await button(page, 'Change details').click();
   await screenshot(page, 'details-correcting');
   await field(page, 'Odometer').fill('120');
   const added = page.waitForResponse((reply) => reply.url().endsWith('/api/vehicles'));

@@ -193,11 +193,11 @@ test('a diesel shows what was decoded, needs only its odometer, and is nicknamed
 
 test('corrections are saved with the vehicle, and do not carry over to another VIN', async () => {
   await typeJeep('48000');
-  await press('Correct details');
+  await press('Change details');
   await press('Electric', 'radio');
   await press('Back');
   await fillIn('VIN', CANNED_VINS.hybridJeep);
-  await press('Correct details');
+  await press('Change details');
   await press('4WD or AWD', 'radio');
   await fillIn(/^Body/, 'Four-door');
   await press('Save');

@@ -54,7 +54,7 @@ export function DetailFields({ vin, decoded, control, onSubmit }: Props): ReactN
           {!isCorrecting && decoded.model ? (
             <Button
               variant="quiet"
-              label="Correct details"
+              label="Change details"
               className="-mb-3 -ml-4 self-start"
               onPress={() => setCorrecting(true)}
             />

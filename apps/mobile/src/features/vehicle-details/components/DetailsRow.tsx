@@ -8,7 +8,7 @@ import { describeDetails } from '../copy';
 
 export function DetailsRow({ vehicle }: { vehicle: OwnedVehicle }): ReactNode {
   const asksForDrive = vehicle.drive === null && vehicle.powertrain !== 'electric';
-  const known = [describeDetails(vehicle), asksForDrive && 'Is it 4WD or AWD?'].filter(Boolean).join('. ');
+  const known = [describeDetails(vehicle), asksForDrive && 'Is it 4WD or AWD?'].filter(Boolean).join('\n');
   return (
     <RowGroup>
       <ListRow
