@@ -187,6 +187,7 @@ test('a diesel shows what was decoded, needs only its odometer, and is nicknamed
   expect(screen.queryByRole('radio', { name: 'Diesel' })).toBeNull();
   await fillIn('Odometer', '48000');
   await press('Save');
+  await press('Skip for now');
   await expectHub('Ram 2500', '48,000 mi');
   expect(vehicles()).toMatchObject([{ powertrain: 'diesel', engine: '6.7L 6-cylinder', body: 'Pickup' }]);
 });
@@ -201,6 +202,7 @@ test('corrections are saved with the vehicle, and do not carry over to another V
   await press('4WD or AWD', 'radio');
   await fillIn(/^Body/, 'Four-door');
   await press('Save');
+  await press('Skip for now');
   await expectHub('Wrangler', '48,000 mi');
   expect(vehicles()).toMatchObject([{ powertrain: 'hybrid', drive: 'all', body: 'Four-door' }]);
 });
