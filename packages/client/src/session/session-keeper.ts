@@ -155,10 +155,8 @@ export class SessionKeeper {
   async #checkDormantAccounts(): Promise<void> {
     const dormant = await this.#inTurn(async () => {
       const entries = await this.#dormant.list();
-      const { accountId: openId, token } = this.#state;
       for (const [accountId, note] of entries) {
-        const isInUse = accountId === openId && token !== null;
-        if (note === BEING_WIPED && !isInUse) await this.#apply({ type: 'accountRemoved', accountId });
+        if (note === BEING_WIPED && !this.#isInUse(accountId)) await this.#apply({ type: 'accountRemoved', accountId });
       }
       await this.#finishMoves();
       await this.#readUnknownIds();
@@ -170,7 +168,8 @@ export class SessionKeeper {
   /** Signing out is the question, so that a kept token is sure to open nothing. It fails unless the server answers. */
   async #askAbout(accountId: string): Promise<void> {
     const oldToken = await this.#dormant.lastToken(accountId);
-    if (!oldToken) return;
+    // A sign-in that failed halfway leaves a note for the account that is still in use.
+    if (!oldToken || this.#isInUse(accountId)) return;
     const refusal = await this.#parts.transport('endSession', {}, oldToken).then(
       () => undefined,
       (error: unknown) => (isFailure(error, 'signedOut', 'accountGone') ? error : Promise.reject(error)),
@@ -181,6 +180,10 @@ export class SessionKeeper {
       await this.#dormant.markUnknown(accountId, refusal?.problemType === UNKNOWN_ACCOUNT_PROBLEM);
       await this.#readUnknownIds();
     });
+  }
+
+  #isInUse(accountId: string): boolean {
+    return accountId === this.#state.accountId && this.#state.token !== null;
   }
 
   async #readUnknownIds(): Promise<void> {

@@ -178,6 +178,16 @@ it("keeps a guest's garage for the account that they create, and ends the guest'
   expect((await server.withToken(guestToken).call('GET', '/account')).statusCode).toBe(401);
 });
 
+it("keeps a guest signed in when the new account's token could not be saved", async () => {
+  await keeper.signOut();
+  await signIn('/auth/guest');
+  const guest = server.withToken(await device.tokenSlot.read());
+  vi.spyOn(device.tokenSlot, 'write').mockRejectedValueOnce(new Error('Locked'));
+  await expect(signUp()).rejects.toThrow('Locked');
+  await keeper.catchUp();
+  expect((await guest.call('GET', '/account')).statusCode).toBe(200);
+});
+
 it('shows and moves nothing of an account that someone can still sign in to', async () => {
   await server.context.db.deleteFrom('sessions').where('userId', '=', oldId).execute();
   await addRecord(jeepId, 'Unsent');
