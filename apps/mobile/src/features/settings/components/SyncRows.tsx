@@ -12,7 +12,7 @@ import { counted } from '@/shared/wording';
 
 export function SyncRows(): ReactNode {
   const progress = useSyncProgress().data;
-  const isFresh = useIsFresh();
+  const isFresh = useIsFresh() && progress?.notSynced === 0;
   if (!progress) return null;
   const { unsent, notSynced, syncedAt } = progress;
   return (

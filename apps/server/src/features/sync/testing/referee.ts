@@ -96,6 +96,8 @@ export class Referee {
       if (action === 'delete') this.#erasedThisEpoch.add(rowId);
       else this.acknowledged(rowId);
       for (const [changed, given] of Object.entries(fields)) {
+        const isWhole = action === 'update' && !changed.includes('/') && partsOf(given);
+        assert(!isWhole, `an edit carried all of ${changed}, with values that its owner did not change`);
         for (const [key, { rowId: id, path }] of this.#lastApplied) {
           if (id === rowId && pathsDownTo(path).includes(changed)) this.#lastApplied.delete(key);
         }
