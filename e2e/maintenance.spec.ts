@@ -224,6 +224,7 @@ test('a km car keeps its own figures beside a mile car', async ({ page }) => {
   await field(page, 'Odometer').fill('40.000');
   await page.getByRole('checkbox', { name: 'Oil change' }).click();
   await button(page, 'Save').click();
+  await button(page, 'Yes, use 40,000 km').click();
   await expect(oilItem(page)).toContainText(/In 805 km.*Due soon.*Due at 48,047 km/);
   await page.goto(`/vehicle/${mileCar}/maintenance`);
   await expect(oilItem(page)).toContainText(/In 300 mi.*Due at 30,000 mi/);

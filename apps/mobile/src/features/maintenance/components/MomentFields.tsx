@@ -6,7 +6,7 @@ import {
   formatRecordMileage,
   isEstimated,
   momentFormSchema,
-  odometerIn,
+  readWholeDistance,
   type CalendarDay,
   type CurrentOdometer,
   type Remembered,
@@ -35,11 +35,15 @@ export function typedMomentOf({ date, isMonthOnly, odometer }: Remembered): Type
 }
 
 /** A figure under the latest is allowed without a question, but says that the odometer will stay. */
-function odometerHint(moment: ServiceMoment | null, latest: CurrentOdometer): string | undefined {
+function odometerHint(
+  figure: number | null,
+  moment: ServiceMoment | null,
+  latest: CurrentOdometer,
+): string | undefined {
   if (moment && isEstimated(moment)) {
     return `If left empty, it is saved as ${formatRecordMileage(moment, latest.unit)}.`;
   }
-  if (!moment || odometerIn(latest.unit, moment) >= latest.value) return latestReadingHint(latest);
+  if (figure === null || figure >= latest.value) return latestReadingHint(latest);
   return `Lower than the latest reading, so the odometer stays at ${formatMileage(latest.value, latest.unit)}.`;
 }
 
@@ -107,7 +111,12 @@ export function MomentFields<Values extends TypedMoment, Parsed>(props: Props<Va
           )}
         </View>
       </Labelled>
-      <OdometerField selectTextOnFocus control={control} unit={latest.unit} hint={odometerHint(moment, latest)} />
+      <OdometerField
+        selectTextOnFocus
+        control={control}
+        unit={latest.unit}
+        hint={odometerHint(readWholeDistance(odometer), moment, latest)}
+      />
     </>
   );
 }
