@@ -1,4 +1,7 @@
+import { describeMoment } from '@companion/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { historyHtml } from '../history-import/index.ts';
+import { readHistoryPage } from '../maintenance/history.ts';
 import { readSchedule } from '../maintenance/schedule.ts';
 import { offlineGarage, TEST_DAY } from '../testing/test-garage.ts';
 import { testPhone } from '../testing/test-phone.ts';
@@ -7,6 +10,7 @@ import {
   countFigureAgain,
   deleteReading,
   logLines,
+  markedRecords,
   planCorrection,
   readOdometerLog,
   setFigureAside,
@@ -63,6 +67,27 @@ it('lists readings and records newest first, without estimates, and marks what i
     [29_700, true],
     [301_000, false],
   ]);
+});
+
+it('marks an overridden or set-aside figure in History and the PDF, until it counts again', async () => {
+  const typo = await garage.addRecord(301_000, { date: '2026-02-02' });
+  await garage.addRecord(9_000, { date: '2026-02-01', estimatedOdometer: 9_000 });
+  await read(30_000, '2026-03-09');
+  const dealers = await fromDealer(2_980);
+  await store.edit((editor) => setFigureAside(editor, garage.vehicle, dealers));
+  const rows = async () =>
+    (await readHistoryPage(store, id)).records.map((record) => describeMoment(record, 'mi').split(' · ')[1]);
+  const history = { vehicle: garage.vehicle, odometer: await readOdometer(store, garage.vehicle), today: TEST_DAY };
+  const page = async () => historyHtml({ ...history, records: markedRecords(await logOn()) });
+
+  const marked = ['2,980 mi, not counted', '301,000 mi, not counted', 'about 9,000 mi'];
+  expect(await rows()).toEqual(marked);
+  for (const text of [...marked, 'as it was recorded']) expect(await page()).toContain(text);
+
+  await store.edit((editor) => countFigureAgain(editor, id, dealers.id));
+  await store.edit((editor) => editor.update('record', typo, { odometer: 29_100 }));
+  expect(await rows()).toEqual(['2,980 mi', '29,100 mi', 'about 9,000 mi']);
+  expect(await page()).not.toContain('not counted');
 });
 
 describe('a reading', () => {

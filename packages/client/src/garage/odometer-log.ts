@@ -13,6 +13,7 @@ import {
   type Fields,
   type OdometerDoubt,
   type OdometerOverride,
+  type OverrideMark,
   type OwnerRow,
 } from '@companion/domain';
 import { sql } from 'kysely';
@@ -43,6 +44,11 @@ export async function readOdometerLog(db: LocalDb, vehicleId: string, onlyIn?: D
 
 export function odometerOf({ readings, records }: OdometerLog, unit: DistanceUnit): CurrentOdometer {
   return currentOdometer([...readings, ...records], unit);
+}
+
+export function markedRecords({ readings, records }: OdometerLog): (OwnerRow<'record'> & OverrideMark)[] {
+  const counting = new Set(countingEntries([...readings, ...records]));
+  return records.map((record) => ({ ...record, isOverridden: !isEstimated(record) && !counting.has(record) }));
 }
 
 export type LogLine = { figure: number; counts: boolean } & (

@@ -40,7 +40,7 @@ const HAS_EXACT_DAY = sql`${fieldOf('record', 'estimatedDate')} is not ${DATE}
 
 export const ENTRY_COLUMNS = sql`id, ${DATE} as date, ${FIGURE} as odometer, ${UNIT} as odometerUnit`;
 
-const STILL_COUNTS = sql`not exists (select 1 from overriddenEntries
+export const STILL_COUNTS = sql`not exists (select 1 from overriddenEntries
   where entryId = rows.id and overriddenEntries.odometer = ${FIGURE})`;
 
 /** `withoutId` gives the odometer as it would be without that record, against which an edit of it is judged. */

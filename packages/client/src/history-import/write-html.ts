@@ -18,6 +18,7 @@ import {
   type CalendarDay,
   type CurrentOdometer,
   type Fields,
+  type OverrideMark,
   type PrintBlock,
   type PrintCell,
 } from '@companion/domain';
@@ -26,13 +27,15 @@ import { oldestFirst } from './write-csv.ts';
 export interface PrintedHistory {
   vehicle: Pick<Fields<'vehicle'>, 'year' | 'make' | 'model' | 'trim' | 'vin'>;
   odometer: CurrentOdometer;
-  records: readonly Fields<'record'>[];
+  records: readonly (Fields<'record'> & OverrideMark)[];
   today: CalendarDay;
   withCosts: boolean;
   withNotes: boolean;
 }
 
 const WIDTHS = { date: 84, odometer: 92, cost: 72 };
+const NOT_COUNTED =
+  'An odometer marked "not counted" is shown as it was recorded. The owner has since replaced it with a reading, or set it aside.';
 const NOTE_LINES_PER_ROW = 10;
 
 function recordRows({ records, odometer: { unit }, withCosts, withNotes }: PrintedHistory): PrintBlock[] {
@@ -79,6 +82,7 @@ export function historyHtml(history: PrintedHistory): string {
     }),
     printParagraph('The owner kept these records, except for any marked "Recorded by the dealer".'),
     ...(hasEstimates ? [printParagraph('A date or odometer marked "about" is an estimate.')] : []),
+    ...(history.records.some(({ isOverridden }) => isOverridden) ? [printParagraph(NOT_COUNTED)] : []),
     printHeading('Records, newest first'),
     ...recordRows({ ...history, records }),
   ]);

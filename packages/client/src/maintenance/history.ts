@@ -1,5 +1,6 @@
-import { toOwnerRows, type OwnerRow } from '@companion/domain';
+import { toOwnerRows, type OverrideMark, type OwnerRow } from '@companion/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { STILL_COUNTS } from '../garage/odometer.ts';
 import { fieldOf } from '../store/local-rows.ts';
 import type { LocalStore } from '../store/local-store.ts';
 import { ANY_SERVICE } from '../store/maintenance-tables.ts';
@@ -15,7 +16,7 @@ export interface HistoryFilter {
   serviceType?: string;
 }
 
-export type HistoryRecord = OwnerRow<'record'> & { receipts: number };
+export type HistoryRecord = OwnerRow<'record'> & OverrideMark & { receipts: number };
 
 export type HistoryCursor = [date: string, km: number, recordId: string];
 
@@ -43,16 +44,23 @@ export async function readHistoryPage(
   filter: HistoryFilter = {},
   after: HistoryCursor | null = null,
 ): Promise<HistoryPage> {
-  const { rows } = await sql<{ id: string; fields: string; date: string; km: number; receipts: number }>`
-    select id, fields, date, km, (select count(*) from rows as photo
+  const { rows } = await sql<{
+    id: string;
+    fields: string;
+    date: string;
+    km: number;
+    receipts: number;
+    counts: number;
+  }>`
+    select id, fields, date, km, ${STILL_COUNTS} as counts, (select count(*) from rows as photo
       where photo.parentId = recordId and photo.entity = 'receiptPhoto' and photo.fields is not null) as receipts
     from ${matchingRecords(vehicleId, filter)} ${after ? sql`and (date, km, recordId) < (${sql.join(after)})` : sql``}
     order by date desc, km desc, recordId desc limit ${HISTORY_PAGE}`.execute(await store.db());
   const last = rows[HISTORY_PAGE - 1];
   return {
-    records: rows.flatMap(({ id, fields, receipts }) => {
+    records: rows.flatMap(({ id, fields, receipts, counts }) => {
       const stored = { id, entity: 'record', parentId: vehicleId, fields: JSON.parse(fields) };
-      return toOwnerRows('record', [stored]).map((record) => ({ ...record, receipts }));
+      return toOwnerRows('record', [stored]).map((record) => ({ ...record, receipts, isOverridden: !counts }));
     }),
     next: last ? [last.date, last.km, last.id] : null,
   };

@@ -28,9 +28,16 @@ export function formatRecordDate(record: Pick<MarkedEntry, 'date'> & EstimateMar
   return `${precision === 'estimate' ? 'about ' : ''}${formatMonth(record.date)}`;
 }
 
-/** "93,040 mi" or "about 93,000 mi". */
-export function formatRecordMileage(record: Omit<MarkedEntry, 'date'>, unit: DistanceUnit): string {
-  return `${isEstimated(record) ? 'about ' : ''}${formatMileage(odometerIn(unit, record), unit)}`;
+export interface OverrideMark {
+  /** A reading overrides the record's figure, or the owner has set it aside. */
+  isOverridden?: boolean;
+}
+
+/** "93,040 mi", "about 93,000 mi" or "930,400 mi, not counted". */
+export function formatRecordMileage(record: Omit<MarkedEntry, 'date'> & OverrideMark, unit: DistanceUnit): string {
+  const mileage = formatMileage(odometerIn(unit, record), unit);
+  if (isEstimated(record)) return `about ${mileage}`;
+  return record.isOverridden ? `${mileage}, not counted` : mileage;
 }
 
 /** What an estimate goes by: entries whose day and figure are both exact, and that no reading overrides. */

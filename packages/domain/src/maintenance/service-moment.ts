@@ -10,6 +10,7 @@ import {
   formatRecordMileage,
   type EstimateMarks,
   type KnownPast,
+  type OverrideMark,
 } from './estimates.ts';
 
 /** When a service was done, as a record stores it. */
@@ -28,7 +29,7 @@ export interface Remembered {
 }
 
 /** "Mar 3, 2026 · 93,040 mi" or "About Mar 2026 · about 93,000 mi". */
-export function describeMoment(moment: ServiceMoment, unit: DistanceUnit): string {
+export function describeMoment(moment: ServiceMoment & OverrideMark, unit: DistanceUnit): string {
   return `${capitalized(formatRecordDate(moment))} · ${formatRecordMileage(moment, unit)}`;
 }
 

@@ -1,4 +1,4 @@
-import { readOdometer } from '@companion/client';
+import { markedRecords, readOdometer, readOdometerLog } from '@companion/client';
 import { historyCsv, historyHtml } from '@companion/client/history-import';
 import { describeVehicle, localDay } from '@companion/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
@@ -17,7 +17,8 @@ export function useExport(vehicle: OwnedVehicle): UseMutationResult<void, Error,
   const { store } = useAccount();
   return useMutation({
     async mutationFn({ format, ...contents }) {
-      const [records, odometer] = await Promise.all([store.list('record', vehicle.id), readOdometer(store, vehicle)]);
+      const records = markedRecords(await readOdometerLog(await store.db(), vehicle.id));
+      const odometer = await readOdometer(store, vehicle);
       const today = localDay(new Date());
       const name = `${describeVehicle(vehicle).slice(0, 80)} service history ${today}`.replace(/\W+/g, '-');
       if (format === 'pdf')

@@ -85,7 +85,7 @@ export function useHistory(vehicleId: string, filter: HistoryFilter): UseInfinit
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => ({ records: pages.flatMap((page) => page.records), totals: pages[0]?.totals ?? [] }),
     placeholderData: keepPreviousData,
-    meta: { watch: ['record', 'receiptPhoto'] },
+    meta: { watch: ['record', 'receiptPhoto', 'reading'] },
     staleTime: Infinity,
   });
 }

@@ -14,7 +14,7 @@ export function EarlierServices({ vehicleId, item }: { vehicleId: string; item: 
   const { serviceType, lastDone, unit } = item;
   const page = useLocalQuery({
     key: ['records of a service', vehicleId, serviceType],
-    watch: ['record'],
+    watch: ['record', 'reading'],
     read: (store) => readHistoryPage(store, vehicleId, { serviceType }),
   }).data;
   const earlier = page?.records.filter(({ id }) => id !== lastDone?.recordId).slice(0, MOST_SHOWN);
