@@ -1,10 +1,10 @@
-import { addDays, currentOdometer, odometerIn, STANDING_RANK } from '@companion/domain';
+import { addDays, currentOdometer, momentOfAnswer, odometerIn, STANDING_RANK } from '@companion/domain';
 import * as fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { readOdometer, saveReading } from '../garage/index.ts';
 import { addTestVehicle, CANNED_VINS, testPhone } from '../testing/index.ts';
 import { offlineGarage, TEST_DAY } from '../testing/test-garage.ts';
-import { adjustScheduleItem, readSchedule, readYearTotals } from './index.ts';
+import { adjustScheduleItem, readKnownPast, readSchedule, readYearTotals } from './index.ts';
 
 let garage, store, vehicle, addRecord;
 
@@ -68,6 +68,17 @@ describe('the schedule', () => {
     await enterReading(9_700);
     expect([await odometer(), (await oil()).lastDone.odometer]).toEqual([9_700, 9_000]);
     expect((await schedule()).recordsAboveOdometer).toEqual([]);
+  });
+
+  it('lowers an estimate when the reading that it came from is corrected', async () => {
+    const [reading] = await store.list('reading');
+    const correct = (figure) => store.edit((editor) => editor.update('reading', reading.id, { odometer: figure }));
+    await correct(39_700);
+    const yearAgo = momentOfAnswer('yearAgo', await readKnownPast(store, vehicle), TEST_DAY);
+    await addRecord(0, { ...yearAgo, serviceTypes: ['tire_rotation'] });
+    expect(itemOf(await schedule(), 'tire_rotation').dueOdometer).toBe(34_400);
+    await correct(29_700);
+    expect(itemOf(await schedule(), 'tire_rotation')).toMatchObject({ dueOdometer: 24_400, standing: 'overdue' });
   });
 
   it('is the general one on a phone that has never fetched a template', async () => {

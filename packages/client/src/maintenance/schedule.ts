@@ -65,16 +65,14 @@ interface LatestRecord extends OdometerEntry, EstimateMarks {
 }
 
 /**
- * The figure at which a record counts as done. One that is overridden, or an estimate that the readings contradict,
- * is worked out from the readings around its day, so that its due point does not rise with the odometer.
+ * The figure at which a record counts as done. One that is overridden is worked out from the readings around its day,
+ * so that its due point does not rise with the odometer. So is an estimate, whose readings may have been corrected.
  */
 async function doneAt(db: LocalDb, vehicle: ScheduledVehicle, record: LatestRecord, odometer: number): Promise<number> {
   const { odometerUnit: unit, year: modelYear } = vehicle;
   const figure = odometerIn(unit, record);
   if (record.overriddenAtKm === null && !isEstimated(record)) return figure;
   const entries = await entriesAround(db, vehicle.id, record.date);
-  const later = entries.filter(({ date }) => date > record.date).map((entry) => odometerIn(unit, entry));
-  if (record.overriddenAtKm === null && figure <= Math.min(odometer, ...later)) return figure;
   const overriddenAt = odometerIn(unit, { odometer: record.overriddenAtKm ?? Infinity, odometerUnit: 'km' });
   // A dealer's figure that is set aside may be too low, and the reading that carries it may be an old one.
   const earlier = record.source === 'dealer' ? entries.filter(({ date }) => date < record.date) : [];
