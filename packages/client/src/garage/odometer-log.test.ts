@@ -90,6 +90,17 @@ it('marks an overridden or set-aside figure in History and the PDF, until it cou
   expect(await page()).not.toContain('not counted');
 });
 
+it.each([
+  [{}, '30,000 mi on Mar 1, 2026'],
+  [{ monthOnlyDate: '2026-03-01' }, '30,000 mi as of Mar 2026'],
+  [{ estimatedDate: '2026-03-01' }, '30,000 mi as of about Mar 2026'],
+])('dates the odometer no more exactly than the record that sets it, with %j', async (marks, text) => {
+  await garage.addRecord(30_000, marks);
+  const { vehicle } = garage;
+  const history = { vehicle, odometer: await readOdometer(store, vehicle), records: [], today: TEST_DAY };
+  expect(historyHtml(history)).toContain(text);
+});
+
 describe('a reading', () => {
   it('that was too low gives back what it overrode, when corrected or deleted', async () => {
     await read(2_990, '2026-03-09');

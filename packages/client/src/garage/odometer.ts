@@ -45,8 +45,10 @@ export const STILL_COUNTS = sql`not exists (select 1 from overriddenEntries
 
 /** `withoutId` gives the odometer as it would be without that record, against which an edit of it is judged. */
 export async function readOdometer(store: LocalStore, vehicle: VehicleKey, withoutId = ''): Promise<CurrentOdometer> {
+  const marks = sql`${fieldOf('record', 'estimatedDate')} as estimatedDate,
+    ${fieldOf('record', 'monthOnlyDate')} as monthOnlyDate`;
   const highest = UNITS.map(
-    (unit) => sql`select * from (select ${ENTRY_COLUMNS} from rows indexed by entriesByFigure
+    (unit) => sql`select * from (select ${ENTRY_COLUMNS}, ${marks} from rows indexed by entriesByFigure
       where parentId = ${vehicle.id} and ${IS_ENTRY} and ${UNIT} = ${unit}
         and id != ${withoutId} and ${STILL_COUNTS}
       order by ${FIGURE} desc, ${DATE} desc limit 1)`,

@@ -58,6 +58,12 @@ function recordRows({ records, odometer: { unit }, withCosts, withNotes }: Print
   return [header, ...rows];
 }
 
+function describeOdometer({ value, unit, date, ...marks }: CurrentOdometer): string | null {
+  if (date === null) return null;
+  const when = { ...marks, date };
+  return `${formatMileage(value, unit)} ${datePrecision(when) === 'day' ? 'on' : 'as of'} ${formatRecordDate(when)}`;
+}
+
 /** The page to print for a buyer. It names the vehicle, and not its owner, nickname or plate. */
 export function historyHtml(history: PrintedHistory): string {
   const { vehicle, odometer, today, withCosts } = history;
@@ -72,7 +78,7 @@ export function historyHtml(history: PrintedHistory): string {
     printTitle('Service history', `${name} · Prepared on ${formatDay(today)}`),
     ...printFacts('Summary', {
       VIN: vehicle.vin,
-      Odometer: odometer.date && `${formatMileage(odometer.value, odometer.unit)} on ${formatDay(odometer.date)}`,
+      Odometer: describeOdometer(odometer),
       Records: formatCount(records.length),
       Period: newest && oldest && [...new Set([oldest, newest].map(formatRecordDate))].join(' to '),
       'Total cost':

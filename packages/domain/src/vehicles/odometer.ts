@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { addMonths, type CalendarDay } from '../basics/calendar-day.ts';
 import { convertDistance, formatCount, type DistanceUnit } from '../basics/distance.ts';
 import { readWholeDistance } from '../basics/typed-number.ts';
+import type { EstimateMarks } from '../maintenance/estimates.ts';
 
 export const MAX_ODOMETER = 999_999;
 
@@ -24,13 +25,12 @@ export interface OdometerOverride {
 }
 
 /** An owner's reading, or the one in a maintenance record. */
-export interface OdometerEntry {
+export interface OdometerEntry extends EstimateMarks {
   id: string;
   date: CalendarDay;
   odometer: number;
   odometerUnit: DistanceUnit;
   overrides?: readonly OdometerOverride[];
-  estimatedOdometer?: number | null;
 }
 
 /** An estimate is no reading: it neither sets the odometer nor needs overriding. */
@@ -42,7 +42,7 @@ export function odometerIn(unit: DistanceUnit, entry: Pick<OdometerEntry, 'odome
   return convertDistance(entry.odometer, entry.odometerUnit, unit);
 }
 
-export interface CurrentOdometer {
+export interface CurrentOdometer extends Omit<EstimateMarks, 'estimatedOdometer'> {
   value: number;
   unit: DistanceUnit;
   /** When that value was read; null with no reading at all. */
@@ -62,7 +62,9 @@ export function currentOdometer(entries: readonly OdometerEntry[], unit: Distanc
   for (const entry of countingEntries(entries)) {
     const value = odometerIn(unit, entry);
     const leads = value > current.value || (value === current.value && entry.date > (current.date ?? ''));
-    if (leads) current = { value, unit, date: entry.date };
+    if (!leads) continue;
+    const { date, estimatedDate, monthOnlyDate } = entry;
+    current = { value, unit, date, ...(estimatedDate && { estimatedDate }), ...(monthOnlyDate && { monthOnlyDate }) };
   }
   return current;
 }

@@ -1,4 +1,4 @@
-import { formatCount, formatDay, formatMileage, type CurrentOdometer } from '@companion/domain';
+import { formatCount, formatMileage, formatRecordDate, type CurrentOdometer } from '@companion/domain';
 import { Button, Icon, ListRow, Text, useCramped, ValueRow } from '@companion/ui';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
@@ -67,7 +67,11 @@ export function OdometerLine({ vehicle, detailed }: Props): ReactNode {
         tabular
         label="Odometer"
         value={figureOf(odometer)}
-        detail={odometer?.date && (detailed || isDue) ? `As of ${formatDay(odometer.date)}` : undefined}
+        detail={
+          odometer?.date && (detailed || isDue)
+            ? `As of ${formatRecordDate({ ...odometer, date: odometer.date })}`
+            : undefined
+        }
         trailing={
           <Button
             variant="secondary"
