@@ -40,15 +40,16 @@ const HAS_EXACT_DAY = sql`${fieldOf('record', 'estimatedDate')} is not ${DATE}
 
 export const ENTRY_COLUMNS = sql`id, ${DATE} as date, ${FIGURE} as odometer, ${UNIT} as odometerUnit`;
 
+const DATE_MARKS = sql`${fieldOf('record', 'estimatedDate')} as estimatedDate,
+  ${fieldOf('record', 'monthOnlyDate')} as monthOnlyDate`;
+
 export const STILL_COUNTS = sql`not exists (select 1 from overriddenEntries
   where entryId = rows.id and overriddenEntries.odometer = ${FIGURE})`;
 
 /** `withoutId` gives the odometer as it would be without that record, against which an edit of it is judged. */
 export async function readOdometer(store: LocalStore, vehicle: VehicleKey, withoutId = ''): Promise<CurrentOdometer> {
-  const marks = sql`${fieldOf('record', 'estimatedDate')} as estimatedDate,
-    ${fieldOf('record', 'monthOnlyDate')} as monthOnlyDate`;
   const highest = UNITS.map(
-    (unit) => sql`select * from (select ${ENTRY_COLUMNS}, ${marks} from rows indexed by entriesByFigure
+    (unit) => sql`select * from (select ${ENTRY_COLUMNS}, ${DATE_MARKS} from rows indexed by entriesByFigure
       where parentId = ${vehicle.id} and ${IS_ENTRY} and ${UNIT} = ${unit}
         and id != ${withoutId} and ${STILL_COUNTS}
       order by ${FIGURE} desc, ${DATE} desc limit 1)`,
@@ -70,7 +71,7 @@ export type StoredEntry = OdometerEntry & { entity: 'reading' | 'record'; source
 export async function entriesAbove(db: LocalDb, vehicle: VehicleKey, figure: number): Promise<StoredEntry[]> {
   // The index finds them to within rounding, and the rule's own conversion decides.
   const near = UNITS.map(
-    (unit) => sql`select entity, ${fieldOf('record', 'source')} as source, ${ENTRY_COLUMNS}
+    (unit) => sql`select entity, ${fieldOf('record', 'source')} as source, ${ENTRY_COLUMNS}, ${DATE_MARKS}
       from rows indexed by entriesByFigure
       where parentId = ${vehicle.id} and ${IS_ENTRY} and ${UNIT} = ${unit}
         and ${FIGURE} >= ${convertDistance(figure, vehicle.odometerUnit, unit)}`,

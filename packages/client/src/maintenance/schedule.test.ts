@@ -1,4 +1,11 @@
-import { addDays, currentOdometer, momentOfAnswer, odometerIn, STANDING_RANK } from '@companion/domain';
+import {
+  addDays,
+  currentOdometer,
+  formatRecordDate,
+  momentOfAnswer,
+  odometerIn,
+  STANDING_RANK,
+} from '@companion/domain';
 import * as fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { readOdometer, saveReading } from '../garage/index.ts';
@@ -51,6 +58,12 @@ describe('the odometer', () => {
     expect([await odometer(), (await oil()).dueOdometer]).toEqual([30_050, 35_000]);
     await editRecord(id, { odometer: 29_900 });
     expect((await schedule()).recordsAboveOdometer).toEqual([]);
+  });
+
+  it('names a record to fix by its estimated date as an estimate', async () => {
+    await addRecord(301_000, { estimatedDate: '2026-03-01' });
+    await enterReading(30_000);
+    expect((await schedule()).recordsAboveOdometer.map(formatRecordDate)).toEqual(['about Mar 2026']);
   });
 });
 

@@ -1,5 +1,5 @@
 import type { VehicleSchedule } from '@companion/client';
-import { formatDay, formatMileage, odometerIn } from '@companion/domain';
+import { formatMileage, formatRecordDate, odometerIn } from '@companion/domain';
 import { Notice, RowGroup } from '@companion/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -21,7 +21,7 @@ export function OdometerCard({ vehicle, schedule }: { vehicle: OwnedVehicle; sch
         <Notice
           tone="caution"
           title="A record is above the odometer"
-          text={`The record of ${formatDay(tooHigh.date)} says ${formatMileage(odometerIn(unit, tooHigh), unit)}. Until you fix it, the schedule goes by an estimate.`}
+          text={`The record of ${formatRecordDate(tooHigh)} says ${formatMileage(odometerIn(unit, tooHigh), unit)}. Until you fix it, the schedule goes by an estimate.`}
           action={{
             label: 'Fix record',
             onPress: () => router.push(routes.record(vehicle.id, { recordId: tooHigh.id })),
