@@ -122,6 +122,14 @@ describe('a reading', () => {
     expect(await correct(29_000, { date: '2006-03-02' })).toBe('beforeModelYear');
   });
 
+  it('that was the first leaves overdue what came due since, when it is deleted', async () => {
+    await open({ odometer: 100 });
+    await read(8_000, '2026-10-01');
+    await remove(100);
+    const { items } = await readSchedule(store, { ...garage.vehicle, year: 2026 }, '2026-10-01');
+    expect(items.find((item) => item.serviceType === 'tire_rotation').standing).toBe('overdue');
+  });
+
   it('that is the only one cannot be deleted', async () => {
     await garage.addRecord(29_000);
     await expect(remove(29_700)).rejects.toThrow('corrected but not deleted');

@@ -1,8 +1,10 @@
 import {
+  addDays,
   currentOdometer,
   datePrecision,
   distanceUnitSchema,
   convertDistance,
+  estimateOdometer,
   localDay,
   odometerIn,
   overridesFor,
@@ -116,12 +118,24 @@ export async function readDoubtContext(
   return { known, unit: vehicle.odometerUnit, modelYear: vehicle.year, today };
 }
 
-/** The owner's lowest reading that still counts, which is where tracking began. Null without any. */
-export async function firstReading(db: LocalDb, vehicle: VehicleKey): Promise<number | null> {
-  const { rows } = await sql<OdometerEntry>`select min(${FIGURE}) as odometer, ${UNIT} as odometerUnit from rows
-    indexed by liveRowsByParent where parentId = ${vehicle.id} and entity = 'reading' and ${IS_ENTRY} and ${STILL_COUNTS}
+/** Where tracking began: the owner's lowest reading, or an estimate once that day's no longer counts. Null without any. */
+export async function odometerWhenAdded(
+  db: LocalDb,
+  { id, odometerUnit: unit, year: modelYear }: VehicleKey & { year: number },
+  addedOn: CalendarDay,
+): Promise<number | null> {
+  const { rows } = await sql<OdometerEntry>`
+    select min(${FIGURE}) as odometer, min(${DATE}) as date, ${UNIT} as odometerUnit from rows
+    indexed by liveRowsByParent where parentId = ${id} and entity = 'reading' and ${IS_ENTRY} and ${STILL_COUNTS}
     group by ${UNIT}`.execute(db);
-  return rows.length > 0 ? Math.min(...rows.map((entry) => odometerIn(vehicle.odometerUnit, entry))) : null;
+  if (rows.length === 0) return null;
+  const lowest = Math.min(...rows.map((entry) => odometerIn(unit, entry)));
+  // The first reading may be dated in another time zone.
+  if (rows.some(({ date }) => date <= addDays(addedOn, 1))) return lowest;
+  return Math.min(
+    lowest,
+    estimateOdometer(addedOn, { entries: await entriesAround(db, id, addedOn), unit, modelYear }),
+  );
 }
 
 /** Makes `odometer` the vehicle's odometer as of `now`, overriding whatever is higher. */

@@ -25,7 +25,7 @@ import {
   entriesAbove,
   entriesAround,
   ENTRY_COLUMNS,
-  firstReading,
+  odometerWhenAdded,
   readOdometer,
   recentEntries,
 } from '../garage/odometer.ts';
@@ -131,12 +131,13 @@ export async function readSchedule(
   ]);
   const template = templateFor(vehicle, cached?.value);
   const rules = scheduleRules(template, choices, vehicle);
+  const addedOn = localDay(vehicle.createdAt);
   const [records, first, above] = await Promise.all([
     lastDone(db, vehicle, rules, odometer.value),
-    firstReading(db, vehicle),
+    odometerWhenAdded(db, vehicle, addedOn),
     entriesAbove(db, vehicle, odometer.value),
   ]);
-  const added = { date: localDay(vehicle.createdAt), odometer: first ?? odometer.value };
+  const added = { date: addedOn, odometer: first ?? odometer.value };
   const moment = { odometer, modelYear: vehicle.year, added, today };
   return {
     source: template.source,
