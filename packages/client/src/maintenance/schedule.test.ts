@@ -8,9 +8,10 @@ import {
 } from '@companion/domain';
 import * as fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { readOdometer, saveReading } from '../garage/index.ts';
+import { readOdometer, saveReading, setFigureAside } from '../garage/index.ts';
 import { addTestVehicle, CANNED_VINS, testPhone } from '../testing/index.ts';
 import { offlineGarage, TEST_DAY } from '../testing/test-garage.ts';
+import { relabelDistances } from '../vehicles/relabel-distances.ts';
 import { adjustScheduleItem, readKnownPast, readSchedule, readYearTotals } from './index.ts';
 
 let garage, store, vehicle, addRecord;
@@ -224,6 +225,9 @@ describe('for any records', () => {
       year: fc.integer({ min: 2011, max: 2027 }),
       addedAt: fc.oneof(fc.nat(600), thousands(120)),
       records: fc.array(record, { maxLength: 4 }),
+      powertrain: fc.constantFrom(null, 'gasoline', 'diesel', 'hybrid', 'electric'),
+      setAside: fc.option(fc.record({ daysAgo: fc.nat(90), odometer: thousands(300) }), { freq: 2 }),
+      isRelabelled: fc.boolean(),
       corrected: fc.option(thousands(120), { freq: 2 }),
     });
     const drives = fc.array(fc.tuple(fc.oneof(fc.nat(1), fc.nat(300)), fc.oneof(fc.nat(300), thousands(9))), {
@@ -232,9 +236,9 @@ describe('for any records', () => {
     const property = fc.asyncProperty(
       start,
       drives,
-      async ({ odometerUnit, year, addedAt, records, corrected }, legs) => {
+      async ({ odometerUnit, year, addedAt, records, corrected, powertrain, setAside, isRelabelled }, legs) => {
         const own = await offlineGarage({ odometer: addedAt, odometerUnit });
-        const [ownStore, car] = [own.phone.store, { ...own.vehicle, year }];
+        const [ownStore, car] = [own.phone.store, { ...own.vehicle, year, powertrain }];
         const read = (figure, day) =>
           ownStore.edit((editor) => saveReading(editor, car, figure, new Date(`${day}T12:00`)));
         for (const { daysAgo, isEstimate, ...given } of records) {
@@ -242,6 +246,21 @@ describe('for any records', () => {
           await own.addRecord(0, { ...given, estimatedOdometer, date: addDays(TEST_DAY, -daysAgo) });
         }
         if (corrected !== null) await read(corrected, TEST_DAY);
+        if (setAside) {
+          const date = addDays(TEST_DAY, -setAside.daysAgo);
+          const fields = { date, odometer: setAside.odometer, odometerUnit, serviceTypes: ['tire_rotation'] };
+          const id = crypto.randomUUID();
+          const dealers = { id, entity: 'record', parentId: car.id, fields: { ...fields, source: 'dealer' } };
+          own.backend.world.identify(own.token).put(dealers);
+          own.backend.behave('answer');
+          await own.phone.syncRows();
+          own.backend.behave('offline');
+          await ownStore.edit((editor) => setFigureAside(editor, car, { id, odometer: setAside.odometer }));
+        }
+        if (isRelabelled) {
+          car.odometerUnit = odometerUnit === 'mi' ? 'km' : 'mi';
+          await ownStore.edit((editor) => relabelDistances(editor, car.id, car.odometerUnit));
+        }
         let before = await readSchedule(ownStore, car, TEST_DAY);
         for (const [days, distance] of legs) {
           const today = addDays(before.today, days);
