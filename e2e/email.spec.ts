@@ -6,7 +6,7 @@ import { ROOT } from '../scripts/workspace.ts';
 import { expect, screenshot, test } from './support/index.ts';
 import { button, field, seedVehicle, shown } from './support/owner.ts';
 
-const [MISTYPED, RIGHT, PASSWORD] = ['alex.rivrea@example.com', 'alex.rivera@example.com', 'a long enough password'];
+const [MISTYPED, RIGHT, PASSWORD] = ['onwer@example.com', 'owner@example.com', 'a long enough password'];
 
 let mailbox: TestMailbox;
 let dataDir: string;

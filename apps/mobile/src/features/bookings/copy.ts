@@ -1,7 +1,7 @@
 import {
   formatSlot,
   isUpcoming,
-  serviceTypeLabel,
+  formatServices,
   statusRefusal,
   type BookingFields,
   type BookingStatus,
@@ -30,7 +30,7 @@ export function whenOf({ dealer, slotStart }: BookingFields): string {
 }
 
 export function servicesOf({ serviceTypes }: BookingFields): string {
-  return serviceTypes.map(serviceTypeLabel).join(', ');
+  return formatServices(serviceTypes);
 }
 
 /** Both take one vehicle's bookings, earliest first. */

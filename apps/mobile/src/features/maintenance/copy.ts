@@ -52,8 +52,8 @@ function roughly({ lastDone }: ScheduleItem, limit: ScheduleItem['leadingLimit']
 
 export function describeDue(item: ScheduleItem): string {
   const { dueOdometer, dueDate, unit, atLatest } = item;
-  if (atLatest?.state === 'overdue') return 'It has come due since you added the vehicle, and has no record';
-  if (atLatest) return 'It has no record, so it may be overdue already';
+  if (atLatest?.state === 'overdue') return 'It has come due since you added the vehicle';
+  if (atLatest) return 'It may be overdue already';
   const atDistance = dueOdometer !== null && `at ${roughly(item, 'distance')}${formatMileage(dueOdometer, unit)}`;
   const onDate =
     dueDate !== null && (roughly(item, 'time') ? `about ${formatMonth(dueDate)}` : `on ${formatDay(dueDate)}`);

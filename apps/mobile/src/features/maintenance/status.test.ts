@@ -44,7 +44,7 @@ test.each([
 test('a limit is "about" after an estimate, and has no figure or date when nothing is known', () => {
   expect(itemsOf({ modelYear: 2016, addedAt: 96_000, oil: roughly }).map(describeDue)).toEqual([
     'Due at about 99,000 mi or about Jun 2027',
-    ...Array(2).fill('It has no record, so it may be overdue already'),
+    ...Array(2).fill('It may be overdue already'),
   ]);
 });
 

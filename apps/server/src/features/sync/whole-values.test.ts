@@ -4,7 +4,7 @@ import { accidentReportEntity } from '@companion/domain';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { newChange, PHOTO, startSyncServer } from './testing/sync-server.ts';
 
-const ANN = { name: 'Ann', phone: '' };
+const CYCLIST = { name: 'Cyclist', phone: '' };
 const BLANK = accidentReportEntity.schema.parse({ occurredAt: PHOTO.takenAt });
 let server, accountId, api, phone, vehicleId, rowId, create;
 
@@ -26,7 +26,7 @@ beforeEach(async () => {
   api = createApi(server.transportFor(accountId), { token: () => null });
   phone = steppedPhone(accountId, memoryDevice());
   vehicleId = (await api.addVehicle({ body: testVehicle() })).id;
-  create = newChange('create', 'accidentReport', { parentId: vehicleId, fields: { ...BLANK, witnesses: [ANN] } });
+  create = newChange('create', 'accidentReport', { parentId: vehicleId, fields: { ...BLANK, witnesses: [CYCLIST] } });
   rowId = create.rowId;
   await api.sync({ body: { changes: [create] } });
   await report();
@@ -39,10 +39,10 @@ it.each(['as it stood', 'from zero, as after an update'])(
     await edit({
       'otherParty/policyNumber': 'P-7',
       'police/reportNumber': 'R-9',
-      'witnesses/b': { id: 'b', name: 'Bob' },
+      'witnesses/b': { id: 'b', name: 'Driver' },
     });
     await report();
-    const typed = ['', 'C', 'Cy'].map((name) => ({ witnesses: [ANN, { name, phone: '' }] }));
+    const typed = ['', 'N', 'Nurse'].map((name) => ({ witnesses: [CYCLIST, { name, phone: '' }] }));
     const groups = { otherParty: { ...BLANK.otherParty, phone: '555-0100' }, police: { ...BLANK.police, badge: '41' } };
     await sendWhole(cursor, groups, ...typed);
     const merged = await report();
@@ -50,46 +50,46 @@ it.each(['as it stood', 'from zero, as after an update'])(
       otherParty: { phone: '555-0100', policyNumber: 'P-7' },
       police: { badge: '41', reportNumber: 'R-9' },
     });
-    expect(people(merged)).toEqual(['Ann', 'Cy', 'Bob']);
+    expect(people(merged)).toEqual(['Cyclist', 'Nurse', 'Driver']);
   },
 );
 
 it('lets whole values clear and remove what their sender has seen', async () => {
-  await edit({ 'police/badge': '41', 'witnesses/b': { id: 'b', name: 'Bob' } });
+  await edit({ 'police/badge': '41', 'witnesses/b': { id: 'b', name: 'Driver' } });
   await report();
-  await sendWhole(await cursorNow(), { police: BLANK.police, witnesses: [ANN] });
+  await sendWhole(await cursorNow(), { police: BLANK.police, witnesses: [CYCLIST] });
   const cleared = await report();
-  expect([cleared.police.badge, people(cleared)]).toEqual(['', ['Ann']]);
+  expect([cleared.police.badge, people(cleared)]).toEqual(['', ['Cyclist']]);
 });
 
 it('keeps the ids of people whom a whole list only edits', async () => {
-  await edit({ 'witnesses/b': { id: 'b', name: 'Bob' } });
+  await edit({ 'witnesses/b': { id: 'b', name: 'Driver' } });
   await report();
   await edit({ 'witnesses/b/phone': '555-0102' });
   await sendWhole(await cursorNow(), {
     witnesses: [
-      { name: 'Ann', phone: '555-0101' },
-      { name: 'Bobby', phone: '' },
+      { name: 'Cyclist', phone: '555-0101' },
+      { name: 'Driver of the bus', phone: '' },
     ],
   });
-  expect([people(await report()), await listNotSynced(phone.store)]).toEqual([['Ann 555-0101', 'Bobby 555-0102'], []]);
+  expect([people(await report()), await listNotSynced(phone.store)]).toEqual([['Cyclist 555-0101', 'Driver of the bus 555-0102'], []]);
 });
 
 it('takes an offered list that has lost its ids as no removal', async () => {
   const backup = await server.backUp();
-  await edit({ 'witnesses/b': { id: 'b', name: 'Bob' } });
+  await edit({ 'witnesses/b': { id: 'b', name: 'Driver' } });
   await report();
   const row = (await api.sync({ body: {} })).rows.find(({ id }) => id === rowId);
   await server.restore(backup);
   const fields = { ...row.fields, witnesses: row.fields.witnesses.map(({ id: _id, ...person }) => person) };
   const { epoch } = await api.sync({ body: {} });
   await api.offerRows({ body: { epoch, rows: [{ ...row, fields }] } });
-  expect(people((await server.rowsOf(accountId)).find(({ id }) => id === rowId).fields)).toEqual(['Ann', 'Bob']);
-  expect(people(await report())).toEqual(expect.arrayContaining(['Ann', 'Bob']));
+  expect(people((await server.rowsOf(accountId)).find(({ id }) => id === rowId).fields)).toEqual(['Cyclist', 'Driver']);
+  expect(people(await report())).toEqual(expect.arrayContaining(['Cyclist', 'Driver']));
 });
 
 it('blanks nothing when a create comes again with its receipt lost', async () => {
-  await edit({ description: 'Hit from behind', 'police/badge': '41', 'witnesses/b': { id: 'b', name: 'Bob' } });
+  await edit({ description: 'Hit from behind', 'police/badge': '41', 'witnesses/b': { id: 'b', name: 'Driver' } });
   const before = await report();
   await server.context.db.deleteFrom('changeReceipts').where('accountId', '=', accountId).execute();
   await api.sync({ body: { cursor: await cursorNow(), changes: [create] } });
@@ -101,8 +101,8 @@ it('holds kept typing that no longer fits, saves the rest, and brings it back wh
   await edit(Object.fromEntries(others));
   const settle = (typed) =>
     phone.store.edit((it) => updateOrHold(it, phone.store.device, 'accidentReport', rowId, typed));
-  await settle({ 'witnesses/b': { id: 'b', name: '', phone: '' }, description: 'Saved', 'witnesses/gone/name': 'Cy' });
-  await settle({ 'witnesses/b/name': 'Bob' });
+  await settle({ 'witnesses/b': { id: 'b', name: '', phone: '' }, description: 'Saved', 'witnesses/gone/name': 'Nurse' });
+  await settle({ 'witnesses/b/name': 'Driver' });
   expect((await report()).description).toBe('Saved');
   const held = await listNotSynced(phone.store);
   expect(held.map(({ detail }) => detail).sort()).toEqual([
@@ -111,7 +111,7 @@ it('holds kept typing that no longer fits, saves the rest, and brings it back wh
   ]);
   await edit(Object.fromEntries(others.map(([path]) => [path, null])));
   for (const item of held) await retryNotSynced(phone.store, item);
-  expect(people(await report()).sort()).toEqual(['Ann', 'Bob', 'Cy']);
+  expect(people(await report()).sort()).toEqual(['Cyclist', 'Driver', 'Nurse']);
 });
 
 it.each(['create', 'update'])('refuses a %s that is nested without end', async (action) => {

@@ -1,5 +1,5 @@
 import type { ImportPlan, PlannedRecord, Problem } from '@companion/client/history-import';
-import { formatCents, formatRecordDate, formatRecordMileage, serviceTypeLabel } from '@companion/domain';
+import { formatCents, formatRecordDate, formatRecordMileage, formatServices } from '@companion/domain';
 import { Card, ListRow, Notice, Pill, SectionHeading, Text, useAnnouncement } from '@companion/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -62,7 +62,7 @@ export function RecordList({ records, onOpen }: RecordsProps): ReactNode {
         {(record) => (
           <ListRow
             key={record.line}
-            title={record.serviceTypes.map(serviceTypeLabel).join(', ')}
+            title={formatServices(record.serviceTypes)}
             detail={[formatRecordDate(record), formatRecordMileage(record, record.odometerUnit), record.performedBy]
               .filter(Boolean)
               .join(' · ')}

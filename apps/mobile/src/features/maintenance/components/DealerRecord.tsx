@@ -1,4 +1,4 @@
-import { formatDay, formatMileage, odometerIn, serviceTypeLabel, type OwnerRow } from '@companion/domain';
+import { formatDay, formatMileage, odometerIn, formatServices, type OwnerRow } from '@companion/domain';
 import { Notice, RowGroup, ValueRow } from '@companion/ui';
 import type { ReactNode } from 'react';
 import { useSetAside } from '@/features/vehicles';
@@ -12,7 +12,7 @@ export function DealerRecord({ vehicle, record }: { vehicle: OwnedVehicle; recor
   const facts = Object.entries({
     Date: formatDay(record.date),
     Odometer: `${formatMileage(odometerIn(unit, record), unit)}${isAside ? ', not counted' : ''}`,
-    'Work done': record.serviceTypes.map(serviceTypeLabel).join(', '),
+    'Work done': formatServices(record.serviceTypes),
     Cost: describeCost(record.costCents),
     'Where it was done': record.performedBy,
     Notes: record.notes,

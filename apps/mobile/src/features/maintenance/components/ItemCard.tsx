@@ -19,7 +19,7 @@ interface Props {
 /** An item that is not yet due keeps its actions on its own screen. */
 export function ItemCard({ vehicleId, item, schedule }: Props): ReactNode {
   const { serviceType, standing: state } = item;
-  const [name, gap] = [serviceTypeLabel(serviceType), gapHeadline(item)];
+  const [name, gap] = [serviceTypeLabel(serviceType), item.atLatest ? 'No record yet' : gapHeadline(item)];
   const cramped = useCramped();
   const forecast = describeForecast(item, schedule.pace, schedule.today);
   return (
