@@ -93,6 +93,8 @@ describe('the schedule formula', () => {
     ["last year's model, driven", 2025, 8_000, 8_000, 'brake_fluid', '2026-03-02', 'ok'],
     ['an old car that is hardly driven', 2016, 200, 200, 'oil_change', '2026-03-02', 'unknown'],
     ['an old car that is hardly driven', 2016, 200, 5_100, 'oil_change', '2026-03-02', 'overdue'],
+    ['a car that is younger than the interval', 2022, 40_000, 40_000, 'coolant', '2026-03-02', 'ok'],
+    ['a car that has since outgrown the interval', 2022, 40_000, 40_000, 'coolant', '2026-12-15', 'unknown'],
     ['a used car', 2016, 96_000, 96_000, 'brake_fluid', '2026-03-02', 'unknown'],
     ['a used car', 2016, 96_000, 96_000, 'coolant', '2026-03-02', 'unknown'],
     ['a used car', 2016, 96_000, 96_000, 'spark_plugs', '2026-03-02', 'ok'],

@@ -62,10 +62,12 @@ export interface ScheduleItem extends ScheduleRule, ScheduleLimits {
   unit: DistanceUnit;
   lastDone: LastDone | null;
   /**
-   * Set when there is no record and the vehicle had passed an interval before it was added. The service is then due
+   * Set when there is no record and the vehicle has passed an interval that the app did not see. The service is then due
    * by these limits whenever it was last done, so they may warn, but must never be shown as reassurance.
    */
   atLatest: ScheduleLimits | null;
+  /** For a used vehicle with no record that is still younger than the interval: the limits counted from when it was new. */
+  byAge: ScheduleLimits | null;
   standing: ScheduleStanding;
 }
 
@@ -110,31 +112,38 @@ function limitsSince(
 
 const DELIVERY_MILES = 500;
 
-/** The day of its first sale is not known, so a vehicle ages from the start of its model year, unless it came new. */
-function wasOlderThan(months: number, { modelYear, added, odometer }: ScheduleMoment): boolean {
-  const isUndriven = added.odometer <= convertDistance(DELIVERY_MILES, 'mi', odometer.unit);
-  const cameNew = isUndriven && added.date < `${modelYear + 2}`;
-  return !cameNew && added.date >= addMonths(`${modelYear}-01-01`, months);
+function cameNew({ modelYear, added, odometer }: ScheduleMoment): boolean {
+  return added.odometer <= convertDistance(DELIVERY_MILES, 'mi', odometer.unit) && added.date < `${modelYear + 2}`;
 }
 
-function limitsAtLatest(interval: ServiceInterval, moment: ScheduleMoment): ScheduleLimits | null {
-  const { added } = moment;
+type WithoutRecord = Pick<ScheduleItem, 'atLatest' | 'byAge'>;
+
+/** The day of its first sale is not known, so a vehicle ages from the start of its model year, unless it came new. */
+function limitsWithoutRecord(interval: ServiceInterval, moment: ScheduleMoment): WithoutRecord {
+  const { added, modelYear } = moment;
+  const sinceNew = cameNew(moment) ? null : limitsSince({ date: `${modelYear}-01-01`, odometer: 0 }, interval, moment);
+  const wasOlder = Boolean(sinceNew?.dueDate && added.date >= sinceNew.dueDate);
   const wasFurtherOn = interval.distance !== null && added.odometer >= interval.distance;
-  if (!wasFurtherOn && (interval.months === null || !wasOlderThan(interval.months, moment))) return null;
-  return limitsSince({ date: added.date, odometer: wasFurtherOn ? added.odometer : 0 }, interval, moment);
+  // Within its model year, the day that it was added is as good a guess at its first sale.
+  const byAge = sinceNew?.dueDate && added.date >= `${modelYear + 1}` ? sinceNew : null;
+  const isOldEnough = (byAge?.daysLeft ?? Infinity) <= DUE_SOON_DAYS;
+  if (!wasOlder && !wasFurtherOn && !isOldEnough) return { atLatest: null, byAge };
+  const start = { date: added.date, odometer: wasFurtherOn ? added.odometer : 0 };
+  return { atLatest: limitsSince(start, interval, moment), byAge: null };
 }
 
 /** The schedule formula. `lastDone` is the matching record with the newest date, then the highest odometer. */
 export function scheduleItem(rule: ScheduleRule, lastDone: LastDone | null, moment: ScheduleMoment): ScheduleItem {
   const limits = limitsSince(lastDone ?? { date: moment.added.date, odometer: 0 }, rule.interval, moment);
-  const atLatest = lastDone ? null : limitsAtLatest(rule.interval, moment);
+  const { atLatest, byAge } = lastDone ? { atLatest: null, byAge: null } : limitsWithoutRecord(rule.interval, moment);
   const { state } = atLatest ?? limits;
   const standing = atLatest && state === 'ok' ? 'unknown' : state;
-  return { ...rule, ...limits, unit: moment.odometer.unit, lastDone, atLatest, standing };
+  return { ...rule, ...limits, unit: moment.odometer.unit, lastDone, atLatest, byAge, standing };
 }
 
 /** Only for ordering: the last tenth of a coolant's life is still longer than a whole oil change's. */
-function roughDaysLeft({ distanceLeft, daysLeft, unit }: ScheduleItem): number {
+function roughDaysLeft({ unit, ...item }: ScheduleItem): number {
+  const { distanceLeft, daysLeft } = item.byAge ?? item;
   const milesLeft = distanceLeft === null ? Infinity : convertDistance(distanceLeft, unit, 'mi');
   return Math.min(milesLeft / USUAL_MILES_PER_DAY, daysLeft ?? Infinity);
 }

@@ -45,13 +45,15 @@ export function describeInterval({ distance, months }: ServiceInterval, unit: Di
 }
 
 /** "about ", for a limit that is counted from an estimate. */
-function roughly({ lastDone }: ScheduleItem, limit: ScheduleItem['leadingLimit']): string {
+function roughly({ lastDone, byAge }: ScheduleItem, limit: ScheduleItem['leadingLimit']): string {
+  if (byAge) return limit === 'time' ? 'about ' : '';
   const isRough = lastDone && (limit === 'distance' ? isEstimated(lastDone) : datePrecision(lastDone) !== 'day');
   return isRough ? 'about ' : '';
 }
 
 export function describeDue(item: ScheduleItem): string {
-  const { dueOdometer, dueDate, unit, atLatest } = item;
+  const { unit, atLatest } = item;
+  const { dueOdometer, dueDate } = item.byAge ?? item;
   if (atLatest?.state === 'overdue') return 'It has come due since you added the vehicle';
   if (atLatest) return 'It may be overdue already';
   const atDistance = dueOdometer !== null && `at ${roughly(item, 'distance')}${formatMileage(dueOdometer, unit)}`;
@@ -74,7 +76,8 @@ const GAPS_NOT_KNOWN = { ok: 'not known', due_soon: 'due soon, if not already', 
 
 /** Reads on from the service's name: "in 300 mi", "due now", "12 days overdue". */
 export function describeGap(item: ScheduleItem): string {
-  const { leadingLimit, distanceLeft, daysLeft, unit, atLatest } = item;
+  const { unit, atLatest } = item;
+  const { leadingLimit, distanceLeft, daysLeft } = item.byAge ?? item;
   if (atLatest) return GAPS_NOT_KNOWN[atLatest.state];
   // Several intervals without a record more likely mean services that nobody entered.
   if (!item.lastDone && item.usedShare > 2) return 'overdue';

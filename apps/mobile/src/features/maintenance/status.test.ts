@@ -1,7 +1,7 @@
 import { addDays, scheduleItem } from '@companion/domain';
 import { expect, test } from '@jest/globals';
 import { CONCERNS } from '@/shared/status-line';
-import { describeDue } from './copy';
+import { describeDue, describeGap } from './copy';
 import { scheduleStatus } from './status';
 
 const ADDED_ON = '2027-01-10';
@@ -46,6 +46,11 @@ test('a limit is "about" after an estimate, and has no figure or date when nothi
     'Due at about 99,000 mi or about Jun 2027',
     ...Array(2).fill('It may be overdue already'),
   ]);
+});
+
+test('a used vehicle that is younger than an interval counts it from its model year', () => {
+  const brakeFluid = itemsOf({ modelYear: 2026, addedAt: 12_000 })[2];
+  expect([describeDue(brakeFluid), describeGap(brakeFluid)]).toEqual(['Due about Jan 2028', 'in about 12 months']);
 });
 
 test("more miles and days never calm the Garage's and the Hub's line", () => {

@@ -72,7 +72,10 @@ it('keeps the ids of people whom a whole list only edits', async () => {
       { name: 'Driver of the bus', phone: '' },
     ],
   });
-  expect([people(await report()), await listNotSynced(phone.store)]).toEqual([['Cyclist 555-0101', 'Driver of the bus 555-0102'], []]);
+  expect([people(await report()), await listNotSynced(phone.store)]).toEqual([
+    ['Cyclist 555-0101', 'Driver of the bus 555-0102'],
+    [],
+  ]);
 });
 
 it('takes an offered list that has lost its ids as no removal', async () => {
@@ -101,7 +104,11 @@ it('holds kept typing that no longer fits, saves the rest, and brings it back wh
   await edit(Object.fromEntries(others));
   const settle = (typed) =>
     phone.store.edit((it) => updateOrHold(it, phone.store.device, 'accidentReport', rowId, typed));
-  await settle({ 'witnesses/b': { id: 'b', name: '', phone: '' }, description: 'Saved', 'witnesses/gone/name': 'Nurse' });
+  await settle({
+    'witnesses/b': { id: 'b', name: '', phone: '' },
+    description: 'Saved',
+    'witnesses/gone/name': 'Nurse',
+  });
   await settle({ 'witnesses/b/name': 'Driver' });
   expect((await report()).description).toBe('Saved');
   const held = await listNotSynced(phone.store);

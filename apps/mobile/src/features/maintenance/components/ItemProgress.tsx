@@ -17,7 +17,7 @@ export function ItemProgress({ item, schedule }: { item: ScheduleItem; schedule:
     <View className="gap-2">
       {!item.atLatest && (
         <ProgressBar
-          value={item.usedShare}
+          value={(item.byAge ?? item).usedShare}
           tone={item.standing === 'ok' ? 'action' : STATE_LOOKS[item.standing].tone}
           label={`${serviceTypeLabel(item.serviceType)}: interval used`}
         />

@@ -29,8 +29,8 @@ export function ServiceSummary({ vehicleId, item, schedule }: Props): ReactNode 
       {!item.lastDone && (
         <Text variant="small" tone="secondary">
           {item.atLatest
-            ? "The vehicle was past this interval when you added it. If you can't find out when it was last done, have it checked."
-            : 'It has no record yet, so this counts from zero on the odometer and from the day you added the vehicle.'}
+            ? "The vehicle is past this interval, and has no record of it. If you can't find out when it was last done, have it checked."
+            : `It has no record yet, so this counts from zero on the odometer and from ${item.byAge ? 'the start of the model year' : 'the day you added the vehicle'}.`}
         </Text>
       )}
       <View className="gap-2">
