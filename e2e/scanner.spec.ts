@@ -28,6 +28,7 @@ for (const [format, text] of [
     await expect(shown(page, '2016 Jeep Grand Cherokee')).toBeVisible();
     await field(page, 'Odometer').fill('29700');
     await button(page, 'Save').click();
+    await button(page, 'Skip for now').click();
     await expect(button(page, 'Edit vehicle')).toBeVisible();
   });
 }

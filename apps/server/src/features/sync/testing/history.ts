@@ -217,6 +217,7 @@ export class History {
       const instance = this.#isServerUpdated && !isToOlderInstance ? this.#setting.laterInstance : undefined;
       const reply = await this.#server.transportFor(id, instance)(name, input, null);
       if (name === 'sync') referee.sawSync((input.body as { changes: RowChange[] }).changes, reply as SyncReply);
+      if (name === 'addVehicle') referee.sawVehicle(reply as { id: string; nickname: string });
       if (name === 'offerRows') referee.sawOffers((reply as { outcomes: OfferOutcome[] }).outcomes);
       referee.checkServer(await this.#server.rowsOf(id));
       return reply;

@@ -78,6 +78,11 @@ export class Referee {
     this.#erasedThisEpoch.clear();
   }
 
+  /** A call to add a vehicle that arrives again after a restore makes it anew, and so is the last to set its nickname. */
+  sawVehicle({ id, nickname }: { id: string; nickname: string }): void {
+    if (!isMark(nickname)) this.#lastApplied.delete(`${id} nickname`);
+  }
+
   sawOffers(outcomes: OfferOutcome[]): void {
     for (const { rowId, sameAs } of outcomes) {
       if (!sameAs) continue;
