@@ -20,9 +20,9 @@ test('the Hub and the Garage count what is not known, and an item that comes due
   await screenshot(page, 'upcoming-not-known');
 
   await updateOdometer(page, '4,700', true);
-  await expect(button(page, /^Oil change, Due soon/)).toBeVisible();
+  await expect(button(page, /^Oil change, No record yet, Due soon/)).toBeVisible();
   await updateOdometer(page, '5,100');
-  await expect(button(page, /^Oil change, Overdue/)).toBeVisible();
+  await expect(button(page, /^Oil change, No record yet, Overdue/)).toBeVisible();
   await screenshot(page, 'upcoming-first-interval-passed');
   await page.goto('/');
   await expect(button(page, /^Oil change overdue · \d+ services not known/)).toBeVisible();
