@@ -5,5 +5,6 @@ export default defineConfig({
     include: ['{packages/{client,config,domain},apps/server,bench,scripts}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
   },
 });

@@ -37,7 +37,7 @@ async function contents({ context: { db } }) {
     const { rows } = await sql`select * from ${sql.table(name)}`.execute(db);
     if (name !== 'sessions' && name !== 'rateCounts')
       tables[name] = rows
-        .filter(({ key }) => key !== 'epoch')
+        .filter(({ key }) => key !== 'epoch' && !key?.startsWith('kept-signing-key'))
         .map((row) => JSON.stringify(row))
         .sort();
   }

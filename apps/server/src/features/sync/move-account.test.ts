@@ -62,8 +62,8 @@ async function settle(unsent = 0) {
 /** What a restore from an older backup does to an account, when the replaced database is lost. */
 async function loseAccount() {
   await server.context.db.deleteFrom('users').where('id', '=', oldId).execute();
-  await keeper.catchUp();
-  await expect.poll(() => view.unknownAccountIds).toEqual([oldId]);
+  // A call that was under way just then gets a plain 401, and only the next catch-up learns why.
+  await expect.poll(() => keeper.catchUp().then(() => view.unknownAccountIds)).toEqual([oldId]);
 }
 
 async function onNewPhone() {
