@@ -142,7 +142,7 @@ test('the list does not ask for a vehicle before the garage is read', async () =
   await restartApp('/bookings');
   // The server is asked only after the phone's own bookings have been read.
   await waitFor(() => expect(asked.mock.calls.map(([name]) => name)).toContain('sync'));
-  expect(screen.getByText('Opening your bookings…')).toBeOnTheScreen();
+  expect(await screen.findByText('Opening your bookings…')).toBeOnTheScreen();
   vehicles.release();
   await screen.findByRole('button', { name: 'Book service' });
 });

@@ -105,7 +105,7 @@ test('correcting the label saves what it promised, and asks about a figure that 
   await press(/^Is 48,400 in miles\?/);
   await press('48,400 mi');
   await waitFor(() => expect(readingsOf(id).map(({ odometerUnit }) => odometerUnit)).toEqual(['mi', 'mi']));
-  expect(screen.getByText('48,400 mi')).toBeOnTheScreen();
+  expect(await screen.findByText('48,400 mi')).toBeOnTheScreen();
 });
 
 test("a dealer's figure is set aside from its record, and counted again", async () => {
